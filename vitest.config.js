@@ -1,0 +1,14 @@
+import path from 'node:path';
+
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  resolve: { alias: { '@app': path.join(import.meta.dirname, 'App/app') } },
+  test: {
+    include: ['**/*.test.ts'],
+    // The adapters load React Native, so Jest runs their tests.
+    exclude: ['**/node_modules/**', 'App/app/modules/**'],
+    testTimeout: 30_000,
+    hookTimeout: 60_000,
+  },
+});
