@@ -1,0 +1,111 @@
+import type { Permission, PermissionStatus } from 'react-native-permissions';
+
+import type { AxiosAdapter } from 'axios';
+
+import type { PhonePosition } from '@haulfinch/data';
+import type {
+  Base64Codec,
+  BleCentral,
+  OperatingSystem,
+  Unsubscribe,
+} from '@haulfinch/tag-client';
+
+export interface BuildSettings {
+  /** The API's base URL. Empty when the build has none. */
+  serverUrl: string;
+}
+
+export interface DeviceDetails {
+  os: OperatingSystem;
+  /** Null on iOS. */
+  androidApiLevel: number | null;
+}
+
+export interface AppLifecycle {
+  /** True while a system dialog covers the app, too. */
+  isForeground(): boolean;
+  onForegroundChange(listener: (isForeground: boolean) => void): Unsubscribe;
+}
+
+export interface SocketHandlers {
+  onOpen(): void;
+  onMessage(text: string): void;
+  /** Called once, also after a failed connect, but not after `close()`. */
+  onClose(code: number): void;
+}
+
+export interface Socket {
+  send(text: string): void;
+  close(): void;
+}
+
+export interface Network {
+  httpAdapter: AxiosAdapter;
+  openSocket(url: string, handlers: SocketHandlers): Socket;
+  /** Reports the current state first. "Connected" does not mean reachable. */
+  onConnectionChange(listener: (isConnected: boolean) => void): Unsubscribe;
+}
+
+export interface NotificationContent {
+  /** A notification with the same id is replaced. */
+  id: string;
+  /** Plain text, like `body`. */
+  title: string;
+  body: string;
+  isAudible: boolean;
+}
+
+export interface Notifications {
+  requestPermission(): Promise<void>;
+  /** False when the permission is missing or the alert channel is blocked. */
+  canDisplay(): Promise<boolean>;
+  /** Resolves even when the system does not show the notification. */
+  display(content: NotificationContent): Promise<void>;
+}
+
+export interface PositionRequest {
+  enableHighAccuracy: boolean;
+  timeoutMs: number;
+  maxAgeMs: number;
+}
+
+export interface Location {
+  /** Rejects on a timeout, without permission, and with location switched off. */
+  getCurrentPosition(request: PositionRequest): Promise<PhonePosition>;
+}
+
+/** Each method resolves to one status per permission, in the same order. */
+export interface Permissions {
+  check(permissions: Permission[]): Promise<PermissionStatus[]>;
+  request(permissions: Permission[]): Promise<PermissionStatus[]>;
+}
+
+/** One secret in the Keychain or the Android Keystore. */
+export interface Keystore {
+  read(): Promise<string | null>;
+  write(secret: string): Promise<void>;
+  clear(): Promise<void>;
+}
+
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+  getAllKeys(): Promise<string[]>;
+}
+
+/** Everything that the app needs from the device. An entry point supplies it. */
+export interface AppServices {
+  buildSettings: BuildSettings;
+  device: DeviceDetails;
+  lifecycle: AppLifecycle;
+  /** Constructing the central raises the iOS Bluetooth permission prompt. */
+  createBleCentral(): BleCentral;
+  base64: Base64Codec;
+  network: Network;
+  notifications: Notifications;
+  location: Location;
+  permissions: Permissions;
+  keystore: Keystore;
+  storage: KeyValueStorage;
+}

@@ -1,0 +1,59 @@
+import { z } from 'zod';
+
+import { tagConfigurationSchema } from '../schemas/configuration';
+import { tagSeqSchema } from '../schemas/event';
+import {
+  countSchema,
+  createTextSchema,
+  idSchema,
+  nameSchema,
+  timestampSchema,
+} from '../schemas/primitives';
+import {
+  accelerationSchema,
+  batteryPctSchema,
+  deviceIdSchema,
+} from '../schemas/tag';
+
+export const MAX_TAG_INFO_LENGTH = 40;
+
+const writableTagSchema = tagConfigurationSchema.extend({
+  name: nameSchema,
+  model: createTextSchema(MAX_TAG_INFO_LENGTH),
+  firmware: createTextSchema(MAX_TAG_INFO_LENGTH),
+  batteryPct: batteryPctSchema,
+  operatingHours: countSchema,
+  profileId: idSchema.nullish(),
+  /** When the configuration was written to the tag. Defaults to the present. */
+  configuredAt: timestampSchema.nullish(),
+});
+
+/** `POST /tags` */
+export const createTagBodySchema = writableTagSchema.extend({
+  id: idSchema.nullish(),
+  deviceId: deviceIdSchema,
+  setupTagSeq: tagSeqSchema.nullish(),
+});
+export type CreateTagBody = z.infer<typeof createTagBodySchema>;
+
+/** `PATCH /tags/:id` */
+export const updateTagBodySchema = writableTagSchema.partial().extend({
+  calibration: accelerationSchema.nullish(),
+  /** When battery, model, firmware and operating hours were observed. */
+  lastSeenAt: timestampSchema.nullish(),
+  lastReadAt: timestampSchema.nullish(),
+});
+export type UpdateTagBody = z.infer<typeof updateTagBodySchema>;
+
+/** `GET /tags/availability`: asked before anything is written to a new tag. */
+export const tagAvailabilityQuerySchema = z.object({
+  deviceId: deviceIdSchema,
+  name: nameSchema,
+});
+export type TagAvailabilityQuery = z.infer<typeof tagAvailabilityQuerySchema>;
+
+export const tagAvailabilitySchema = z.object({
+  deviceOwner: z.enum(['none', 'ownOrganisation', 'otherOrganisation']),
+  isNameAvailable: z.boolean(),
+});
+export type TagAvailability = z.infer<typeof tagAvailabilitySchema>;

@@ -1,0 +1,52 @@
+import type { Measurement } from '../schemas/event';
+import type { Condition, Tag } from '../schemas/tag';
+import { getThresholdExcess, isWithinWarningMargin } from './thresholds';
+
+export const LOW_BATTERY_PCT = 20;
+
+export function isBatteryLow(batteryPct: number): boolean {
+  return batteryPct < LOW_BATTERY_PCT;
+}
+
+export function computeCondition(
+  tag: Pick<
+    Tag,
+    'conditionEvent' | 'batteryPct' | 'lastReadAt' | 'storedSeqRanges'
+  >,
+): Condition {
+  if (tag.lastReadAt === null && tag.storedSeqRanges.length === 0) {
+    return 'unknown';
+  }
+  if (tag.conditionEvent?.isViolation) return 'violation';
+  if (tag.conditionEvent || isBatteryLow(tag.batteryPct)) return 'warning';
+  return 'ok';
+}
+
+export function refreshCondition(tag: Tag): Tag {
+  return { ...tag, condition: computeCondition(tag) };
+}
+
+/**
+ * Picks the measurement that best explains a condition: a violation before a
+ * warning, the larger excess among one sensor's violations, otherwise the later.
+ */
+export function pickConditionEvent<Candidate extends Measurement>(
+  current: Candidate | null,
+  candidate: Candidate | null,
+): Candidate | null {
+  if (!candidate) return current;
+  if (!candidate.isViolation && !isWithinWarningMargin(candidate)) {
+    return current;
+  }
+  return !current || hasPrecedence(candidate, current) ? candidate : current;
+}
+
+function hasPrecedence(candidate: Measurement, current: Measurement): boolean {
+  if (candidate.isViolation !== current.isViolation) {
+    return candidate.isViolation;
+  }
+  if (candidate.isViolation && candidate.sensor === current.sensor) {
+    return getThresholdExcess(candidate) > getThresholdExcess(current);
+  }
+  return candidate.occurredAt > current.occurredAt;
+}

@@ -1,0 +1,15 @@
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** ISO 8601 in UTC with milliseconds, so that string order is time order. */
+export type Timestamp = string;
+
+export function toTimestamp(epochMs: number): Timestamp {
+  return new Date(epochMs).toISOString();
+}
+
+export function getCurrentTimestamp(): Timestamp {
+  return toTimestamp(Date.now());
+}
