@@ -1,0 +1,77 @@
+import type { OperatingSystem } from '@haulfinch/tag-client';
+
+import type { AppServices } from '@app/services/types';
+
+import { fakeBase64, FakeBleCentral, type FakeTag } from './bluetooth';
+import { FakeKeystore } from './FakeKeystore';
+import { FakeLifecycle } from './FakeLifecycle';
+import { FakeLocation } from './FakeLocation';
+import { FakeNetwork, type Transports } from './FakeNetwork';
+import { FakeNotifications } from './FakeNotifications';
+import { FakePermissions } from './FakePermissions';
+import { FakeStorage } from './FakeStorage';
+import { MemoryPersistence, type Persistence } from './MemoryPersistence';
+
+export { MemoryPersistence };
+
+const DEFAULT_ANDROID_API_LEVEL = 35;
+
+export interface FakeServicesOptions {
+  os: OperatingSystem;
+  /** Ignored on iOS. */
+  androidApiLevel?: number;
+  serverUrl: string;
+  getTags: () => FakeTag[];
+  transports: Transports;
+  /** Skips the simulated latency of the Bluetooth link. */
+  isInstantLink?: boolean;
+  /** Passing the same object again simulates an app restart. */
+  persistence?: Persistence;
+}
+
+export interface FakeServices extends AppServices {
+  bleCentral: FakeBleCentral;
+  lifecycle: FakeLifecycle;
+  network: FakeNetwork;
+  notifications: FakeNotifications;
+  location: FakeLocation;
+  permissions: FakePermissions;
+  keystore: FakeKeystore;
+  storage: FakeStorage;
+}
+
+export function createFakeServices({
+  os,
+  androidApiLevel = DEFAULT_ANDROID_API_LEVEL,
+  serverUrl,
+  getTags,
+  transports,
+  isInstantLink,
+  persistence = new MemoryPersistence(),
+}: FakeServicesOptions): FakeServices {
+  const device = {
+    os,
+    androidApiLevel: os === 'android' ? androidApiLevel : null,
+  };
+  const bleCentral = new FakeBleCentral({
+    os,
+    getTags,
+    isInstant: isInstantLink,
+  });
+  const permissions = new FakePermissions(device, persistence);
+
+  return {
+    buildSettings: { serverUrl },
+    device,
+    lifecycle: new FakeLifecycle(),
+    bleCentral,
+    createBleCentral: () => bleCentral,
+    base64: fakeBase64,
+    network: new FakeNetwork(transports),
+    notifications: new FakeNotifications(device, persistence),
+    location: new FakeLocation(permissions),
+    permissions,
+    keystore: new FakeKeystore(persistence),
+    storage: new FakeStorage(persistence),
+  };
+}
