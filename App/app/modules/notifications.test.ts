@@ -1,0 +1,123 @@
+import { Platform } from 'react-native';
+import notifee, {
+  AndroidGroupAlertBehavior,
+  AndroidImportance,
+  AuthorizationStatus,
+} from 'react-native-notify-kit';
+
+import { notifications } from './notifications';
+
+jest.mock('react-native-notify-kit', () =>
+  jest.requireActual('react-native-notify-kit/jest-mock'),
+);
+
+afterEach(() => jest.clearAllMocks());
+
+/** Returns the notification that the adapter passed to the library. */
+async function displayNotification(os, overrides) {
+  jest.replaceProperty(Platform, 'OS', os);
+  await notifications.display({
+    id: 'tag-1',
+    title: 'Vaccines pallet 7',
+    body: 'Temperature 9.2 °C, above 8 °C',
+    isAudible: true,
+    ...overrides,
+  });
+  return notifee.displayNotification.mock.lastCall[0];
+}
+
+test('requests the permission from the system', async () => {
+  await notifications.requestPermission();
+
+  expect(notifee.requestPermission).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  { status: 'AUTHORIZED', isBlocked: false, expected: true },
+  { status: 'PROVISIONAL', isBlocked: false, expected: true },
+  { status: 'AUTHORIZED', isBlocked: true, expected: false },
+  { status: 'DENIED', isBlocked: false, expected: false },
+  { status: 'NOT_DETERMINED', isBlocked: false, expected: false },
+])(
+  'canDisplay is $expected for status $status and channel blocked $isBlocked',
+  async ({ status, isBlocked, expected }) => {
+    notifee.getNotificationSettings.mockResolvedValue({
+      authorizationStatus: AuthorizationStatus[status],
+    });
+    notifee.isChannelBlocked.mockResolvedValue(isBlocked);
+
+    expect(await notifications.canDisplay()).toBe(expected);
+  },
+);
+
+describe('on Android', () => {
+  test('creates an alert channel with high importance and a sound', async () => {
+    await displayNotification('android');
+
+    expect(notifee.createChannel.mock.lastCall[0]).toMatchObject({
+      id: 'alerts',
+      importance: AndroidImportance.HIGH,
+      sound: 'default',
+    });
+  });
+
+  test('lets an audible notification alert on the alert channel', async () => {
+    const { android } = await displayNotification('android');
+
+    expect(android.channelId).toBe('alerts');
+    expect(android).not.toHaveProperty('groupAlertBehavior');
+  });
+
+  test('silences an update under the same id and channel', async () => {
+    const notification = await displayNotification('android', {
+      isAudible: false,
+    });
+
+    expect(notification).toMatchObject({
+      id: 'tag-1',
+      android: {
+        channelId: 'alerts',
+        groupId: 'silent',
+        groupAlertBehavior: AndroidGroupAlertBehavior.SUMMARY,
+      },
+    });
+  });
+
+  test('escapes HTML in the title and the body', async () => {
+    const notification = await displayNotification('android', {
+      title: '<b>Fish & chips',
+      body: 'Keep <8 °C',
+    });
+
+    expect(notification).toMatchObject({
+      title: '&lt;b&gt;Fish &amp; chips',
+      body: 'Keep &lt;8 °C',
+      android: { style: { text: 'Keep &lt;8 °C' } },
+    });
+  });
+});
+
+describe('on iOS', () => {
+  test('plays the default sound for an audible notification', async () => {
+    const { ios } = await displayNotification('ios');
+
+    expect(ios).toEqual({ sound: 'default' });
+  });
+
+  test('lists a silent update without a sound or a banner', async () => {
+    const { ios } = await displayNotification('ios', { isAudible: false });
+
+    expect(ios).toEqual({
+      interruptionLevel: 'passive',
+      foregroundPresentationOptions: { banner: false, list: true },
+    });
+  });
+
+  test('passes text unescaped', async () => {
+    const { title } = await displayNotification('ios', {
+      title: '<b>Fish & chips',
+    });
+
+    expect(title).toBe('<b>Fish & chips');
+  });
+});
