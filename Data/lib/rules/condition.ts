@@ -1,4 +1,5 @@
 import type { Measurement } from '../schemas/event';
+import { SENSOR_RANGES } from '../schemas/sensor';
 import type { Condition, Tag } from '../schemas/tag';
 import { getThresholdExcess, isWithinWarningMargin } from './thresholds';
 
@@ -28,7 +29,8 @@ export function refreshCondition(tag: Tag): Tag {
 
 /**
  * Picks the measurement that best explains a condition: a violation before a
- * warning, the larger excess among one sensor's violations, otherwise the later.
+ * warning, the larger of two violations, the later of two warnings. The order
+ * is transitive, so a batch that is applied again changes nothing.
  */
 export function pickConditionEvent<Candidate extends Measurement>(
   current: Candidate | null,
@@ -45,8 +47,14 @@ function hasPrecedence(candidate: Measurement, current: Measurement): boolean {
   if (candidate.isViolation !== current.isViolation) {
     return candidate.isViolation;
   }
-  if (candidate.isViolation && candidate.sensor === current.sensor) {
-    return getThresholdExcess(candidate) > getThresholdExcess(current);
+  if (candidate.isViolation) {
+    return getRelativeExcess(candidate) > getRelativeExcess(current);
   }
   return candidate.occurredAt > current.occurredAt;
+}
+
+/** The excess as a fraction of the sensor's range, comparable across sensors. */
+function getRelativeExcess(measurement: Measurement): number {
+  const { min, max } = SENSOR_RANGES[measurement.sensor];
+  return getThresholdExcess(measurement) / (max - min);
 }

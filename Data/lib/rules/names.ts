@@ -2,9 +2,10 @@ import { MAX_NAME_LENGTH } from '../schemas/primitives';
 
 /** Two names are the same name when their keys are equal. */
 export function getNameKey(name: string): string {
-  // Upper-casing first folds "ß" and "SS" together.
+  // JavaScript has no case folding; this round trip maps "ẞ" and "ß" to "ss".
   return name
     .normalize('NFKC')
+    .toLowerCase()
     .toUpperCase()
     .toLowerCase()
     .replace(/\s+/g, ' ')

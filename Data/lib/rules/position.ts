@@ -1,4 +1,4 @@
-import type { PhonePosition, Position } from '../schemas/location';
+import type { Position } from '../schemas/location';
 import type { Tag } from '../schemas/tag';
 import { MINUTE_MS, SECOND_MS, type Timestamp } from '../time';
 

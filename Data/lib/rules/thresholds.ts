@@ -31,21 +31,27 @@ export function isWithinWarningMargin(
   measurement: ValueWithThresholds & { sensor: Sensor },
 ): boolean {
   const { sensor, value, thresholdMin, thresholdMax } = measurement;
-  const range = SENSOR_RANGES[sensor];
   const margin =
     getWarningMargin(sensor, thresholdMin, thresholdMax) + MARGIN_TOLERANCE;
 
-  // A threshold at the end of the sensor's range has no margin: darkness is
-  // not a warning for a light threshold of 0.
   const isNearMin =
     thresholdMin !== null &&
-    thresholdMin > range.min &&
+    hasWarningMargin(sensor, thresholdMin) &&
     value - thresholdMin <= margin;
   const isNearMax =
     thresholdMax !== null &&
-    thresholdMax < range.max &&
+    hasWarningMargin(sensor, thresholdMax) &&
     thresholdMax - value <= margin;
   return isNearMin || isNearMax;
+}
+
+/**
+ * A threshold at either end of the sensor's range has no margin: darkness is
+ * not a warning for a light threshold of 0.
+ */
+function hasWarningMargin(sensor: Sensor, threshold: number): boolean {
+  const { min, max } = SENSOR_RANGES[sensor];
+  return min < threshold && threshold < max;
 }
 
 function getWarningMargin(

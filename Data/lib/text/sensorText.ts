@@ -19,9 +19,13 @@ export const SENSOR_UNITS: Record<Sensor, string> = {
 /** The decimal precision of the 32-bit floats that firmware stores. */
 const FLOAT32_SIGNIFICANT_DIGITS = 7;
 
+/** `String` uses exponent notation below 1e-6. */
+const MAX_FRACTION_DIGITS = 6;
+
 /** Formats `value` without float noise and with a typographic minus sign. */
 export function formatNumber(value: number): string {
-  const rounded = Number(value.toPrecision(FLOAT32_SIGNIFICANT_DIGITS));
+  const significant = Number(value.toPrecision(FLOAT32_SIGNIFICANT_DIGITS));
+  const rounded = Number(significant.toFixed(MAX_FRACTION_DIGITS));
   return String(rounded).replace('-', '−');
 }
 
