@@ -1,1 +1,3 @@
+export * from './BleCentral';
+export * from './protocol';
 export type * from './types';

@@ -1,0 +1,179 @@
+import type {
+  BleCentral,
+  BleCharacteristic,
+  BleDevice,
+  BleListener,
+  BleState,
+} from '@haulfinch/tag-client';
+
+import { FakeAdapterState } from './FakeAdapterState';
+import { FakeBleError } from './FakeBleError';
+import { FakeLink } from './FakeLink';
+import { FakeScan } from './FakeScan';
+import type { FakeRadioOptions } from './linkModel';
+
+const SYSTEM_CONNECT_TIMEOUT_MS = 30_000;
+
+/** Replaces ble-plx's `BleManager`, with its calls and errors on each OS. */
+export class FakeBleCentral implements BleCentral {
+  private readonly adapterState: FakeAdapterState;
+  private readonly scan: FakeScan;
+  private readonly links = new Map<string, FakeLink>();
+  private readonly disconnectListeners = new Set<(id: string) => void>();
+
+  constructor(private readonly options: FakeRadioOptions) {
+    this.adapterState = new FakeAdapterState(options);
+    this.scan = new FakeScan(options);
+  }
+
+  /** Counts pending connections too. */
+  get connectionCount(): number {
+    return this.links.size;
+  }
+
+  setState(state: BleState): void {
+    if (state !== 'PoweredOn') {
+      this.scan.suspend();
+      this.dropConnections();
+    }
+    this.adapterState.setState(state);
+  }
+
+  dropConnections(): void {
+    this.links.forEach(link =>
+      link.close(new FakeBleError('deviceDisconnected')),
+    );
+  }
+
+  onStateChange(listener: (state: BleState) => void, emitCurrentState = false) {
+    return this.adapterState.addListener(listener, emitCurrentState);
+  }
+
+  /** Resolves even when the scan fails: the error goes to `listener`. */
+  async startDeviceScan(
+    _serviceUuids: null,
+    options: { allowDuplicates?: boolean } | null,
+    listener: BleListener<BleDevice>,
+  ) {
+    const allowDuplicates = options?.allowDuplicates ?? false;
+    this.scan.start(listener, allowDuplicates, this.adapterState.getError());
+  }
+
+  async stopDeviceScan() {
+    this.scan.stop();
+  }
+
+  async connectToDevice(id: string, options?: { timeout?: number }) {
+    this.assertPoweredOn();
+    if (this.links.has(id)) {
+      if (this.options.os === 'ios')
+        throw new FakeBleError('deviceAlreadyConnected');
+      await this.cancelDeviceConnection(id);
+    }
+    const link = new FakeLink(id, this.options, () => {
+      this.links.delete(id);
+      this.disconnectListeners.forEach(listener => listener(id));
+    });
+    this.links.set(id, link);
+    await link.connect(options?.timeout ?? SYSTEM_CONNECT_TIMEOUT_MS);
+  }
+
+  async cancelDeviceConnection(id: string) {
+    const link = this.links.get(id);
+    if (!link) {
+      throw new FakeBleError(
+        this.options.os === 'android'
+          ? 'deviceNotConnected'
+          : 'operationCancelled',
+      );
+    }
+    link.close(new FakeBleError('operationCancelled'));
+  }
+
+  /** Also fires after a failed connect, and after the phone's own disconnect. */
+  onDeviceDisconnected(id: string, listener: () => void) {
+    const filteredListener = (disconnectedId: string) => {
+      if (disconnectedId === id) listener();
+    };
+    this.disconnectListeners.add(filteredListener);
+    return {
+      remove: () => void this.disconnectListeners.delete(filteredListener),
+    };
+  }
+
+  async requestMTUForDevice(id: string, mtu: number) {
+    await this.getLink(id).requestMtu(mtu);
+  }
+
+  async requestConnectionPriorityForDevice(id: string, priority: number) {
+    await this.getLink(id).requestPriority(priority);
+  }
+
+  async discoverAllServicesAndCharacteristicsForDevice(id: string) {
+    await this.getLink(id).discoverServices();
+  }
+
+  async readCharacteristicForDevice(
+    id: string,
+    serviceUuid: string,
+    uuid: string,
+  ) {
+    return this.getServiceLink(id, serviceUuid).readCharacteristic(uuid);
+  }
+
+  async writeCharacteristicWithResponseForDevice(
+    id: string,
+    serviceUuid: string,
+    uuid: string,
+    value: string,
+  ) {
+    await this.getServiceLink(id, serviceUuid).writeCharacteristic(uuid, value);
+  }
+
+  /** After `remove()`, `listener` can still get values, then error 2. */
+  monitorCharacteristicForDevice(
+    id: string,
+    serviceUuid: string,
+    uuid: string,
+    listener: BleListener<BleCharacteristic>,
+  ) {
+    let isSubscribed = true;
+    const emitResult: typeof listener = (error, characteristic) => {
+      if (!isSubscribed) return;
+      if (error) isSubscribed = false;
+      listener(error, characteristic);
+    };
+    const emitError = (error: Error) => emitResult(error, null);
+
+    Promise.resolve()
+      .then(() => this.getServiceLink(id, serviceUuid))
+      .then(link =>
+        link.sendNotifications(uuid, emitResult, () => isSubscribed),
+      )
+      .catch(emitError);
+    return {
+      remove: () =>
+        void Promise.resolve(new FakeBleError('operationCancelled')).then(
+          emitError,
+        ),
+    };
+  }
+
+  private assertPoweredOn(): void {
+    const error = this.adapterState.getError();
+    if (error) throw error;
+  }
+
+  private getLink(id: string): FakeLink {
+    const link = this.links.get(id);
+    if (!link) throw new FakeBleError('deviceNotConnected');
+    return link;
+  }
+
+  private getServiceLink(id: string, serviceUuid: string): FakeLink {
+    const link = this.getLink(id);
+    if (!link.hasService(serviceUuid))
+      throw new FakeBleError('serviceNotFound');
+    return link;
+  }
+}

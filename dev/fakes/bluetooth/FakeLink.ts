@@ -1,0 +1,158 @@
+import {
+  type BleCharacteristic,
+  type BleListener,
+  HIGH_CONNECTION_PRIORITY,
+  SERVICE_UUID,
+} from '@haulfinch/tag-client';
+
+import { fakeBase64 } from './fakeBase64';
+import { FakeBleError } from './FakeBleError';
+import type { FakeTag } from './FakeTag';
+import {
+  ANDROID_HIGH_PRIORITY_INTERVAL_MS,
+  ANDROID_MAX_MTU,
+  type FakeRadioOptions,
+  getPeripheralId,
+  getTagsInRange,
+  LINK_PARAMETERS,
+  scheduleTask,
+} from './linkModel';
+
+const CONNECT_DELAY_MS = 300;
+const REQUEST_INTERVAL_COUNT = 2;
+const DISCOVERY_INTERVAL_COUNT = 10;
+const ATT_HEADER_LENGTH = 3;
+const MAX_ATTRIBUTE_LENGTH = 512;
+
+/** One connection between the phone and a tag. */
+export class FakeLink {
+  private readonly parameters: (typeof LINK_PARAMETERS)['android'];
+  private readonly pendingWaits = new Set<(error: Error) => void>();
+  private closeError: Error | null = null;
+  private isDiscovered = false;
+
+  constructor(
+    private readonly peripheralId: string,
+    private readonly options: FakeRadioOptions,
+    private readonly onClose: () => void,
+  ) {
+    this.parameters = { ...LINK_PARAMETERS[options.os] };
+  }
+
+  async connect(timeoutMs: number): Promise<void> {
+    for (
+      let remainingMs = timeoutMs;
+      remainingMs > 0;
+      remainingMs -= CONNECT_DELAY_MS
+    ) {
+      await this.waitForDelay(Math.min(CONNECT_DELAY_MS, remainingMs));
+      if (this.findTag()) return;
+    }
+    const error = new FakeBleError(
+      this.options.os === 'android'
+        ? 'operationCancelled'
+        : 'operationTimedOut',
+    );
+    this.close(error);
+    throw error;
+  }
+
+  /** Rejects every pending call with `error`. */
+  close(error: Error): void {
+    if (this.closeError) return;
+    this.closeError = error;
+    this.pendingWaits.forEach(rejectWait => rejectWait(error));
+    this.onClose();
+  }
+
+  async requestMtu(mtu: number): Promise<void> {
+    if (this.options.os === 'ios') return;
+    await this.waitForIntervals(REQUEST_INTERVAL_COUNT);
+    this.parameters.mtu = Math.min(mtu, ANDROID_MAX_MTU);
+  }
+
+  async requestPriority(priority: number): Promise<void> {
+    if (this.options.os === 'ios') return;
+    await this.waitForIntervals(REQUEST_INTERVAL_COUNT);
+    this.parameters.intervalMs =
+      priority === HIGH_CONNECTION_PRIORITY
+        ? ANDROID_HIGH_PRIORITY_INTERVAL_MS
+        : LINK_PARAMETERS.android.intervalMs;
+  }
+
+  async discoverServices(): Promise<void> {
+    await this.waitForIntervals(DISCOVERY_INTERVAL_COUNT);
+    this.isDiscovered = true;
+  }
+
+  hasService(serviceUuid: string): boolean {
+    return this.isDiscovered && serviceUuid === SERVICE_UUID;
+  }
+
+  async readCharacteristic(uuid: string): Promise<BleCharacteristic> {
+    const tag = await this.waitForIntervals(REQUEST_INTERVAL_COUNT);
+    return { value: fakeBase64.encode(tag.readCharacteristic(uuid)) };
+  }
+
+  /** The link can drop between the tag's write and its response. */
+  async writeCharacteristic(uuid: string, base64Value: string): Promise<void> {
+    const bytes = fakeBase64.decode(base64Value);
+    if (bytes.length > MAX_ATTRIBUTE_LENGTH) {
+      throw new FakeBleError('characteristicWriteFailed');
+    }
+    const tag = await this.waitForIntervals(1);
+    tag.writeCharacteristic(uuid, bytes);
+    await this.waitForIntervals(1);
+  }
+
+  /** Never resolves: rejects when the link closes or the tag refuses. */
+  async sendNotifications(
+    uuid: string,
+    listener: BleListener<BleCharacteristic>,
+    isSubscribed: () => boolean,
+  ): Promise<never> {
+    const tag = await this.waitForIntervals(1);
+    const { mtu, notificationsPerInterval } = this.parameters;
+    const notifications = tag.getNotifications(uuid, mtu - ATT_HEADER_LENGTH);
+    for (let index = 0; isSubscribed(); index++) {
+      if (index % notificationsPerInterval === 0)
+        await this.waitForIntervals(1);
+      const next = notifications.next();
+      if (next.done) break;
+      listener(null, { value: fakeBase64.encode(next.value) });
+    }
+    if (this.closeError) throw this.closeError;
+    return new Promise((_resolve, reject) => this.pendingWaits.add(reject));
+  }
+
+  /** Resolves with the tag, or drops the link if the tag is out of range. */
+  private async waitForIntervals(intervalCount: number): Promise<FakeTag> {
+    await this.waitForDelay(intervalCount * this.parameters.intervalMs);
+    const tag = this.findTag();
+    if (tag) return tag;
+    const error = new FakeBleError('deviceDisconnected');
+    this.close(error);
+    throw error;
+  }
+
+  private waitForDelay(delayMs: number): Promise<void> {
+    if (this.closeError) return Promise.reject(this.closeError);
+    return new Promise((resolve, reject) => {
+      const rejectWait = (error: Error) => {
+        cancelTask();
+        reject(error);
+      };
+      const cancelTask = scheduleTask(this.options, delayMs, () => {
+        this.pendingWaits.delete(rejectWait);
+        resolve();
+      });
+      this.pendingWaits.add(rejectWait);
+    });
+  }
+
+  private findTag(): FakeTag | undefined {
+    return getTagsInRange(this.options).find(
+      tag => getPeripheralId(tag, this.options) === this.peripheralId,
+    );
+  }
+}

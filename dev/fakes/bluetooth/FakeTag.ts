@@ -1,0 +1,121 @@
+import {
+  accelerationSchema,
+  type TagConfiguration,
+  tagConfigurationSchema,
+} from '@haulfinch/data';
+import {
+  CALIBRATION_UUID,
+  CONFIG_UUID,
+  EVENTS_UUID,
+  INFO_UUID,
+  MODEL_NAMES,
+  type Unsubscribe,
+} from '@haulfinch/tag-client';
+
+import { decodeJson, encodeEventStream, encodeJson } from './encoding';
+import { FakeBleError } from './FakeBleError';
+import {
+  createDefaultState,
+  type FakeTagEvent,
+  type FakeTagState,
+} from './FakeTagState';
+
+type WriteListener = (changes: Partial<FakeTagState>) => void;
+
+/** A tag's firmware: its state and its GATT characteristics. */
+export class FakeTag {
+  state: FakeTagState;
+  private readonly writeListeners = new Set<WriteListener>();
+
+  constructor(state: Partial<FakeTagState> & { deviceId: string }) {
+    this.state = createDefaultState(state.deviceId);
+    this.update(state);
+  }
+
+  update(changes: Partial<FakeTagState>): void {
+    const { configuration, events } = changes;
+    this.state = { ...this.state, ...changes };
+    if (configuration) this.state.configuration = roundToFloat32(configuration);
+    // `logEvent` appends in place, which must not change the caller's array.
+    if (events) this.state.events = [...events];
+  }
+
+  logEvent({
+    sensor,
+    value,
+    ts = Math.floor(Date.now() / 1000),
+  }: Pick<FakeTagEvent, 'sensor' | 'value'> & { ts?: number }): void {
+    const { events, configuration, hasViolation } = this.state;
+    events.push({ seq: (events.at(-1)?.seq ?? 0) + 1, sensor, value, ts });
+
+    const threshold = configuration?.thresholds[sensor];
+    const float32Value = Math.fround(value);
+    const isViolation =
+      threshold?.enabled === true &&
+      (float32Value < (threshold.min ?? -Infinity) ||
+        float32Value > (threshold.max ?? Infinity));
+    this.update({ hasViolation: hasViolation || isViolation });
+  }
+
+  /** Reports the fields that a phone's GATT write changed. */
+  onWrite(listener: WriteListener): Unsubscribe {
+    this.writeListeners.add(listener);
+    return () => {
+      this.writeListeners.delete(listener);
+    };
+  }
+
+  readCharacteristic(uuid: string): Uint8Array {
+    const { configuration, firmware, modelCode, operatingHours } = this.state;
+    if (uuid === CONFIG_UUID) return encodeJson(configuration ?? {});
+    if (uuid !== INFO_UUID) throw new FakeBleError('characteristicReadFailed');
+    return encodeJson({
+      fw: firmware,
+      model: MODEL_NAMES[modelCode] ?? `T-${modelCode}00`,
+      opHours: operatingHours,
+    });
+  }
+
+  writeCharacteristic(uuid: string, bytes: Uint8Array): void {
+    const changes = parseWrite(uuid, bytes);
+    if (!changes) throw new FakeBleError('characteristicWriteFailed');
+    this.update(changes);
+    this.writeListeners.forEach(listener => listener(changes));
+  }
+
+  getNotifications(uuid: string, payloadLength: number): Iterator<Uint8Array> {
+    if (uuid !== EVENTS_UUID) {
+      throw new FakeBleError('characteristicNotifyChangeFailed');
+    }
+    return encodeEventStream(this.state, payloadLength);
+  }
+}
+
+/** Returns null for a read-only characteristic or an invalid payload. */
+function parseWrite(
+  uuid: string,
+  bytes: Uint8Array,
+): Partial<FakeTagState> | null {
+  try {
+    const payload = decodeJson(bytes);
+    if (uuid === CALIBRATION_UUID) {
+      return { calibration: accelerationSchema.parse(payload) };
+    }
+    if (uuid !== CONFIG_UUID) return null;
+    const configuration = roundToFloat32(tagConfigurationSchema.parse(payload));
+    return { configuration, hasViolation: false };
+  } catch {
+    return null;
+  }
+}
+
+function roundToFloat32({
+  thresholds,
+  loggingIntervalS,
+}: TagConfiguration): TagConfiguration {
+  return JSON.parse(
+    JSON.stringify({ thresholds, loggingIntervalS }),
+    (_key, value: unknown) =>
+      typeof value === 'number' ? Math.fround(value) : value,
+  );
+}

@@ -1,0 +1,61 @@
+import type { OperatingSystem } from '@haulfinch/tag-client';
+
+import type { FakeTag } from './FakeTag';
+
+export interface FakeRadioOptions {
+  os: OperatingSystem;
+  getTags(): readonly FakeTag[];
+  /** Seeds the RSSI noise and, on iOS, the phone's `peripheralId`s. */
+  seed?: number;
+  /** Removes the link delays, for tests on real timers. */
+  isInstant?: boolean;
+}
+
+const MIN_RSSI_DBM = -100;
+
+export const LINK_PARAMETERS = {
+  android: { intervalMs: 45, notificationsPerInterval: 6, mtu: 23 },
+  ios: { intervalMs: 30, notificationsPerInterval: 5, mtu: 185 },
+};
+export const ANDROID_MAX_MTU = 247;
+export const ANDROID_HIGH_PRIORITY_INTERVAL_MS = 15;
+
+const MIN_DISTANCE_M = 0.1;
+
+export function getMeanRssiDbm({ state }: FakeTag): number {
+  return -59 - 24 * Math.log10(Math.max(state.distanceM, MIN_DISTANCE_M));
+}
+
+export function getTagsInRange(options: FakeRadioOptions): FakeTag[] {
+  return options.getTags().filter(tag => getMeanRssiDbm(tag) >= MIN_RSSI_DBM);
+}
+
+/** A MAC address on Android, and a UUID that differs per phone on iOS. */
+export function getPeripheralId(
+  { state }: FakeTag,
+  { os, seed = 0 }: FakeRadioOptions,
+): string {
+  const octets = (state.deviceId.match(/../g) ?? []).reverse();
+  if (os === 'android') return octets.join(':');
+  const prefix = (seed >>> 0).toString(16).toUpperCase().padStart(8, '0');
+  return `${prefix}-0000-4000-8000-${octets.join('')}`;
+}
+
+/** Returns a cancel function. With `isInstant` the delay is one microtask. */
+export function scheduleTask(
+  { isInstant }: FakeRadioOptions,
+  delayMs: number,
+  task: () => void,
+): () => void {
+  if (!isInstant) {
+    const timer = setTimeout(task, delayMs);
+    return () => clearTimeout(timer);
+  }
+  let isCancelled = false;
+  void Promise.resolve().then(() => {
+    if (!isCancelled) task();
+  });
+  return () => {
+    isCancelled = true;
+  };
+}
