@@ -21,7 +21,7 @@ export interface FakeServicesOptions {
   /** Ignored on iOS. */
   androidApiLevel?: number;
   serverUrl: string;
-  getTags: () => FakeTag[];
+  getTags: () => readonly FakeTag[];
   transports: Transports;
   /** Skips the simulated latency of the Bluetooth link. */
   isInstantLink?: boolean;
