@@ -2,7 +2,10 @@ import { AppState, type AppStateStatus } from 'react-native';
 
 import type { AppLifecycle } from '@app/services/types';
 
-/** iOS reports `inactive` while a system dialog covers the app. */
+/**
+ * iOS reports `inactive` while a system dialog covers the app. Android has no
+ * such state: its permission dialogs report `background`.
+ */
 function isForegroundState(state: AppStateStatus): boolean {
   return state !== 'background';
 }

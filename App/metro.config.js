@@ -1,0 +1,8 @@
+const path = require('node:path');
+
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // The other workspaces and the hoisted node_modules are in the repository root.
+  watchFolders: [path.join(__dirname, '..')],
+});
