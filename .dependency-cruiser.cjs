@@ -38,7 +38,7 @@ const SHIPPED_CODE = '^(App/(index\\.js|app/)|Data/lib/|packages/[^/]+/src/)';
 const TEST_FILE = '\\.test\\.tsx?$';
 const FEATURES = '^App/app/features/';
 const ADAPTERS = '^App/app/modules/';
-const REACT_PACKAGES = 'node_modules/(@[^/]+/)?@?react';
+const REACT_PACKAGES = 'node_modules/@?react';
 
 function getFeaturePath(feature) {
   return `${FEATURES}${feature}/`;
@@ -110,7 +110,8 @@ const workspaceRules = [
 const appRules = [
   {
     name: 'device-library-only-in-modules',
-    from: { path: SHIPPED_CODE, pathNot: [ADAPTERS] },
+    // The entry point loads the native polyfills before anything else.
+    from: { path: SHIPPED_CODE, pathNot: [ADAPTERS, '^App/index\\.js'] },
     to: {
       path: DEVICE_LIBRARIES.map(name => `node_modules/${name}/`),
       dependencyTypesNot: ['type-only'],
