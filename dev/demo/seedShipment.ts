@@ -1,0 +1,96 @@
+import type { AxiosInstance } from 'axios';
+
+import {
+  type CreateTagBody,
+  type EventInput,
+  getEventPosition,
+  type Page,
+  type ProfileTemplate,
+  SECOND_MS,
+  type Tag,
+  tagConfigurationSchema,
+} from '@haulfinch/data';
+
+import { FakeTag } from '../fakes/bluetooth';
+import { getRoutePosition } from './demoRoute';
+import type { DemoShipment } from './demoShipments';
+import {
+  generateEvents,
+  generateFixes,
+  getTimestampAtAge,
+} from './generateHistory';
+
+const FIRMWARE = '2.4.1';
+const OPERATING_HOURS_PER_BATTERY_PCT = 58;
+
+/** Uploads the shipment's history, and returns the fake tag that holds its log. */
+export async function seedShipment(
+  api: AxiosInstance,
+  shipment: DemoShipment,
+  nowMs: number,
+): Promise<FakeTag> {
+  const tag = await registerTag(api, shipment, nowMs);
+  const events = generateEvents(shipment, nowMs);
+
+  const lastReadAt = getTimestampAtAge(shipment.lastReadAgeHours, nowMs);
+  const readPosition = getRoutePosition(shipment.lastReadAgeHours);
+  const readEvents = events
+    .filter(event => event.occurredAt <= lastReadAt)
+    .map(event => ({
+      ...event,
+      ...getEventPosition(
+        event.occurredAt,
+        readPosition,
+        Date.parse(lastReadAt),
+      ),
+    }));
+  await api.post(`/tags/${tag.id}/events`, { events: readEvents });
+  await api.post(`/tags/${tag.id}/fixes`, {
+    fixes: generateFixes(shipment, nowMs),
+  });
+  await api.patch(`/tags/${tag.id}`, { lastReadAt, lastSeenAt: lastReadAt });
+
+  return createFakeTag(shipment, tag, events);
+}
+
+async function registerTag(
+  api: AxiosInstance,
+  shipment: DemoShipment,
+  nowMs: number,
+): Promise<Tag> {
+  const { deviceId, name, batteryPct, template } = shipment;
+  const templates = await api.get<Page<ProfileTemplate>>('/templates');
+  const body: CreateTagBody = {
+    ...tagConfigurationSchema.parse(template),
+    deviceId,
+    name,
+    batteryPct,
+    model: `T-${shipment.modelCode}00`,
+    firmware: FIRMWARE,
+    operatingHours: (100 - batteryPct) * OPERATING_HOURS_PER_BATTERY_PCT,
+    profileId: templates.data.items.find(item => item.name === template.name)
+      ?.id,
+    configuredAt: getTimestampAtAge(shipment.setupAgeHours, nowMs),
+  };
+  return (await api.post<Tag>('/tags', body)).data;
+}
+
+function createFakeTag(
+  { deviceId, modelCode, batteryPct, distanceM }: DemoShipment,
+  tag: Tag,
+  events: EventInput[],
+): FakeTag {
+  const fakeTag = new FakeTag({
+    deviceId,
+    modelCode,
+    batteryPct,
+    distanceM,
+    firmware: tag.firmware,
+    operatingHours: tag.operatingHours,
+    configuration: tagConfigurationSchema.parse(tag),
+  });
+  for (const { sensor, value, occurredAt } of events) {
+    fakeTag.logEvent({ sensor, value, ts: Date.parse(occurredAt) / SECOND_MS });
+  }
+  return fakeTag;
+}

@@ -1,0 +1,13 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <title>Haulfinch</title>
+    <link rel="stylesheet" href="./fonts.css" />
+    <link rel="stylesheet" href="./phone.css" />
+  </head>
+  <body>
+    <div id="app"></div>
+    <script type="module" src="./main.tsx"></script>
+  </body>
+</html>

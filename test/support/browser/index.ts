@@ -1,0 +1,3 @@
+export type { Phone } from './openPhone';
+export { signIn } from './signIn';
+export { startBrowserEnvironment } from './startBrowserEnvironment';

@@ -1,0 +1,23 @@
+import type { Phone } from './openPhone';
+
+/** Signs in with the code from the panel's inbox, and waits for Nearby. */
+export async function signIn(
+  { app, panel }: Phone,
+  email: string,
+): Promise<void> {
+  const inbox = panel.getByRole('list', { name: 'Inbox' });
+  const previousCodes = await inbox.getByRole('strong').allTextContents();
+
+  await app.getByRole('textbox', { name: 'E-mail address' }).fill(email);
+  await app.getByRole('button', { name: 'Send code' }).click();
+
+  let newEntries = inbox.getByRole('listitem').filter({ hasText: email });
+  for (const code of previousCodes) {
+    newEntries = newEntries.filter({ hasNotText: code });
+  }
+  const code = await newEntries.getByRole('strong').first().innerText();
+
+  await app.getByRole('textbox', { name: 'Code' }).fill(code);
+  await app.getByRole('button', { name: 'Sign in' }).click();
+  await app.getByRole('heading', { name: 'Nearby' }).waitFor();
+}
