@@ -1,1 +1,2 @@
-export {};
+export * from './groupViolations';
+export type { AlertRecord, IncidentRecord } from './types';

@@ -9,11 +9,13 @@ import {
   nameSchema,
   timestampSchema,
 } from '../schemas/primitives';
+import { sensorSchema } from '../schemas/sensor';
 import {
   accelerationSchema,
   batteryPctSchema,
   deviceIdSchema,
 } from '../schemas/tag';
+import { pageQuerySchema } from './common';
 
 export const MAX_TAG_INFO_LENGTH = 40;
 
@@ -57,3 +59,9 @@ export const tagAvailabilitySchema = z.object({
   isNameAvailable: z.boolean(),
 });
 export type TagAvailability = z.infer<typeof tagAvailabilitySchema>;
+
+/** `GET /tags/:id/events` */
+export const eventPageQuerySchema = pageQuerySchema.extend({
+  sensor: sensorSchema.optional(),
+});
+export type EventPageQuery = z.infer<typeof eventPageQuerySchema>;

@@ -1,0 +1,65 @@
+import helmet from '@fastify/helmet';
+import Fastify, { type FastifyInstance } from 'fastify';
+import {
+  serializerCompiler,
+  validatorCompiler,
+} from 'fastify-type-provider-zod';
+
+import type { Database } from './database/createDatabase';
+import { alertRoutes } from './features/alerts/routes';
+import { requireSession } from './features/auth/requireSession';
+import { sessionRoutes, signInRoutes } from './features/auth/routes';
+import type { SignInLimits } from './features/auth/signInLimiter';
+import { eventRoutes } from './features/events/routes';
+import { fixRoutes } from './features/fixes/routes';
+import { healthRoutes } from './features/health/routes';
+import type { PushSender } from './features/push/PushSender';
+import { pushRoutes } from './features/push/routes';
+import { tagRoutes } from './features/tags/routes';
+import { templateRoutes } from './features/templates/routes';
+import { timelineRoutes } from './features/timeline/routes';
+import { handleError, handleUnknownRoute } from './http/errors';
+import type { Mailer } from './mail/Mailer';
+
+interface ServerOptions {
+  database: Database;
+  mailer: Mailer;
+  pushSender: PushSender;
+  logLevel: string;
+  signInLimits?: SignInLimits;
+}
+
+export function buildServer({
+  database,
+  mailer,
+  pushSender,
+  logLevel,
+  signInLimits,
+}: ServerOptions): FastifyInstance {
+  const server = Fastify({
+    // PostgreSQL's error detail quotes row values, such as positions.
+    logger: { level: logLevel, redact: ['err.detail'] },
+    frameworkErrors: handleError,
+  });
+  server.setValidatorCompiler(validatorCompiler);
+  server.setSerializerCompiler(serializerCompiler);
+  server.setErrorHandler(handleError);
+  server.setNotFoundHandler(handleUnknownRoute);
+  server.register(helmet);
+
+  server.register(healthRoutes, { database });
+  server.register(signInRoutes, { database, mailer, signInLimits });
+  server.register(pushRoutes, { database, pushSender });
+
+  server.register(async authenticated => {
+    requireSession(authenticated, database);
+    authenticated.register(sessionRoutes, { database });
+    authenticated.register(tagRoutes, { database });
+    authenticated.register(eventRoutes, { database });
+    authenticated.register(fixRoutes, { database });
+    authenticated.register(timelineRoutes, { database });
+    authenticated.register(templateRoutes, { database });
+    authenticated.register(alertRoutes, { database });
+  });
+  return server;
+}

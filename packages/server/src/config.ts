@@ -1,0 +1,72 @@
+import { z } from 'zod';
+
+import type { SignInLimits } from './features/auth/signInLimiter';
+
+export interface ServerConfig {
+  databaseUrl: string;
+  smtpUrl: string;
+  mailFrom: string;
+  host: string;
+  /** 0 selects a free port. */
+  port: number;
+  logLevel: string;
+  signInLimits?: SignInLimits;
+}
+
+const PORT_MESSAGE = 'must be an integer in [0, 65535]';
+
+const databaseEnvironmentSchema = z.object({
+  // Not z.url(): the URL of a Unix socket connection has no host.
+  DATABASE_URL: z
+    .string('must be set')
+    .regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
+});
+
+const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
+  SMTP_URL: z.url({
+    protocol: /^smtps?$/,
+    error: 'must be an smtp:// or smtps:// URL',
+  }),
+  MAIL_FROM: z
+    .string('must be set')
+    .includes('@', 'must contain an e-mail address'),
+  HOST: z.string().min(1, 'must not be empty').default('127.0.0.1'),
+  PORT: z.coerce
+    .number(PORT_MESSAGE)
+    .int(PORT_MESSAGE)
+    .min(0)
+    .max(65_535)
+    .default(3000),
+  LOG_LEVEL: z
+    .enum(['silent', 'error', 'warn', 'info', 'debug'])
+    .default('info'),
+});
+
+export function readServerConfig(environment: NodeJS.ProcessEnv): ServerConfig {
+  const settings = parseEnvironment(serverEnvironmentSchema, environment);
+  return {
+    databaseUrl: settings.DATABASE_URL,
+    smtpUrl: settings.SMTP_URL,
+    mailFrom: settings.MAIL_FROM,
+    host: settings.HOST,
+    port: settings.PORT,
+    logLevel: settings.LOG_LEVEL,
+  };
+}
+
+export function readDatabaseUrl(environment: NodeJS.ProcessEnv): string {
+  return parseEnvironment(databaseEnvironmentSchema, environment).DATABASE_URL;
+}
+
+/** The error omits the values, since the URLs can contain passwords. */
+function parseEnvironment<Settings>(
+  schema: z.ZodType<Settings>,
+  environment: NodeJS.ProcessEnv,
+): Settings {
+  const result = schema.safeParse(environment);
+  if (result.success) return result.data;
+  const issues = result.error.issues.map(
+    ({ path, message }) => `${path.join('.')}: ${message}`,
+  );
+  throw new Error(issues.join('; '));
+}

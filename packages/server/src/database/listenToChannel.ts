@@ -1,0 +1,49 @@
+import { SECOND_MS } from '@haulfinch/data';
+import pg from 'pg';
+
+import type { Database } from './createDatabase';
+
+const RECONNECT_DELAY_MS = SECOND_MS;
+
+interface ChannelHandlers {
+  onNotification(payload: string): void;
+  /** Runs after each connect. Notifications sent before it were lost. */
+  onListening(): void;
+  onError(error: unknown): void;
+}
+
+/** Holds a `LISTEN` connection until the returned function is called. */
+export async function listenToChannel(
+  database: Database,
+  channel: string,
+  { onNotification, onListening, onError }: ChannelHandlers,
+): Promise<() => Promise<void>> {
+  let client: pg.Client;
+  let reconnectTimer: NodeJS.Timeout | undefined;
+
+  function scheduleReconnect() {
+    reconnectTimer = setTimeout(connectClient, RECONNECT_DELAY_MS);
+  }
+
+  async function connectClient() {
+    client = new pg.Client({ ...database.pool.options, keepAlive: true });
+    client.on('notification', ({ payload = '' }) => onNotification(payload));
+    client.on('error', onError);
+    client.once('end', scheduleReconnect);
+    try {
+      await client.connect();
+      await client.query(`LISTEN ${pg.escapeIdentifier(channel)}`);
+      onListening();
+    } catch (error) {
+      onError(error);
+      await client.end();
+    }
+  }
+
+  await connectClient();
+  return async () => {
+    clearTimeout(reconnectTimer);
+    client.off('end', scheduleReconnect);
+    await client.end();
+  };
+}

@@ -1,0 +1,22 @@
+import { Migrator } from 'kysely';
+
+import type { Database } from './createDatabase';
+import * as accounts from './migrations/001-accounts';
+import * as tags from './migrations/002-tags';
+import * as alerts from './migrations/003-alerts';
+
+const MIGRATIONS = {
+  '001-accounts': accounts,
+  '002-tags': tags,
+  '003-alerts': alerts,
+};
+
+/** Holds an advisory lock, so several processes can start together. */
+export async function migrateToLatest(database: Database): Promise<void> {
+  const migrator = new Migrator({
+    db: database,
+    provider: { getMigrations: async () => MIGRATIONS },
+  });
+  const { error } = await migrator.migrateToLatest();
+  if (error) throw error;
+}

@@ -1,0 +1,113 @@
+import { type Kysely, sql } from 'kysely';
+
+export async function up(database: Kysely<unknown>): Promise<void> {
+  await sql`
+    CREATE TYPE sensor AS ENUM
+      ('tempC', 'humidityPct', 'shockG', 'tiltDeg', 'lightLux');
+    CREATE TYPE tag_condition AS ENUM ('ok', 'warning', 'violation', 'unknown');
+
+    CREATE TABLE templates (
+      id uuid PRIMARY KEY,
+      org_id uuid NOT NULL REFERENCES organisations,
+      name text NOT NULL,
+      name_key text NOT NULL,
+      description text NOT NULL,
+      thresholds jsonb NOT NULL,
+      logging_interval_s integer NOT NULL,
+      created_at timestamptz(3) NOT NULL,
+      updated_at timestamptz(3) NOT NULL,
+      UNIQUE (org_id, name_key)
+    );
+
+    CREATE TABLE tags (
+      id uuid PRIMARY KEY,
+      org_id uuid NOT NULL REFERENCES organisations,
+      device_id text NOT NULL UNIQUE,
+      name text NOT NULL,
+      name_key text NOT NULL,
+      model text NOT NULL,
+      firmware text NOT NULL,
+      battery_pct integer NOT NULL,
+      operating_hours integer NOT NULL,
+      profile_id uuid REFERENCES templates ON DELETE SET NULL,
+      thresholds jsonb NOT NULL,
+      logging_interval_s integer NOT NULL,
+      configured_at timestamptz(3) NOT NULL,
+      calibration jsonb,
+      condition tag_condition NOT NULL,
+      condition_event jsonb,
+      last_read_at timestamptz(3),
+      last_seen_at timestamptz(3) NOT NULL,
+      last_lat float8,
+      last_lng float8,
+      last_position_at timestamptz(3),
+      sequence_epoch integer NOT NULL,
+      setup_tag_seq bigint,
+      stored_seq_ranges jsonb NOT NULL,
+      highest_seq_occurred_at timestamptz(3),
+      created_by uuid NOT NULL REFERENCES users,
+      created_at timestamptz(3) NOT NULL,
+      revision integer NOT NULL,
+      CONSTRAINT tags_name_unique UNIQUE (org_id, name_key)
+    );
+    CREATE INDEX ON tags (org_id, created_at, id);
+
+    -- No foreign keys: each costs a lookup per inserted row, and the only
+    -- writer holds the lock on the tag.
+    CREATE TABLE events (
+      id uuid PRIMARY KEY,
+      org_id uuid NOT NULL,
+      tag_id uuid NOT NULL,
+      read_by uuid NOT NULL,
+      sensor sensor NOT NULL,
+      sequence_epoch integer NOT NULL,
+      tag_seq bigint NOT NULL,
+      occurred_at timestamptz(3) NOT NULL,
+      value float8 NOT NULL,
+      threshold_min float8,
+      threshold_max float8,
+      lat float8,
+      lng float8,
+      is_violation boolean NOT NULL,
+      has_invalid_clock boolean NOT NULL,
+      forwarded boolean NOT NULL DEFAULT false,
+      UNIQUE (tag_id, sequence_epoch, tag_seq)
+    );
+    CREATE INDEX ON events (tag_id, sensor, occurred_at, id);
+
+    CREATE TABLE fixes (
+      id uuid NOT NULL,
+      org_id uuid NOT NULL,
+      tag_id uuid NOT NULL REFERENCES tags ON DELETE CASCADE,
+      lat float8 NOT NULL,
+      lng float8 NOT NULL,
+      accuracy_m float8 NOT NULL,
+      recorded_at timestamptz(3) NOT NULL,
+      reported_by uuid NOT NULL REFERENCES users,
+      PRIMARY KEY (tag_id, id)
+    );
+    CREATE INDEX ON fixes (tag_id, recorded_at, id);
+
+    CREATE TABLE configuration_changes (
+      id uuid PRIMARY KEY,
+      org_id uuid NOT NULL,
+      tag_id uuid NOT NULL REFERENCES tags ON DELETE CASCADE,
+      previous_configuration jsonb,
+      configuration jsonb NOT NULL,
+      changed_by_email text NOT NULL,
+      occurred_at timestamptz(3) NOT NULL
+    );
+    CREATE INDEX ON configuration_changes (tag_id, occurred_at, id);
+
+    CREATE TABLE condition_changes (
+      id uuid PRIMARY KEY,
+      org_id uuid NOT NULL,
+      tag_id uuid NOT NULL REFERENCES tags ON DELETE CASCADE,
+      cause_id uuid NOT NULL,
+      previous_condition tag_condition NOT NULL,
+      condition tag_condition NOT NULL,
+      occurred_at timestamptz(3) NOT NULL
+    );
+    CREATE INDEX ON condition_changes (tag_id, occurred_at, cause_id);
+  `.execute(database);
+}

@@ -1,0 +1,102 @@
+import {
+  currentUserSchema,
+  formatDuration,
+  MINUTE_MS,
+  requestCodeBodySchema,
+  SECOND_MS,
+  verifyCodeBodySchema,
+  verifyCodeResponseSchema,
+} from '@haulfinch/data';
+
+import { HttpError } from '../../http/errors';
+import type { RoutePlugin } from '../../http/RoutePlugin';
+import type { Mailer } from '../../mail/Mailer';
+import { getOrganisation } from '../accounts/queries';
+import { createSession, deleteSession } from './sessions';
+import {
+  createSignInMail,
+  issueSignInCode,
+  redeemSignInCode,
+} from './signInCodes';
+import { createSignInLimiter, type SignInLimits } from './signInLimiter';
+
+export const signInRoutes: RoutePlugin<{
+  mailer: Mailer;
+  signInLimits?: SignInLimits;
+}> = async (server, { database, mailer, signInLimits }) => {
+  const limiter = createSignInLimiter(database, signInLimits);
+
+  server.post(
+    '/auth/code',
+    { schema: { body: requestCodeBodySchema } },
+    async (request, reply) => {
+      const { email } = request.body;
+      const refusal = await limiter.countRequest(email, request.ip);
+      if (refusal) {
+        const waitMinutes = Math.ceil(refusal.waitMs / MINUTE_MS);
+        const waitS = (waitMinutes * MINUTE_MS) / SECOND_MS;
+        reply.header('Retry-After', waitS);
+        throw new HttpError(429, {
+          code: 'tooManyCodes',
+          message: `Too many codes were requested. Try again in ${formatDuration(waitS)}.`,
+        });
+      }
+
+      const code = await issueSignInCode(database, email);
+      if (code) {
+        // Not awaited: SMTP's delay or failure would reveal that the account exists.
+        mailer
+          .sendMail(createSignInMail(email, code))
+          .catch((error: NodeJS.ErrnoException) => {
+            // The error's message can quote the recipient's address.
+            request.log.error(
+              { errorCode: error.code },
+              'Sending a sign-in code over SMTP failed',
+            );
+          });
+      }
+      return reply.code(204).send();
+    },
+  );
+
+  server.post(
+    '/auth/verify',
+    {
+      schema: {
+        body: verifyCodeBodySchema,
+        response: { 200: verifyCodeResponseSchema },
+      },
+    },
+    async ({ body }) => {
+      const user = await redeemSignInCode(database, body);
+      if (!user) {
+        throw new HttpError(401, {
+          code: 'invalidCode',
+          message:
+            'That code is wrong or has expired. Check it, or ask for a new one.',
+        });
+      }
+      return { token: await createSession(database, user), user };
+    },
+  );
+};
+
+export const sessionRoutes: RoutePlugin = async (server, { database }) => {
+  // Sign-out has no body, but HTTP clients still label it with a content type.
+  server.removeAllContentTypeParsers();
+  server.addContentTypeParser('*', { parseAs: 'buffer' }, async () => null);
+
+  server.post('/auth/sign-out', async ({ session }, reply) => {
+    await deleteSession(database, session);
+    return reply.code(204).send();
+  });
+
+  server.get(
+    '/me',
+    { schema: { response: { 200: currentUserSchema } } },
+    async ({ session: { user } }) => ({
+      ...user,
+      organisation: await getOrganisation(database, user.orgId),
+    }),
+  );
+};

@@ -1,0 +1,53 @@
+import { getGroupingRange, groupViolations } from '@haulfinch/data';
+import { v7 as createId } from 'uuid';
+
+import { enqueueDeliveries } from './enqueueDeliveries';
+import type { BatchEvent, IngestContext } from './types';
+import { upsertAlerts } from './upsertAlerts';
+import { upsertIncidents } from './upsertIncidents';
+
+export async function raiseAlerts(
+  context: IngestContext,
+  insertedEvents: readonly BatchEvent[],
+): Promise<void> {
+  const violations = insertedEvents.filter(event => event.isViolation);
+  if (violations.length === 0) return;
+
+  const { transaction, tag, nowMs } = context;
+  const { loggingIntervalS } = tag;
+  const { from, to } = getGroupingRange(violations, loggingIntervalS, nowMs);
+  const scope = {
+    orgId: tag.orgId,
+    tagId: tag.id,
+    configuredAt: tag.configuredAt,
+  };
+
+  const storedAlerts = await transaction
+    .selectFrom('alerts')
+    .selectAll()
+    .where(({ and }) => and(scope))
+    .where('occurredAt', '>=', from)
+    .where('occurredAt', '<=', to)
+    // Receipts lock alerts in the same order, which prevents a deadlock.
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+  const storedIncidents = await transaction
+    .selectFrom('incidents')
+    .selectAll()
+    .where(({ and }) => and(scope))
+    .where('endedAt', '>=', from)
+    .where('startedAt', '<=', to)
+    .execute();
+
+  const { incidents, alerts, openedAlerts } = groupViolations(violations, {
+    storedAlerts,
+    storedIncidents,
+    loggingIntervalS,
+    nowMs,
+    createId,
+  });
+  await upsertIncidents(context, incidents);
+  await upsertAlerts(context, alerts);
+  await enqueueDeliveries(context, openedAlerts);
+}

@@ -1,0 +1,52 @@
+import {
+  batchResponseSchema,
+  createPageSchema,
+  eventInputSchema,
+  eventPageQuerySchema,
+  idParamsSchema,
+  parseBatch,
+  sensorEventSchema,
+  uploadEventsBodySchema,
+} from '@haulfinch/data';
+
+import type { RoutePlugin } from '../../http/RoutePlugin';
+import { getTag } from '../tags/queries';
+import { ingestEvents } from './ingest/ingestEvents';
+import { listEvents } from './queries';
+
+export const eventRoutes: RoutePlugin = async (server, { database }) => {
+  server.post(
+    '/tags/:id/events',
+    {
+      schema: {
+        params: idParamsSchema,
+        body: uploadEventsBodySchema,
+        response: { 200: batchResponseSchema },
+      },
+    },
+    async ({ session, params, body }) => {
+      const { accepted, rejected } = parseBatch(eventInputSchema, body.events);
+      const result = await ingestEvents(database, session.user, {
+        tagId: params.id,
+        sequenceEpoch: body.sequenceEpoch,
+        events: accepted,
+      });
+      return { ...result, rejected };
+    },
+  );
+
+  server.get(
+    '/tags/:id/events',
+    {
+      schema: {
+        params: idParamsSchema,
+        querystring: eventPageQuerySchema,
+        response: { 200: createPageSchema(sensorEventSchema) },
+      },
+    },
+    async ({ session, params, query }) => {
+      const tag = await getTag(database, session.user.orgId, params.id);
+      return listEvents(database, tag, query);
+    },
+  );
+};

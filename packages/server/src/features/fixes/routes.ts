@@ -1,0 +1,33 @@
+import {
+  batchResponseSchema,
+  fixInputSchema,
+  idParamsSchema,
+  parseBatch,
+  uploadFixesBodySchema,
+} from '@haulfinch/data';
+
+import type { RoutePlugin } from '../../http/RoutePlugin';
+import { storeFixes } from './storeFixes';
+
+export const fixRoutes: RoutePlugin = async (server, { database }) => {
+  server.post(
+    '/tags/:id/fixes',
+    {
+      schema: {
+        params: idParamsSchema,
+        body: uploadFixesBodySchema,
+        response: { 200: batchResponseSchema },
+      },
+    },
+    async ({ session, params, body }) => {
+      const { accepted, rejected } = parseBatch(fixInputSchema, body.fixes);
+      const result = await storeFixes(
+        database,
+        session.user,
+        params.id,
+        accepted,
+      );
+      return { ...result, rejected };
+    },
+  );
+};

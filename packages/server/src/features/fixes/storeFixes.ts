@@ -1,0 +1,48 @@
+import {
+  applyPosition,
+  type BatchResponse,
+  clampToPresent,
+  type FixInput,
+  type User,
+} from '@haulfinch/data';
+import { v7 as createId } from 'uuid';
+
+import type { Database } from '../../database/createDatabase';
+import { lockTag, saveTag } from '../tags/queries';
+
+export function storeFixes(
+  database: Database,
+  user: User,
+  tagId: string,
+  fixes: readonly FixInput[],
+): Promise<Omit<BatchResponse, 'rejected'>> {
+  return database.transaction().execute(async transaction => {
+    let tag = await lockTag(transaction, user.orgId, tagId);
+    if (fixes.length === 0) return { insertedCount: 0, duplicateCount: 0, tag };
+
+    const nowMs = Date.now();
+    const rows = fixes.map(fix => ({
+      ...fix,
+      id: fix.id ?? createId(),
+      orgId: user.orgId,
+      tagId,
+      recordedAt: clampToPresent(fix.recordedAt, nowMs),
+      reportedBy: user.id,
+    }));
+    const insertedFixes = await transaction
+      .insertInto('fixes')
+      .values(rows)
+      .onConflict(conflict => conflict.doNothing())
+      .returning(['lat', 'lng', 'recordedAt'])
+      .execute();
+    for (const fix of insertedFixes) {
+      tag = applyPosition(tag, fix, fix.recordedAt);
+    }
+
+    return {
+      insertedCount: insertedFixes.length,
+      duplicateCount: fixes.length - insertedFixes.length,
+      tag: await saveTag(transaction, tag),
+    };
+  });
+}

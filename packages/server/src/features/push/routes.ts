@@ -1,0 +1,58 @@
+import websocket from '@fastify/websocket';
+import { PUSH_SOCKET_PATH, SECOND_MS } from '@haulfinch/data';
+
+import { listenToChannel } from '../../database/listenToChannel';
+import type { RoutePlugin } from '../../http/RoutePlugin';
+import { OUTBOX_CHANNEL } from './outboxChannel';
+import { OutboxDispatcher } from './OutboxDispatcher';
+import type { PushSender } from './PushSender';
+import { serveSocket } from './serveSocket';
+import { STANDARD_CLOSE_CODES } from './socket';
+
+/** Fits a receipt for `MAX_DELIVERIES_PER_MESSAGE` deliveries. */
+const MAX_MESSAGE_BYTES = 32 * 1024;
+
+/** Covers a `LISTEN` connection that has failed without an error. */
+const POLL_INTERVAL_MS = 5 * SECOND_MS;
+
+export const pushRoutes: RoutePlugin<{ pushSender: PushSender }> = async (
+  server,
+  { database, pushSender },
+) => {
+  const dispatcher = new OutboxDispatcher(database, pushSender, server.log);
+  let stopListening: (() => Promise<void>) | undefined;
+  let pollTimer: NodeJS.Timeout | undefined;
+
+  server.addHook('onReady', async () => {
+    stopListening = await listenToChannel(database, OUTBOX_CHANNEL, {
+      onNotification: orgId => void dispatcher.dispatchToOrganisation(orgId),
+      onListening: () => void dispatcher.dispatchToAll(),
+      onError: error => server.log.warn(error, 'The LISTEN connection failed'),
+    });
+    pollTimer = setInterval(
+      () => void dispatcher.dispatchToAll(),
+      POLL_INTERVAL_MS,
+    );
+  });
+  server.addHook('onClose', async () => {
+    clearInterval(pollTimer);
+    await stopListening?.();
+  });
+
+  await server.register(websocket, {
+    options: { maxPayload: MAX_MESSAGE_BYTES },
+    // A closing handshake with an unreachable phone would delay shutdown by 30 s.
+    async preClose() {
+      for (const socket of server.websocketServer.clients) socket.terminate();
+    },
+  });
+
+  server.get(PUSH_SOCKET_PATH, { websocket: true }, async (socket, request) => {
+    try {
+      await serveSocket(database, dispatcher, socket);
+    } catch (error) {
+      request.log.warn(error, 'The push socket failed');
+      socket.close(STANDARD_CLOSE_CODES.internalError);
+    }
+  });
+};

@@ -1,0 +1,49 @@
+import {
+  PUSH_HEARTBEAT_INTERVAL_MS,
+  type PushClientMessage,
+  pushClientMessageSchema,
+  type PushServerMessage,
+} from '@haulfinch/data';
+import type { RawData, WebSocket } from 'ws';
+
+/** From RFC 6455. A phone reconnects after any of them. */
+export const STANDARD_CLOSE_CODES = {
+  normal: 1000,
+  policyViolation: 1008,
+  internalError: 1011,
+} as const;
+
+export function sendMessage(
+  socket: WebSocket,
+  message: PushServerMessage,
+  onWritten?: (error?: Error) => void,
+): void {
+  socket.send(JSON.stringify(message), onWritten);
+}
+
+export function parseMessage(data: RawData): PushClientMessage | null {
+  try {
+    return pushClientMessageSchema.parse(JSON.parse(data.toString()));
+  } catch {
+    return null;
+  }
+}
+
+/**
+ * The JSON heartbeat lets the phone detect a dead connection, and the protocol
+ * ping lets the server detect one.
+ */
+export function startHeartbeat(socket: WebSocket): void {
+  let isAwaitingPong = false;
+  const timer = setInterval(() => {
+    if (isAwaitingPong) return socket.terminate();
+    isAwaitingPong = true;
+    socket.ping();
+    sendMessage(socket, { type: 'heartbeat' });
+  }, PUSH_HEARTBEAT_INTERVAL_MS);
+
+  socket.on('pong', () => {
+    isAwaitingPong = false;
+  });
+  socket.once('close', () => clearInterval(timer));
+}

@@ -1,0 +1,152 @@
+import {
+  getNameKey,
+  type Page,
+  type PageQuery,
+  type Tag,
+  type TagAvailability,
+  type TagAvailabilityQuery,
+} from '@haulfinch/data';
+import pg from 'pg';
+
+import type { Queryable } from '../../database/createDatabase';
+import { HttpError } from '../../http/errors';
+import { applyKeyset, createPage } from '../../http/pagination';
+
+export async function listTags(
+  database: Queryable,
+  orgId: string,
+  page: PageQuery,
+): Promise<Page<Tag>> {
+  const rows = await applyKeyset(selectTags(database, orgId), page, {
+    timeColumn: 'createdAt',
+    idColumn: 'id',
+  }).execute();
+  return createPage(rows, page, row => [row.createdAt, row.id]);
+}
+
+export function getTag(
+  database: Queryable,
+  orgId: string,
+  tagId: string,
+): Promise<Tag> {
+  return selectTags(database, orgId)
+    .where('id', '=', tagId)
+    .executeTakeFirstOrThrow(createNotFoundError);
+}
+
+/** Every write to a tag or its history holds this lock until it commits. */
+export function lockTag(
+  transaction: Queryable,
+  orgId: string,
+  tagId: string,
+): Promise<Tag> {
+  return selectTags(transaction, orgId)
+    .where('id', '=', tagId)
+    .forUpdate()
+    .executeTakeFirstOrThrow(createNotFoundError);
+}
+
+export function findTagByDeviceId(
+  database: Queryable,
+  orgId: string,
+  deviceId: string,
+): Promise<Tag | undefined> {
+  return selectTags(database, orgId)
+    .where('deviceId', '=', deviceId)
+    .executeTakeFirst();
+}
+
+/** Searches all organisations, because both columns are globally unique. */
+export async function findOwnerOrgId(
+  database: Queryable,
+  column: 'id' | 'deviceId',
+  value: string,
+): Promise<string | undefined> {
+  const tag = await database
+    .selectFrom('tags')
+    .select('orgId')
+    .where(column, '=', value)
+    .executeTakeFirst();
+  return tag?.orgId;
+}
+
+export async function getTagAvailability(
+  database: Queryable,
+  orgId: string,
+  { deviceId, name }: TagAvailabilityQuery,
+): Promise<TagAvailability> {
+  const otherTagWithName = await selectTags(database, orgId)
+    .where('nameKey', '=', getNameKey(name))
+    .where('deviceId', '!=', deviceId)
+    .executeTakeFirst();
+  const isNameAvailable = !otherTagWithName;
+
+  const ownerOrgId = await findOwnerOrgId(database, 'deviceId', deviceId);
+  if (!ownerOrgId) return { deviceOwner: 'none', isNameAvailable };
+  return {
+    deviceOwner: ownerOrgId === orgId ? 'ownOrganisation' : 'otherOrganisation',
+    isNameAvailable,
+  };
+}
+
+/** Returns false if the tag's id, deviceId or name is taken. */
+export async function insertTag(
+  transaction: Queryable,
+  tag: Tag,
+): Promise<boolean> {
+  const row = await transaction
+    .insertInto('tags')
+    .values(toTagRow(tag))
+    .onConflict(conflict => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
+/** Stores the locked `tag` as its next revision, which it returns. */
+export async function saveTag(transaction: Queryable, tag: Tag): Promise<Tag> {
+  const savedTag = { ...tag, revision: tag.revision + 1 };
+  try {
+    await transaction
+      .updateTable('tags')
+      .set(toTagRow(savedTag))
+      .where('orgId', '=', tag.orgId)
+      .where('id', '=', tag.id)
+      .execute();
+  } catch (error) {
+    if (!isNameConflict(error)) throw error;
+    const message = 'Another tag already has this name';
+    throw new HttpError(409, {
+      code: 'nameTaken',
+      message,
+      fieldErrors: { name: message },
+    });
+  }
+  return savedTag;
+}
+
+function selectTags(database: Queryable, orgId: string) {
+  return database.selectFrom('tags').selectAll().where('orgId', '=', orgId);
+}
+
+function toTagRow(tag: Tag) {
+  return {
+    ...tag,
+    nameKey: getNameKey(tag.name),
+    // pg would encode an array as a PostgreSQL array, not as JSON.
+    storedSeqRanges: JSON.stringify(tag.storedSeqRanges),
+  };
+}
+
+function isNameConflict(error: unknown): boolean {
+  return (
+    error instanceof pg.DatabaseError && error.constraint === 'tags_name_unique'
+  );
+}
+
+function createNotFoundError(): HttpError {
+  return new HttpError(404, {
+    code: 'notFound',
+    message: 'This tag is not registered in your organisation.',
+  });
+}

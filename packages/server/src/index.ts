@@ -1,0 +1,7 @@
+export type { ServerConfig } from './config';
+export { createDatabase, type Database } from './database/createDatabase';
+export { migrateToLatest } from './database/migrateToLatest';
+export { createOrganisation, createUser } from './features/accounts/queries';
+export type { SignInLimits } from './features/auth/signInLimiter';
+export { createTemplate } from './features/templates/queries';
+export { type RunningServer, startServer } from './startServer';
