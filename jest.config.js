@@ -42,5 +42,7 @@ function createProject(platform) {
 
 export default {
   projects: [createProject('ios'), createProject('android')],
+  globalSetup: './test/support/server/globalSetup.mjs',
+  globalTeardown: './test/support/server/globalTeardown.mjs',
   testTimeout: 60_000,
 };
