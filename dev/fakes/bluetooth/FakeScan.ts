@@ -1,7 +1,8 @@
-import type { BleDevice, BleListener } from '@haulfinch/tag-client';
 import { uniformInt } from 'pure-rand/distribution/uniformInt';
 import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
 import type { RandomGenerator } from 'pure-rand/types/RandomGenerator';
+
+import type { BleDevice, BleListener } from '@haulfinch/tag-client';
 
 import { encodeManufacturerData } from './encoding';
 import { fakeBase64 } from './fakeBase64';

@@ -1,5 +1,6 @@
 import {
   accelerationSchema,
+  mapSensors,
   type TagConfiguration,
   tagConfigurationSchema,
 } from '@haulfinch/data';
@@ -35,7 +36,9 @@ export class FakeTag {
   update(changes: Partial<FakeTagState>): void {
     const { configuration, events } = changes;
     this.state = { ...this.state, ...changes };
-    if (configuration) this.state.configuration = roundToFloat32(configuration);
+    if (configuration) {
+      this.state.configuration = parseConfiguration(configuration);
+    }
     // `logEvent` appends in place, which must not change the caller's array.
     if (events) this.state.events = [...events];
   }
@@ -83,7 +86,7 @@ export class FakeTag {
     this.writeListeners.forEach(listener => listener(changes));
   }
 
-  getNotifications(uuid: string, payloadLength: number): Iterator<Uint8Array> {
+  getNotifications(uuid: string, payloadLength: number): Generator<Uint8Array> {
     if (uuid !== EVENTS_UUID) {
       throw new FakeBleError('characteristicNotifyChangeFailed');
     }
@@ -102,20 +105,24 @@ function parseWrite(
       return { calibration: accelerationSchema.parse(payload) };
     }
     if (uuid !== CONFIG_UUID) return null;
-    const configuration = roundToFloat32(tagConfigurationSchema.parse(payload));
+    const configuration = parseConfiguration(payload);
     return { configuration, hasViolation: false };
   } catch {
     return null;
   }
 }
 
-function roundToFloat32({
-  thresholds,
-  loggingIntervalS,
-}: TagConfiguration): TagConfiguration {
-  return JSON.parse(
-    JSON.stringify({ thresholds, loggingIntervalS }),
-    (_key, value: unknown) =>
-      typeof value === 'number' ? Math.fround(value) : value,
-  );
+/** Validates `payload`, and rounds its thresholds to 32-bit floats. */
+function parseConfiguration(payload: unknown): TagConfiguration {
+  const { thresholds, loggingIntervalS } =
+    tagConfigurationSchema.parse(payload);
+  return {
+    thresholds: mapSensors(sensor => {
+      const threshold = { ...thresholds[sensor] };
+      if (threshold.min != null) threshold.min = Math.fround(threshold.min);
+      if (threshold.max != null) threshold.max = Math.fround(threshold.max);
+      return threshold;
+    }),
+    loggingIntervalS,
+  };
 }

@@ -1,3 +1,7 @@
 export * from './BleCentral';
+export { createTagClient } from './createTagClient';
+export type { Logger, TagClientOptions } from './dependencies';
+export { parseAdvertisement } from './payloads/parseAdvertisement';
 export * from './protocol';
+export { TagError, type TagErrorCode } from './TagError';
 export type * from './types';
