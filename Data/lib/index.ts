@@ -29,6 +29,8 @@ export * from './schemas/timeline';
 export * from './schemas/user';
 export * from './text/describeConfiguration';
 export * from './text/describeMeasurement';
+export * from './text/describePosition';
 export * from './text/formatDuration';
+export * from './text/parseTypedNumber';
 export * from './text/sensorText';
 export * from './time';

@@ -1,0 +1,30 @@
+import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
+
+import type { AppDispatch, AppThunk } from '@app/redux/types';
+
+import type { ApiError, ApiResult } from './createApiClient';
+
+/** An endpoint's `query` returns a thunk, usually `sendApiRequest(…)`. */
+const dispatchRequest: BaseQueryFn<
+  AppThunk<Promise<ApiResult<unknown>>>,
+  unknown,
+  ApiError
+> = (requestThunk, { dispatch }: { dispatch: AppDispatch }) =>
+  dispatch(requestThunk);
+
+/** Each feature injects its endpoints. */
+export const baseApi = createApi({
+  baseQuery: dispatchRequest,
+  tagTypes: ['Incidents', 'TagHistory', 'Tags'],
+  refetchOnFocus: true,
+  refetchOnReconnect: true,
+  refetchOnMountOrArgChange: true,
+  endpoints: () => ({}),
+});
+
+/** The `infiniteQueryOptions` of a list with keyset pagination. */
+export const CURSOR_PAGINATION = {
+  initialPageParam: null,
+  getNextPageParam: (lastPage: { nextCursor: string | null }) =>
+    lastPage.nextCursor,
+};

@@ -1,0 +1,78 @@
+import axios, { type AxiosAdapter, type AxiosResponse } from 'axios';
+import type { z } from 'zod';
+
+import {
+  type ErrorResponse,
+  errorResponseSchema,
+  SECOND_MS,
+} from '@haulfinch/data';
+
+const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
+
+export interface ApiRequest<Data> {
+  method?: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  path: string;
+  query?: object;
+  body?: object;
+  responseSchema: z.ZodType<Data>;
+}
+
+export type ApiError =
+  /** No answer, a 5xx, or an answer that did not come from the API. */
+  | { kind: 'unreachable' }
+  | ({ kind: 'rejected'; status: number } & ErrorResponse);
+
+export type ApiResult<Data> =
+  { data: Data; error?: undefined } | { data?: undefined; error: ApiError };
+
+export interface ApiClient {
+  sendRequest<Data>(
+    target: { serverUrl: string; token?: string },
+    request: ApiRequest<Data>,
+  ): Promise<ApiResult<Data>>;
+}
+
+export const UNREACHABLE_RESULT = { error: { kind: 'unreachable' } } as const;
+
+export function createApiClient(adapter: AxiosAdapter): ApiClient {
+  return {
+    async sendRequest({ serverUrl, token }, request) {
+      try {
+        const response = await axios.request<unknown>({
+          adapter,
+          baseURL: serverUrl,
+          url: request.path,
+          method: request.method,
+          params: request.query,
+          data: request.body,
+          headers: {
+            Authorization: token && `Bearer ${token}`,
+            // `false` keeps axios from labelling an empty body as a form.
+            'Content-Type': request.body ? 'application/json' : false,
+          },
+          timeout: REQUEST_TIMEOUT_MS,
+          validateStatus: null,
+        });
+        return parseResponse(response, request.responseSchema);
+      } catch {
+        return UNREACHABLE_RESULT;
+      }
+    },
+  };
+}
+
+/** A body that fails its schema comes from a captive portal or a proxy. */
+function parseResponse<Data>(
+  { status, data }: AxiosResponse<unknown>,
+  responseSchema: z.ZodType<Data>,
+): ApiResult<Data> {
+  if (status >= 200 && status < 300) {
+    const body = responseSchema.safeParse(data);
+    return body.success ? { data: body.data } : UNREACHABLE_RESULT;
+  }
+  const errorBody = errorResponseSchema.safeParse(data);
+  if (status >= 400 && status < 500 && errorBody.success) {
+    return { error: { kind: 'rejected', status, ...errorBody.data } };
+  }
+  return UNREACHABLE_RESULT;
+}

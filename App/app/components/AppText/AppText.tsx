@@ -1,0 +1,36 @@
+import type { ComponentProps } from 'react';
+import { StyleSheet } from 'react-native';
+import { Text } from 'react-native-paper';
+
+import { type Tone, useAppTheme } from '@app/theme';
+
+type Props = ComponentProps<typeof Text> & {
+  tone?: Tone;
+  /** Gives every digit the same width, for readings and counters. */
+  isTabular?: boolean;
+};
+
+export function AppText({
+  variant = 'bodyLarge',
+  tone,
+  isTabular,
+  style,
+  ...textProps
+}: Props) {
+  const { tones } = useAppTheme();
+  return (
+    <Text
+      {...textProps}
+      variant={variant}
+      style={[
+        tone && { color: tones[tone].color },
+        isTabular && styles.tabular,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  tabular: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,2 @@
+export * from './ConfigurationFields';
+export * from './configurationForm';

@@ -1,0 +1,43 @@
+import {
+  Controller,
+  type FieldPath,
+  type FieldValues,
+  type UseControllerProps,
+} from 'react-hook-form';
+
+import { TextField, type TextFieldProps } from '@app/components/TextField';
+
+type Props<Values extends FieldValues, Output> = TextFieldProps &
+  Pick<
+    UseControllerProps<Values, FieldPath<Values>, Output>,
+    'control' | 'name' | 'rules'
+  >;
+
+/** A `TextField` bound to one string of a react-hook-form form. */
+export function FormTextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  rules,
+  ...fieldProps
+}: Props<Values, Output>) {
+  return (
+    <Controller
+      control={control}
+      name={name}
+      rules={rules}
+      render={({ field: { ref, value, onChange, onBlur }, fieldState }) => (
+        <TextField
+          {...fieldProps}
+          ref={ref}
+          value={value}
+          onChangeText={text => {
+            onChange(text);
+            fieldProps.onChangeText?.(text);
+          }}
+          onBlur={onBlur}
+          errorMessage={fieldState.error?.message}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,70 @@
+import { describeApiError, type QueryError } from '@app/api/describeApiError';
+import { EmptyState } from '@app/components/EmptyState';
+import { LoadingIndicator } from '@app/components/LoadingIndicator';
+import { Notice } from '@app/components/Notice';
+import { ScreenList, type ScreenListProps } from '@app/components/ScreenList';
+
+/** The part of an RTK Query infinite query's result that the list uses. */
+interface PagedQuery {
+  isUninitialized: boolean;
+  isFetching: boolean;
+  currentData?: unknown;
+  error?: QueryError;
+  hasNextPage: boolean;
+  fetchNextPage(): unknown;
+  refetch(): Promise<unknown>;
+}
+
+interface Props<Item> extends ScreenListProps<Item> {
+  query: PagedQuery;
+}
+
+/** A `ScreenList` with the paging, loading and error states of `query`. */
+export function PagedList<Item>({ query, header, ...listProps }: Props<Item>) {
+  const { error, isFetching, hasNextPage } = query;
+  const retryAction = { label: 'Try again', onPress: query.refetch };
+
+  function renderEmptyState() {
+    if (isFetching && !query.currentData) return <LoadingIndicator />;
+    if (!error) return listProps.emptyState;
+    return (
+      <EmptyState
+        icon="cloud-off-outline"
+        tone="muted"
+        title="Couldn't load this list"
+        message={describeApiError(error)}
+        action={retryAction}
+      />
+    );
+  }
+
+  const errorNotice = error && listProps.items.length > 0 && (
+    <Notice
+      tone="muted"
+      icon="cloud-off-outline"
+      message="This list may be incomplete"
+      detail={describeApiError(error)}
+      action={retryAction}
+    />
+  );
+
+  return (
+    <ScreenList
+      {...listProps}
+      header={
+        (header || errorNotice) && (
+          <>
+            {header}
+            {errorNotice}
+          </>
+        )
+      }
+      emptyState={renderEmptyState()}
+      footer={hasNextPage && !error ? <LoadingIndicator /> : undefined}
+      onRefresh={query.isUninitialized ? undefined : query.refetch}
+      onEndReached={
+        hasNextPage && !isFetching ? query.fetchNextPage : undefined
+      }
+    />
+  );
+}

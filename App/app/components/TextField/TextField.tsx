@@ -1,0 +1,86 @@
+import { type Ref, useState } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+
+import { AppText } from '@app/components/AppText';
+import { FONTS, MIN_TARGET_SIZE, useAppTheme } from '@app/theme';
+
+export interface TextFieldProps extends TextInputProps {
+  label: string;
+  unit?: string;
+  errorMessage?: string;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  unit,
+  errorMessage,
+  onBlur,
+  style,
+  ...inputProps
+}: TextFieldProps) {
+  const { colors } = useAppTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const validBorderColor = isFocused ? colors.primary : colors.outline;
+  const boxStyle = {
+    backgroundColor: colors.surface,
+    borderColor: errorMessage ? colors.error : validBorderColor,
+  };
+
+  return (
+    <View style={styles.field}>
+      <AppText aria-hidden variant="labelMedium" tone="muted">
+        {label}
+      </AppText>
+      <View style={[styles.box, boxStyle]}>
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={colors.onSurfaceVariant}
+          {...inputProps}
+          onFocus={() => setIsFocused(true)}
+          onBlur={event => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, { color: colors.onSurface }, style]}
+        />
+        {unit !== undefined && (
+          <AppText tone="muted" style={styles.unit}>
+            {unit}
+          </AppText>
+        )}
+      </View>
+      {errorMessage ? (
+        <AppText
+          role="alert"
+          aria-live="polite"
+          variant="bodyMedium"
+          tone="violation"
+        >
+          {errorMessage}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 1,
+    borderRadius: 10,
+  },
+  input: {
+    ...FONTS.regular,
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TARGET_SIZE,
+    padding: 12,
+    fontSize: 17,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  unit: { paddingRight: 12 },
+});

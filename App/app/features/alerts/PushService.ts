@@ -1,0 +1,16 @@
+import type { AlertDelivery } from '@haulfinch/data';
+
+export interface PushMessage {
+  deliveries: AlertDelivery[];
+}
+
+/** Resolves to true once the user can see the message. Only then is it confirmed. */
+export type PushMessageHandler = (message: PushMessage) => Promise<boolean>;
+
+export interface PushService {
+  /** Starts receiving alerts for the installation that `token` identifies. */
+  register(token: string): void;
+  /** Sets the one handler. Messages are handled one at a time. */
+  onMessage(handler: PushMessageHandler): void;
+  unregister(): void;
+}

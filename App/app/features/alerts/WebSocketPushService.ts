@@ -1,0 +1,125 @@
+import { Mutex } from 'async-mutex';
+
+import {
+  PUSH_HEARTBEAT_INTERVAL_MS,
+  PUSH_SOCKET_PATH,
+  type PushClientMessage,
+  pushServerMessageSchema,
+  SECOND_MS,
+} from '@haulfinch/data';
+
+import type { Session } from '@app/features/auth/slice';
+import type { Logger } from '@app/logger/createLogger';
+import type { Network, Socket } from '@app/services/types';
+
+import type { PushMessageHandler, PushService } from './PushService';
+
+/** React Native's socket has no read timeout: two missed heartbeats end it. */
+const IDLE_TIMEOUT_MS = 2 * PUSH_HEARTBEAT_INTERVAL_MS + 5 * SECOND_MS;
+const FIRST_RECONNECT_DELAY_MS = SECOND_MS;
+const MAX_RECONNECT_DELAY_MS = 20 * SECOND_MS;
+
+interface Dependencies {
+  network: Network;
+  logger: Logger;
+  getSession(): Session | null;
+}
+
+export class WebSocketPushService implements PushService {
+  private readonly handlerMutex = new Mutex();
+  private handler: PushMessageHandler | null = null;
+  private socket: Socket | null = null;
+  /** The idle timeout while there is a socket, otherwise the reconnect delay. */
+  private timer: ReturnType<typeof setTimeout> | undefined;
+  private failureCount = 0;
+
+  constructor(private readonly dependencies: Dependencies) {}
+
+  register(token: string): void {
+    this.failureCount = 0;
+    this.connect(token);
+  }
+
+  onMessage(handler: PushMessageHandler): void {
+    this.handler = handler;
+  }
+
+  unregister(): void {
+    this.disconnect();
+  }
+
+  private connect(pushToken: string): void {
+    this.disconnect();
+    const { network, logger, getSession } = this.dependencies;
+    const session = getSession();
+    if (!session) return;
+
+    const url = session.serverUrl.replace(/^http/, 'ws') + PUSH_SOCKET_PATH;
+    const socket = network.openSocket(url, {
+      onOpen: () =>
+        sendMessage(socket, {
+          type: 'register',
+          sessionToken: session.token,
+          pushToken,
+        }),
+      onMessage: text => {
+        this.restartIdleTimer(pushToken);
+        this.receiveMessage(socket, text).catch(error =>
+          logger.error(`Handling a push message failed: ${String(error)}`),
+        );
+      },
+      onClose: code => {
+        logger.info(`Push socket closed with code ${code}`);
+        this.scheduleReconnect(pushToken);
+      },
+    });
+    this.socket = socket;
+    this.restartIdleTimer(pushToken);
+  }
+
+  private async receiveMessage(socket: Socket, text: string): Promise<void> {
+    const message = pushServerMessageSchema.parse(JSON.parse(text));
+    this.failureCount = 0;
+    if (message.type !== 'deliveries') return;
+
+    const isDisplayed = await this.handlerMutex.runExclusive(
+      () => this.handler?.(message) ?? false,
+    );
+    // After a reconnect, the server sends unconfirmed deliveries again.
+    if (!isDisplayed || socket !== this.socket) return;
+    const deliveryIds = message.deliveries.map(delivery => delivery.id);
+    sendMessage(socket, { type: 'receipt', deliveryIds });
+  }
+
+  private restartIdleTimer(pushToken: string): void {
+    clearTimeout(this.timer);
+    this.timer = setTimeout(
+      () => this.scheduleReconnect(pushToken),
+      IDLE_TIMEOUT_MS,
+    );
+  }
+
+  private scheduleReconnect(pushToken: string): void {
+    this.disconnect();
+    const maxDelayMs = Math.min(
+      FIRST_RECONNECT_DELAY_MS * 2 ** this.failureCount,
+      MAX_RECONNECT_DELAY_MS,
+    );
+    this.failureCount += 1;
+    // Jitter spreads out a fleet's reconnects after a server restart.
+    this.timer = setTimeout(
+      () => this.connect(pushToken),
+      Math.random() * maxDelayMs,
+    );
+  }
+
+  private disconnect(): void {
+    clearTimeout(this.timer);
+    this.socket?.close();
+    this.socket = null;
+  }
+}
+
+function sendMessage(socket: Socket, message: PushClientMessage): void {
+  socket.send(JSON.stringify(message));
+}

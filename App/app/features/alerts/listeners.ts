@@ -1,0 +1,44 @@
+import { v4 as createUuid } from 'uuid';
+
+import { baseApi } from '@app/api/baseApi';
+import { selectIsManager, selectSession } from '@app/features/auth/slice';
+import { addStateEffect, type AppListenerApi } from '@app/redux/addStateEffect';
+import { isResumeAction } from '@app/redux/deviceSlice';
+import type { AppStartListening, AppThunk } from '@app/redux/types';
+
+import { displayDeliveries } from './displayDeliveries';
+import { pushTokenCreated } from './slice';
+
+export function addAlertListeners(startListening: AppStartListening): void {
+  addStateEffect(
+    startListening,
+    state => selectIsManager(state) && selectSession(state)?.token,
+    startReceivingAlerts,
+  );
+
+  // A socket that was idle in the background, or on another network, can be
+  // half open. A new one also gets every unconfirmed delivery again.
+  startListening({
+    predicate: (action, state) =>
+      isResumeAction(action) && selectIsManager(state),
+    effect: (_action, { dispatch }) => dispatch(registerPushDevice()),
+  });
+}
+
+function startReceivingAlerts({ dispatch, extra }: AppListenerApi): () => void {
+  extra.pushService.onMessage(({ deliveries }) => {
+    dispatch(baseApi.util.invalidateTags(['Incidents', 'TagHistory', 'Tags']));
+    return dispatch(displayDeliveries(deliveries));
+  });
+  dispatch(registerPushDevice());
+  return () => extra.pushService.unregister();
+}
+
+function registerPushDevice(): AppThunk {
+  return (dispatch, getState, { pushService }) => {
+    const pushToken =
+      getState().alerts.pushToken ??
+      dispatch(pushTokenCreated(createUuid())).payload;
+    pushService.register(pushToken);
+  };
+}

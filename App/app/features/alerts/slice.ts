@@ -1,0 +1,38 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+const MAX_DISPLAYED_DELIVERY_COUNT = 2000;
+
+interface AlertsState {
+  pushToken: string | null;
+  /** The most recent ones. The server resends a delivery whose receipt is lost. */
+  displayedDeliveryIds: string[];
+  lastSoundAtMs: number;
+}
+
+const initialState: AlertsState = {
+  pushToken: null,
+  displayedDeliveryIds: [],
+  lastSoundAtMs: 0,
+};
+
+export const alertsSlice = createSlice({
+  name: 'alerts',
+  initialState,
+  reducers: {
+    pushTokenCreated(state, { payload }: PayloadAction<string>) {
+      state.pushToken = payload;
+    },
+    deliveriesDisplayed(state, { payload }: PayloadAction<string[]>) {
+      state.displayedDeliveryIds = [
+        ...state.displayedDeliveryIds,
+        ...payload,
+      ].slice(-MAX_DISPLAYED_DELIVERY_COUNT);
+    },
+    soundPlayed(state, { payload }: PayloadAction<{ playedAtMs: number }>) {
+      state.lastSoundAtMs = payload.playedAtMs;
+    },
+  },
+});
+
+export const { pushTokenCreated, deliveriesDisplayed, soundPlayed } =
+  alertsSlice.actions;

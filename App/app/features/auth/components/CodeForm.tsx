@@ -1,0 +1,60 @@
+import { useForm } from 'react-hook-form';
+
+import { zodResolver } from '@hookform/resolvers/zod';
+
+import { verifyCodeBodySchema } from '@haulfinch/data';
+
+import { ActionButton } from '@app/components/ActionButton';
+import { ApiErrorNotice } from '@app/components/ApiErrorNotice';
+import { FormTextField } from '@app/components/FormTextField';
+import { IntroLayout } from '@app/components/IntroLayout';
+
+import { useVerifyCodeMutation } from '../endpoints';
+
+interface Props {
+  serverUrl: string;
+  email: string;
+  onBack(): void;
+}
+
+export function CodeForm({ serverUrl, email, onBack }: Props) {
+  const [verifyCode, { error, isLoading }] = useVerifyCodeMutation();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(verifyCodeBodySchema),
+    defaultValues: { email, code: '' },
+  });
+
+  const submitForm = handleSubmit(body => verifyCode({ serverUrl, body }));
+
+  return (
+    <IntroLayout
+      title="Check your inbox"
+      message={`If ${email} has an account, a 6-digit code is on its way. It is valid for 10 minutes.`}
+      footer={
+        <>
+          <ApiErrorNotice error={error} />
+          <ActionButton
+            label="Sign in"
+            isBusy={isLoading}
+            onPress={submitForm}
+          />
+        </>
+      }
+    >
+      <FormTextField
+        control={control}
+        name="code"
+        label="Code"
+        keyboardType="number-pad"
+        autoComplete="one-time-code"
+        autoFocus
+        onSubmitEditing={() => submitForm()}
+      />
+      <ActionButton
+        variant="text"
+        label="Request a new code"
+        onPress={onBack}
+      />
+    </IntroLayout>
+  );
+}

@@ -1,0 +1,60 @@
+import { useFormContext, useWatch } from 'react-hook-form';
+
+import { describeThresholds, type ProfileTemplate } from '@haulfinch/data';
+
+import { ChoiceRow } from '@app/components/ChoiceRow';
+import {
+  ConfigurationFields,
+  toConfigurationFormValues,
+} from '@app/components/ConfigurationFields';
+import { ListSection } from '@app/components/ListSection';
+import { useGetTemplatesQuery } from '@app/features/templates/endpoints';
+import { selectTemplates } from '@app/features/templates/slice';
+import { useAppSelector } from '@app/redux/hooks';
+
+import type { ProfileFormValues } from '../profileForm';
+
+const AS_USER_EDIT = { shouldDirty: true, shouldValidate: true };
+
+/** A choice of template, or the threshold editor for custom limits. */
+export function ProfileFields() {
+  useGetTemplatesQuery();
+  const templates = useAppSelector(selectTemplates);
+  const { control, setValue } = useFormContext<ProfileFormValues>();
+  const profileId = useWatch({ control, name: 'profileId' });
+  const isCustom = !templates.some(template => template.id === profileId);
+
+  function applyTemplate(template: ProfileTemplate) {
+    const values = toConfigurationFormValues(template);
+    setValue('thresholds', values.thresholds, AS_USER_EDIT);
+    setValue('loggingIntervalS', values.loggingIntervalS, AS_USER_EDIT);
+    setValue('profileId', template.id, AS_USER_EDIT);
+  }
+
+  return (
+    <>
+      {templates.length > 0 && (
+        <ListSection header="Profile">
+          {templates.map(template => (
+            <ChoiceRow
+              key={template.id}
+              role="radio"
+              title={template.name}
+              subtitle={describeThresholds(template.thresholds)}
+              isChecked={template.id === profileId}
+              onPress={() => applyTemplate(template)}
+            />
+          ))}
+          <ChoiceRow
+            role="radio"
+            title="Custom limits"
+            subtitle="Set each sensor yourself"
+            isChecked={isCustom}
+            onPress={() => setValue('profileId', null, AS_USER_EDIT)}
+          />
+        </ListSection>
+      )}
+      {isCustom && <ConfigurationFields />}
+    </>
+  );
+}

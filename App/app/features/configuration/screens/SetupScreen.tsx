@@ -1,0 +1,113 @@
+import { useEffect, useState } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+
+import { zodResolver } from '@hookform/resolvers/zod';
+
+import { nameSchema } from '@haulfinch/data';
+
+import { ActionButton } from '@app/components/ActionButton';
+import {
+  DEFAULT_CONFIGURATION,
+  toConfigurationFormValues,
+} from '@app/components/ConfigurationFields';
+import { FieldRow } from '@app/components/FieldRow';
+import { FormModal } from '@app/components/FormModal';
+import { FormTextField } from '@app/components/FormTextField';
+import { ListSection } from '@app/components/ListSection';
+import { Notice } from '@app/components/Notice';
+import { OperationProgressBar } from '@app/features/tag-operations/components/OperationProgressBar';
+import { FAILURE_MESSAGES } from '@app/features/tag-operations/operationText';
+import { selectOperationProgress } from '@app/features/tag-operations/slice';
+import type { AppScreenProps } from '@app/navigation/types';
+import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
+
+import { ProfileFields } from '../components/ProfileFields';
+import { findSetupConflict, type SetupConflict } from '../findSetupConflict';
+import { profileFormSchema } from '../profileForm';
+import { setUpTag } from '../setUpTag';
+
+const setupFormSchema = profileFormSchema.extend({ name: nameSchema });
+
+const CONFLICT_MESSAGES: Record<SetupConflict, string> = {
+  nameTaken: 'Another tag already has this name',
+  ownOrganisation: 'A colleague has already set up this tag.',
+  otherOrganisation: 'This tag belongs to another organisation.',
+  ownerUnknown:
+    'This tag has been used before. Go online, so that Haulfinch can check that it is free.',
+};
+
+export function SetupScreen({ route, navigation }: AppScreenProps<'Setup'>) {
+  const { advertisement } = route.params;
+  const { deviceId, model } = advertisement;
+  const dispatch = useAppDispatch();
+  const progress = useAppSelector(state =>
+    selectOperationProgress(state, deviceId),
+  );
+  const form = useForm({
+    resolver: zodResolver(setupFormSchema),
+    mode: 'onTouched',
+    defaultValues: {
+      ...toConfigurationFormValues(DEFAULT_CONFIGURATION),
+      name: '',
+      profileId: null,
+    },
+  });
+  const { errors, isDirty, isSubmitting } = form.formState;
+
+  // Navigating from an effect lets the unsaved-changes guard turn off first.
+  const [tagId, setTagId] = useState<string>();
+  useEffect(() => {
+    if (tagId) navigation.replace('TagDetail', { tagId });
+  }, [navigation, tagId]);
+
+  const submitForm = form.handleSubmit(async values => {
+    const { name, profileId, ...configuration } = values;
+    const conflict = await dispatch(findSetupConflict(advertisement, name));
+    if (conflict) {
+      form.setError(
+        conflict === 'nameTaken' ? 'name' : 'root',
+        { message: CONFLICT_MESSAGES[conflict] },
+        { shouldFocus: true },
+      );
+      return;
+    }
+    // The user can have closed the screen during a slow check.
+    if (!navigation.isFocused()) return;
+
+    const { value, failure } = await dispatch(
+      setUpTag({ advertisement, name, configuration, profileId }),
+    );
+    if (failure) form.setError('root', { message: FAILURE_MESSAGES[failure] });
+    setTagId(value);
+  });
+
+  const footer = progress ? (
+    <OperationProgressBar deviceId={deviceId} progress={progress} />
+  ) : (
+    <>
+      {errors.root?.message && (
+        <Notice tone="warning" message={errors.root.message} />
+      )}
+      <ActionButton label="Save" isBusy={isSubmitting} onPress={submitForm} />
+    </>
+  );
+
+  return (
+    <FormProvider {...form}>
+      <FormModal hasUnsavedChanges={isDirty && !tagId} footer={footer}>
+        <ListSection header={`${model} · ${deviceId}`}>
+          <FieldRow>
+            <FormTextField
+              control={form.control}
+              name="name"
+              label="Name"
+              placeholder="For example, Vaccines pallet 7"
+              returnKeyType="done"
+            />
+          </FieldRow>
+        </ListSection>
+        <ProfileFields />
+      </FormModal>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,75 @@
+import { v7 as createUuid } from 'uuid';
+
+import {
+  getCurrentTimestamp,
+  getHighestSeq,
+  type TagConfiguration,
+} from '@haulfinch/data';
+import type { Advertisement } from '@haulfinch/tag-client';
+
+import { saveEventBatch } from '@app/features/read-out/saveEventBatch';
+import {
+  type OperationResult,
+  runTagOperation,
+} from '@app/features/tag-operations/runTagOperation';
+import { selectTag } from '@app/features/tags/selectors';
+import {
+  enqueueUpload,
+  toUploadTarget,
+} from '@app/features/uploads/enqueueUpload';
+import type { AppThunk } from '@app/redux/types';
+
+import { createSetupSink } from './createSetupSink';
+
+interface TagSetup {
+  advertisement: Advertisement;
+  name: string;
+  configuration: TagConfiguration;
+  profileId: string | null;
+}
+
+/** Writes the configuration and queues the registration. Yields the tag's id. */
+export function setUpTag(
+  setup: TagSetup,
+): AppThunk<Promise<OperationResult<string>>> {
+  const { advertisement, name, configuration, profileId } = setup;
+  const { deviceId, batteryPct, isUnconfigured } = advertisement;
+
+  return (dispatch, getState, { tagClient }) =>
+    dispatch(
+      runTagOperation(deviceId, async options => {
+        const { sink, batches } = createSetupSink();
+        const info = await tagClient.configure(
+          deviceId,
+          configuration,
+          isUnconfigured ? null : sink,
+          options,
+        );
+
+        const body = {
+          ...info,
+          ...configuration,
+          id: createUuid(),
+          deviceId,
+          name,
+          batteryPct,
+          profileId,
+          configuredAt: getCurrentTimestamp(),
+          setupTagSeq: getHighestSeq(sink.getStoredLog().storedSeqRanges),
+        };
+        await dispatch(
+          enqueueUpload({
+            kind: 'registration',
+            tag: toUploadTarget(body),
+            body,
+          }),
+        );
+
+        const tag = selectTag(getState(), body.id);
+        for (const batch of batches) {
+          if (tag) await dispatch(saveEventBatch(tag, batch, null));
+        }
+        return body.id;
+      }),
+    );
+}

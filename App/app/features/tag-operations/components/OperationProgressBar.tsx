@@ -1,0 +1,47 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import type { OperationProgress } from '@haulfinch/tag-client';
+
+import { ActionButton } from '@app/components/ActionButton';
+import { AppText } from '@app/components/AppText';
+import { useAppDispatch } from '@app/redux/hooks';
+import { CORNER_RADIUS, ROW_HEIGHT, useAppTheme } from '@app/theme';
+
+import { describeProgress } from '../operationText';
+import { cancelTagOperation } from '../runTagOperation';
+
+interface Props {
+  deviceId: string;
+  progress: OperationProgress;
+}
+
+/** Takes the main button's place while a Bluetooth operation runs. */
+export function OperationProgressBar({ deviceId, progress }: Props) {
+  const dispatch = useAppDispatch();
+  const { color, container } = useAppTheme().tones.primary;
+  return (
+    <View style={[styles.bar, { backgroundColor: container }]}>
+      <ActivityIndicator color={color} />
+      <AppText variant="titleSmall" isTabular style={styles.text}>
+        {describeProgress(progress)}
+      </AppText>
+      <ActionButton
+        variant="text"
+        label="Cancel"
+        onPress={() => dispatch(cancelTagOperation(deviceId))}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    minHeight: ROW_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: 16,
+    paddingRight: 4,
+    borderRadius: CORNER_RADIUS,
+  },
+  text: { flex: 1, paddingLeft: 12, paddingVertical: 6 },
+});

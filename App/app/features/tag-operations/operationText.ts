@@ -1,0 +1,30 @@
+import type { OperationProgress } from '@haulfinch/tag-client';
+
+import { formatCount } from '@app/utils/formatCount';
+
+import type { OperationFailure } from './runTagOperation';
+
+export const FAILURE_MESSAGES: Record<OperationFailure, string> = {
+  tagLost: 'Tag lost, move closer',
+  cancelled: 'Cancelled',
+  bluetoothOff: 'Bluetooth is off. Turn it on and try again.',
+  bluetoothDenied: 'Allow Haulfinch to use Bluetooth and try again.',
+  invalidData: 'The tag sent damaged data. Move closer and try again.',
+  configurationMismatch: "The tag didn't accept the new settings. Try again.",
+  saveFailed: "Couldn't save on this phone. Free up some space and try again.",
+};
+
+export function describeProgress(progress: OperationProgress): string {
+  switch (progress.step) {
+    case 'waiting':
+      return 'Waiting for another tag to finish…';
+    case 'connecting':
+      return 'Connecting…';
+    case 'reading':
+      return `Reading… ${formatCount(progress.receivedCount, 'reading')}`;
+    case 'writing':
+      return 'Writing the settings…';
+    case 'confirming':
+      return 'Confirming…';
+  }
+}

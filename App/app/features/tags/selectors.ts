@@ -1,0 +1,71 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import {
+  applyEventSummary,
+  applyTagUpdate,
+  createTag,
+  type Tag,
+  type User,
+} from '@haulfinch/data';
+
+import { selectSession } from '@app/features/auth/slice';
+import {
+  selectPendingUploads,
+  selectServerTagId,
+  selectTagAliases,
+} from '@app/features/uploads/selectors';
+import type { PendingUpload } from '@app/features/uploads/types';
+import type { RootState } from '@app/redux/types';
+
+/** The tags as they will be once the server has every pending upload. */
+const selectTagsById = createSelector(
+  [
+    (state: RootState) => state.tags.tagsById,
+    selectPendingUploads,
+    selectTagAliases,
+    selectSession,
+  ],
+  (serverTags, uploads, tagAliases, session): ReadonlyMap<string, Tag> => {
+    if (!session) return new Map();
+    const tags = new Map(Object.entries(serverTags));
+    for (const upload of uploads) {
+      const tagId = tagAliases[upload.tag.id] ?? upload.tag.id;
+      const tag = applyUpload(tags.get(tagId), upload, session.user);
+      if (tag) tags.set(tagId, tag);
+    }
+    return tags;
+  },
+);
+
+function applyUpload(
+  tag: Tag | undefined,
+  upload: PendingUpload,
+  user: User,
+): Tag | undefined {
+  switch (upload.kind) {
+    case 'registration':
+      return tag ?? createTag(upload.body, user, upload.queuedAtMs);
+    case 'edit':
+    case 'metadata':
+      return (
+        tag && applyTagUpdate(tag, upload.body, getUploadTimeMs(tag, upload))
+      );
+    case 'events':
+      return tag && applyEventSummary(tag, upload.summary);
+  }
+}
+
+/** The server's clock is at least at `configuredAt`, even if this phone's is not. */
+function getUploadTimeMs(tag: Tag, upload: PendingUpload): number {
+  return Math.max(upload.queuedAtMs, Date.parse(tag.configuredAt));
+}
+
+export const selectTagsByDeviceId = createSelector(
+  [selectTagsById],
+  (tags): ReadonlyMap<string, Tag> =>
+    new Map(Array.from(tags.values(), tag => [tag.deviceId, tag])),
+);
+
+export function selectTag(state: RootState, tagId: string): Tag | undefined {
+  return selectTagsById(state).get(selectServerTagId(state, tagId));
+}

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+
+import type { Tag } from '@haulfinch/data';
+
+import { EmptyState } from '@app/components/EmptyState';
+import { PagedList } from '@app/components/PagedList';
+import { selectIsRegistrationPending } from '@app/features/uploads/selectors';
+import { useAppSelector } from '@app/redux/hooks';
+import { formatDate } from '@app/utils/timeText';
+
+import { useGetTimelineInfiniteQuery } from '../endpoints';
+import { TimelineRow } from './TimelineRow';
+
+interface Props {
+  tag: Tag;
+  header: ReactNode;
+}
+
+export function TimelineList({ tag, header }: Props) {
+  const isRegistrationPending = useAppSelector(state =>
+    selectIsRegistrationPending(state, tag.id),
+  );
+  const query = useGetTimelineInfiniteQuery(
+    { tagId: tag.id },
+    { skip: isRegistrationPending },
+  );
+
+  return (
+    <PagedList
+      query={query}
+      items={query.currentData?.pages.flatMap(page => page.items) ?? []}
+      getKey={entry => entry.id}
+      getSectionTitle={entry => formatDate(entry.occurredAt)}
+      renderRow={entry => <TimelineRow entry={entry} />}
+      header={
+        <>
+          {header}
+          {tag.storedSeqRanges.length === 0 && (
+            <EmptyState
+              icon="timeline-clock-outline"
+              title="No readings yet – read out the tag."
+            />
+          )}
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import {
+  createPageSchema,
+  type Page,
+  type TimelineEntry,
+  timelineEntrySchema,
+} from '@haulfinch/data';
+
+import { baseApi, CURSOR_PAGINATION } from '@app/api/baseApi';
+import { sendApiRequest } from '@app/api/sendApiRequest';
+
+const timelinePageSchema = createPageSchema(timelineEntrySchema);
+
+const timelineApi = baseApi.injectEndpoints({
+  endpoints: build => ({
+    getTimeline: build.infiniteQuery<
+      Page<TimelineEntry>,
+      { tagId: string },
+      string | null
+    >({
+      infiniteQueryOptions: CURSOR_PAGINATION,
+      query: ({ queryArg: { tagId }, pageParam }) =>
+        sendApiRequest({
+          path: `/tags/${tagId}/timeline`,
+          query: { cursor: pageParam },
+          responseSchema: timelinePageSchema,
+        }),
+      providesTags: (_result, _error, { tagId }) => [
+        { type: 'TagHistory', id: tagId },
+      ],
+    }),
+  }),
+});
+
+export const { useGetTimelineInfiniteQuery } = timelineApi;

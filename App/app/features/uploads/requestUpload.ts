@@ -1,0 +1,93 @@
+import {
+  batchResponseSchema,
+  type CreateTagBody,
+  type EvaluatedEvent,
+  type EventInput,
+  pickConfiguration,
+  type Tag,
+  tagSchema,
+  type UpdateTagBody,
+} from '@haulfinch/data';
+
+import type { ApiResult } from '@app/api/createApiClient';
+import { sendApiRequest } from '@app/api/sendApiRequest';
+import type { AppThunk } from '@app/redux/types';
+
+import { selectServerTagId } from './selectors';
+import { tagAliasAdded } from './slice';
+import type { UploadRow } from './types';
+import { writeTagAlias } from './uploadStorage';
+
+/** Resolves to the tags that the upload changed. */
+type UploadThunk = AppThunk<Promise<ApiResult<Tag[]>>>;
+
+const tagResponseSchema = tagSchema.transform(tag => [tag]);
+const eventsResponseSchema = batchResponseSchema.transform(({ tag }) => [tag]);
+
+/** Sends the API request of one upload. Every request is idempotent. */
+export function requestUpload({ upload, payload }: UploadRow): UploadThunk {
+  return (dispatch, getState) => {
+    const tagId = selectServerTagId(getState(), upload.tag.id);
+    switch (upload.kind) {
+      case 'registration':
+        return dispatch(registerTag(upload.body));
+      case 'edit':
+      case 'metadata':
+        return dispatch(updateTag(tagId, upload.body));
+      case 'events':
+        return dispatch(
+          sendApiRequest({
+            method: 'POST',
+            path: `/tags/${tagId}/events`,
+            body: {
+              sequenceEpoch: upload.summary.sequenceEpoch,
+              events: payload.events?.map(toEventInput),
+            },
+            responseSchema: eventsResponseSchema,
+          }),
+        );
+    }
+  };
+}
+
+function registerTag(body: CreateTagBody & { id: string }): UploadThunk {
+  return async (dispatch, _getState, { services }) => {
+    const result = await dispatch(
+      sendApiRequest({
+        method: 'POST',
+        path: '/tags',
+        body,
+        responseSchema: tagResponseSchema,
+      }),
+    );
+    const serverId = result.data?.[0]?.id;
+    if (!serverId || serverId === body.id) return result;
+
+    // A colleague registered the same device meanwhile: continue with that
+    // tag. The server keeps whichever configuration was written last.
+    await writeTagAlias(services.storage, body.id, serverId);
+    dispatch(tagAliasAdded({ localId: body.id, serverId }));
+    const { profileId, configuredAt } = body;
+    return dispatch(
+      updateTag(serverId, {
+        ...pickConfiguration(body),
+        profileId,
+        configuredAt,
+      }),
+    );
+  };
+}
+
+function updateTag(tagId: string, body: UpdateTagBody): UploadThunk {
+  return sendApiRequest({
+    method: 'PATCH',
+    path: `/tags/${tagId}`,
+    body,
+    responseSchema: tagResponseSchema,
+  });
+}
+
+function toEventInput(event: EvaluatedEvent): EventInput {
+  const { tagSeq, sensor, value, occurredAt, lat, lng } = event;
+  return { tagSeq, sensor, value, occurredAt, lat, lng };
+}

@@ -1,0 +1,55 @@
+import {
+  type BottomTabNavigationOptions,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon, type IconName } from '@app/components/Icon';
+import { AlertsScreen } from '@app/features/alerts/screens/AlertsScreen';
+import { NearbyScreen } from '@app/features/nearby/screens/NearbyScreen';
+import { ROW_HEIGHT, useAppTheme } from '@app/theme';
+
+import { createTabScreen } from './createTabScreen';
+import type { MainTabParamList } from './types';
+
+const Tabs = createBottomTabNavigator<MainTabParamList>();
+
+const NearbyTab = createTabScreen('Nearby', NearbyScreen);
+const AlertsTab = createTabScreen('Alerts', AlertsScreen);
+
+export function MainTabs() {
+  const { tones } = useAppTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tabs.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: tones.muted.color,
+        tabBarLabelStyle: { fontSize: 12, lineHeight: 16 },
+        tabBarStyle: { height: ROW_HEIGHT + insets.bottom },
+      }}
+    >
+      <Tabs.Screen
+        name="NearbyTab"
+        component={NearbyTab}
+        options={getTabOptions('Nearby', 'access-point')}
+      />
+      <Tabs.Screen
+        name="AlertsTab"
+        component={AlertsTab}
+        options={getTabOptions('Alerts', 'bell-outline')}
+      />
+    </Tabs.Navigator>
+  );
+}
+
+function getTabOptions(
+  title: string,
+  icon: IconName,
+): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarAccessibilityLabel: `${title} tab`,
+    tabBarIcon: ({ color }) => <Icon name={icon} color={color} size={24} />,
+  };
+}
