@@ -3,6 +3,7 @@ const FEATURE_LAYERS = [
   ['nearby', 'alerts', 'timeline', 'photos', 'team'],
   ['configuration', 'calibration'],
   ['read-out', 'events', 'templates'],
+  ['tag-operations'],
   ['scanning', 'tags'],
   ['uploads', 'permissions'],
   ['auth'],
