@@ -1,8 +1,9 @@
 import { once } from 'node:events';
 
-import { getCurrentTimestamp, type Timestamp } from '@haulfinch/data';
 import { simpleParser } from 'mailparser';
 import { SMTPServer, type SMTPServerDataStream } from 'smtp-server';
+
+import { getCurrentTimestamp, type Timestamp } from '@haulfinch/data';
 
 const LOOPBACK_HOST = '127.0.0.1';
 const MAX_MESSAGE_COUNT = 1000;
@@ -65,7 +66,7 @@ export async function startSmtpInbox({ port = 0 } = {}): Promise<SmtpInbox> {
   };
 }
 
-async function readMessage(stream: SMTPServerDataStream): Promise<Buffer> {
+async function readMessage(stream: AsyncIterable<Buffer>): Promise<Buffer> {
   const chunks: Buffer[] = [];
   let byteCount = 0;
   for await (const chunk of stream) {

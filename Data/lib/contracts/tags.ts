@@ -39,7 +39,14 @@ export const createTagBodySchema = writableTagSchema.extend({
 export type CreateTagBody = z.infer<typeof createTagBodySchema>;
 
 /** `PATCH /tags/:id` */
-export const updateTagBodySchema = writableTagSchema.partial().extend({
+export const updateTagBodySchema = writableTagSchema.extend({
+  name: writableTagSchema.shape.name.nullish(),
+  model: writableTagSchema.shape.model.nullish(),
+  firmware: writableTagSchema.shape.firmware.nullish(),
+  batteryPct: writableTagSchema.shape.batteryPct.nullish(),
+  operatingHours: writableTagSchema.shape.operatingHours.nullish(),
+  thresholds: writableTagSchema.shape.thresholds.nullish(),
+  loggingIntervalS: writableTagSchema.shape.loggingIntervalS.nullish(),
   calibration: accelerationSchema.nullish(),
   /** When battery, model, firmware and operating hours were observed. */
   lastSeenAt: timestampSchema.nullish(),

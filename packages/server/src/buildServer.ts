@@ -1,4 +1,5 @@
 import helmet from '@fastify/helmet';
+import websocket from '@fastify/websocket';
 import Fastify, { type FastifyInstance } from 'fastify';
 import {
   serializerCompiler,
@@ -14,7 +15,7 @@ import { eventRoutes } from './features/events/routes';
 import { fixRoutes } from './features/fixes/routes';
 import { healthRoutes } from './features/health/routes';
 import type { PushSender } from './features/push/PushSender';
-import { pushRoutes } from './features/push/routes';
+import { pushRoutes, websocketOptions } from './features/push/routes';
 import { tagRoutes } from './features/tags/routes';
 import { templateRoutes } from './features/templates/routes';
 import { timelineRoutes } from './features/timeline/routes';
@@ -46,6 +47,7 @@ export function buildServer({
   server.setErrorHandler(handleError);
   server.setNotFoundHandler(handleUnknownRoute);
   server.register(helmet);
+  server.register(websocket, websocketOptions);
 
   server.register(healthRoutes, { database });
   server.register(signInRoutes, { database, mailer, signInLimits });

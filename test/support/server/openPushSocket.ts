@@ -1,8 +1,9 @@
 import { on, once } from 'node:events';
 
-import { PUSH_SOCKET_PATH, pushServerMessageSchema } from '@haulfinch/data';
 import { onTestFinished } from 'vitest';
 import { type ClientOptions, WebSocket } from 'ws';
+
+import { PUSH_SOCKET_PATH, pushServerMessageSchema } from '@haulfinch/data';
 
 /** Opens a push socket that closes at the end of the current Vitest test. */
 export async function openPushSocket(

@@ -1,12 +1,13 @@
 import { randomBytes } from 'node:crypto';
 
+import Fastify from 'fastify';
+
 import {
   createOrganisation,
   createTemplate,
   createUser,
   type Database,
 } from '@haulfinch/server';
-import Fastify from 'fastify';
 
 import type { InboxMessage, SmtpInbox } from '../../../dev/server/SmtpInbox';
 

@@ -1,4 +1,3 @@
-import { SECOND_MS } from '@haulfinch/data';
 import {
   CamelCasePlugin,
   Kysely,
@@ -6,6 +5,8 @@ import {
   type PostgresPool,
 } from 'kysely';
 import pg from 'pg';
+
+import { SECOND_MS } from '@haulfinch/data';
 
 import type { Tables } from './tables';
 
@@ -54,7 +55,9 @@ function createKysely(pool: PostgresPool): Queryable {
 
 function createTypeParsers() {
   const { INT8, TIMESTAMPTZ } = pg.types.builtins;
-  const parseDate: (text: string) => Date = pg.types.getTypeParser(TIMESTAMPTZ);
+  const parseDate = pg.types.getTypeParser(TIMESTAMPTZ) as (
+    text: string,
+  ) => Date;
   const parsers = new pg.TypeOverrides();
   parsers.setTypeParser(TIMESTAMPTZ, text => parseDate(text).toISOString());
   // Every bigint column holds values below 2^53.

@@ -1,5 +1,6 @@
-import { SECOND_MS } from '@haulfinch/data';
 import pg from 'pg';
+
+import { SECOND_MS } from '@haulfinch/data';
 
 import type { Database } from './createDatabase';
 
@@ -22,7 +23,7 @@ export async function listenToChannel(
   let reconnectTimer: NodeJS.Timeout | undefined;
 
   function scheduleReconnect() {
-    reconnectTimer = setTimeout(connectClient, RECONNECT_DELAY_MS);
+    reconnectTimer = setTimeout(() => void connectClient(), RECONNECT_DELAY_MS);
   }
 
   async function connectClient() {

@@ -1,5 +1,6 @@
 import { Migrator } from 'kysely';
 
+import { describeError } from '../describeError';
 import type { Database } from './createDatabase';
 import * as accounts from './migrations/001-accounts';
 import * as tags from './migrations/002-tags';
@@ -18,5 +19,8 @@ export async function migrateToLatest(database: Database): Promise<void> {
     provider: { getMigrations: async () => MIGRATIONS },
   });
   const { error } = await migrator.migrateToLatest();
-  if (error) throw error;
+  if (error)
+    throw new Error(`Migrating the database failed: ${describeError(error)}`, {
+      cause: error,
+    });
 }

@@ -1,3 +1,5 @@
+import type { Generated, JSONColumnType } from 'kysely';
+
 import type {
   Alert,
   AlertRecord,
@@ -13,7 +15,6 @@ import type {
   Timestamp,
   User,
 } from '@haulfinch/data';
-import type { Generated, JSONColumnType } from 'kysely';
 
 interface TenantRow {
   id: string;

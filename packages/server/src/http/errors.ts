@@ -1,10 +1,11 @@
-import type { ErrorResponse } from '@haulfinch/data';
 import type {
   FastifyError,
   FastifyReply,
   FastifyRequest,
   FastifySchemaValidationError,
 } from 'fastify';
+
+import type { ErrorResponse } from '@haulfinch/data';
 
 /** A refusal whose message the app shows to its user. */
 export class HttpError extends Error {

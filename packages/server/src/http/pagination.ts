@@ -1,3 +1,6 @@
+import { type SelectQueryBuilder, sql, type StringReference } from 'kysely';
+import { z } from 'zod';
+
 import {
   idSchema,
   type Page,
@@ -5,8 +8,6 @@ import {
   type Timestamp,
   timestampSchema,
 } from '@haulfinch/data';
-import { type SelectQueryBuilder, sql, type StringReference } from 'kysely';
-import { z } from 'zod';
 
 import { HttpError } from './errors';
 

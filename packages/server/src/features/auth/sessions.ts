@@ -1,5 +1,7 @@
 import { randomBytes } from 'node:crypto';
 
+import { v7 as createId } from 'uuid';
+
 import {
   DAY_MS,
   getCurrentTimestamp,
@@ -7,7 +9,6 @@ import {
   toTimestamp,
   type User,
 } from '@haulfinch/data';
-import { v7 as createId } from 'uuid';
 
 import type { Queryable } from '../../database/createDatabase';
 import { notifyOutbox } from '../push/outboxChannel';

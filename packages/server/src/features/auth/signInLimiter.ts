@@ -1,5 +1,6 @@
-import { DAY_MS, HOUR_MS, SECOND_MS } from '@haulfinch/data';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+
+import { DAY_MS, HOUR_MS, SECOND_MS } from '@haulfinch/data';
 
 import type { Database } from '../../database/createDatabase';
 import { computeHash } from './computeHash';

@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import {
   type EventPageQuery,
   type Page,
@@ -5,7 +7,6 @@ import {
   SENSORS,
   type Tag,
 } from '@haulfinch/data';
-import { sql } from 'kysely';
 
 import type { Queryable } from '../../database/createDatabase';
 import { applyKeyset, createPage } from '../../http/pagination';

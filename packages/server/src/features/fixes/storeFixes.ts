@@ -1,3 +1,5 @@
+import { v7 as createId } from 'uuid';
+
 import {
   applyPosition,
   type BatchResponse,
@@ -5,7 +7,6 @@ import {
   type FixInput,
   type User,
 } from '@haulfinch/data';
-import { v7 as createId } from 'uuid';
 
 import type { Database } from '../../database/createDatabase';
 import { lockTag, saveTag } from '../tags/queries';

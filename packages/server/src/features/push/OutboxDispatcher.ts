@@ -1,5 +1,6 @@
-import { PUSH_CLOSE_CODES } from '@haulfinch/data';
 import type { FastifyBaseLogger } from 'fastify';
+
+import { PUSH_CLOSE_CODES } from '@haulfinch/data';
 
 import type { Database } from '../../database/createDatabase';
 import { getDeviceStates } from './devices';

@@ -1,5 +1,6 @@
-import type { AlertDelivery } from '@haulfinch/data';
 import type { WebSocket } from 'ws';
+
+import type { AlertDelivery } from '@haulfinch/data';
 
 import { sendMessage } from './socket';
 

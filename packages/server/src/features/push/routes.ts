@@ -1,4 +1,6 @@
-import websocket from '@fastify/websocket';
+import type { WebsocketPluginOptions } from '@fastify/websocket';
+import type { FastifyInstance } from 'fastify';
+
 import { PUSH_SOCKET_PATH, SECOND_MS } from '@haulfinch/data';
 
 import { listenToChannel } from '../../database/listenToChannel';
@@ -14,6 +16,16 @@ const MAX_MESSAGE_BYTES = 32 * 1024;
 
 /** Covers a `LISTEN` connection that has failed without an error. */
 const POLL_INTERVAL_MS = 5 * SECOND_MS;
+
+export const websocketOptions: WebsocketPluginOptions = {
+  options: { maxPayload: MAX_MESSAGE_BYTES },
+  // A broken connection is routine for a phone, so it is no server error.
+  errorHandler: (_error, socket) => socket.terminate(),
+  // A closing handshake with an unreachable phone would delay shutdown by 30 s.
+  async preClose(this: FastifyInstance) {
+    for (const socket of this.websocketServer.clients) socket.terminate();
+  },
+};
 
 export const pushRoutes: RoutePlugin<{ pushSender: PushSender }> = async (
   server,
@@ -37,14 +49,6 @@ export const pushRoutes: RoutePlugin<{ pushSender: PushSender }> = async (
   server.addHook('onClose', async () => {
     clearInterval(pollTimer);
     await stopListening?.();
-  });
-
-  await server.register(websocket, {
-    options: { maxPayload: MAX_MESSAGE_BYTES },
-    // A closing handshake with an unreachable phone would delay shutdown by 30 s.
-    async preClose() {
-      for (const socket of server.websocketServer.clients) socket.terminate();
-    },
   });
 
   server.get(PUSH_SOCKET_PATH, { websocket: true }, async (socket, request) => {

@@ -1,7 +1,8 @@
 import { on } from 'node:events';
 
-import { PUSH_CLOSE_CODES, SECOND_MS } from '@haulfinch/data';
 import type { WebSocket } from 'ws';
+
+import { PUSH_CLOSE_CODES, SECOND_MS } from '@haulfinch/data';
 
 import type { Database } from '../../database/createDatabase';
 import { resumeSession } from '../auth/sessions';

@@ -1,10 +1,11 @@
+import type { WebSocket } from 'ws';
+
 import {
   PUSH_HEARTBEAT_INTERVAL_MS,
   type PushClientMessage,
   pushClientMessageSchema,
   type PushServerMessage,
 } from '@haulfinch/data';
-import type { RawData, WebSocket } from 'ws';
 
 /** From RFC 6455. A phone reconnects after any of them. */
 export const STANDARD_CLOSE_CODES = {
@@ -21,9 +22,9 @@ export function sendMessage(
   socket.send(JSON.stringify(message), onWritten);
 }
 
-export function parseMessage(data: RawData): PushClientMessage | null {
+export function parseMessage(data: unknown): PushClientMessage | null {
   try {
-    return pushClientMessageSchema.parse(JSON.parse(data.toString()));
+    return pushClientMessageSchema.parse(JSON.parse(String(data)));
   } catch {
     return null;
   }

@@ -1,3 +1,5 @@
+import pg from 'pg';
+
 import {
   getNameKey,
   type Page,
@@ -6,7 +8,6 @@ import {
   type TagAvailability,
   type TagAvailabilityQuery,
 } from '@haulfinch/data';
-import pg from 'pg';
 
 import type { Queryable } from '../../database/createDatabase';
 import { HttpError } from '../../http/errors';

@@ -1,3 +1,5 @@
+import { v7 as createId } from 'uuid';
+
 import {
   appendNameSuffix,
   createTag,
@@ -5,7 +7,6 @@ import {
   type Tag,
   type User,
 } from '@haulfinch/data';
-import { v7 as createId } from 'uuid';
 
 import type { Database, Queryable } from '../../database/createDatabase';
 import { HttpError } from '../../http/errors';

@@ -1,3 +1,6 @@
+import { v7 as createId } from 'uuid';
+import type { z } from 'zod';
+
 import {
   getCurrentTimestamp,
   getNameKey,
@@ -7,8 +10,6 @@ import {
   type ProfileTemplate,
   tagConfigurationSchema,
 } from '@haulfinch/data';
-import { v7 as createId } from 'uuid';
-import type { z } from 'zod';
 
 import type { Queryable } from '../../database/createDatabase';
 import { applyKeyset, createPage } from '../../http/pagination';

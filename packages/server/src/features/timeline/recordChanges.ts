@@ -1,3 +1,5 @@
+import { v7 as createId } from 'uuid';
+
 import {
   type Condition,
   pickConfiguration,
@@ -5,7 +7,6 @@ import {
   type Timestamp,
   type User,
 } from '@haulfinch/data';
-import { v7 as createId } from 'uuid';
 
 import type { Queryable } from '../../database/createDatabase';
 

@@ -1,5 +1,6 @@
-import { evaluateEvent, type EventInput } from '@haulfinch/data';
 import { v7 as createId } from 'uuid';
+
+import { evaluateEvent, type EventInput } from '@haulfinch/data';
 
 import type { BatchEvent, IngestContext } from './types';
 

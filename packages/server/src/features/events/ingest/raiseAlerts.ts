@@ -1,5 +1,6 @@
-import { getGroupingRange, groupViolations } from '@haulfinch/data';
 import { v7 as createId } from 'uuid';
+
+import { getGroupingRange, groupViolations } from '@haulfinch/data';
 
 import { enqueueDeliveries } from './enqueueDeliveries';
 import type { BatchEvent, IngestContext } from './types';

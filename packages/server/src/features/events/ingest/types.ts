@@ -1,5 +1,6 @@
-import type { EvaluatedEvent, Tag, User } from '@haulfinch/data';
 import type pg from 'pg';
+
+import type { EvaluatedEvent, Tag, User } from '@haulfinch/data';
 
 import type { Queryable } from '../../../database/createDatabase';
 
