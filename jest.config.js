@@ -30,6 +30,7 @@ function createProject(platform) {
       'react-native-gesture-handler/jestSetup',
       './test/support/jest.setup.ts',
     ],
+    setupFilesAfterEnv: ['./test/support/jest.afterEnv.ts'],
     transform: {
       '^.+\\.(js|ts|tsx)$': ['babel-jest', { configFile: babelConfigFile }],
       '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',

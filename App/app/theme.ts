@@ -30,6 +30,7 @@ interface Palette {
   separator: string;
   outline: string;
   onPrimary: string;
+  inversePrimary: string;
   tones: Record<Tone, { color: string; container: string }>;
 }
 
@@ -40,6 +41,7 @@ const LIGHT_PALETTE: Palette = {
   separator: '#DDE3E9',
   outline: '#7F8A96',
   onPrimary: '#FFFFFF',
+  inversePrimary: '#5FA8D6',
   tones: {
     primary: { color: '#0B5C8A', container: '#DAEAF5' },
     ok: { color: '#1A7340', container: '#DFF2E6' },
@@ -56,6 +58,7 @@ const DARK_PALETTE: Palette = {
   separator: '#2E3740',
   outline: '#76818D',
   onPrimary: '#04283D',
+  inversePrimary: '#2F78A6',
   tones: {
     primary: { color: '#7CC4F2', container: '#1A3546' },
     ok: { color: '#63D18F', container: '#183727' },
@@ -103,6 +106,7 @@ function createTheme(base: MD3Theme, palette: Palette) {
       onPrimaryContainer: tones.primary.color,
       secondaryContainer: tones.primary.container,
       onSecondaryContainer: tones.primary.color,
+      inversePrimary: palette.inversePrimary,
       background,
       onBackground: text,
       surface,

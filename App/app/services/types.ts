@@ -22,7 +22,7 @@ export interface DeviceDetails {
 }
 
 export interface AppLifecycle {
-  /** True while a system dialog covers the app, too. */
+  /** Under a permission dialog it stays true on iOS, and is false on Android. */
   isForeground(): boolean;
   onForegroundChange(listener: (isForeground: boolean) => void): Unsubscribe;
 }

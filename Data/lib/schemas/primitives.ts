@@ -7,7 +7,7 @@ export const MAX_INT32 = 2 ** 31 - 1;
 export const MAX_NAME_LENGTH = 40;
 
 const MAX_EMAIL_LENGTH = 254;
-const MAX_EPOCH_MS = Date.UTC(9999, 11, 31);
+export const MAX_EPOCH_MS = Date.UTC(9999, 11, 31);
 
 export const idSchema = z.guid().toLowerCase();
 

@@ -16,7 +16,7 @@ export function describeThresholdRange(
   return 'no limits';
 }
 
-/** "Temperature 2 to 8 °C · Shock up to 4 g" */
+/** One line per enabled sensor: "Temperature 2 to 8 °C". */
 export function describeThresholds(thresholds: Thresholds): string {
   const descriptions = SENSORS.filter(sensor => thresholds[sensor].enabled).map(
     sensor => {
@@ -24,5 +24,5 @@ export function describeThresholds(thresholds: Thresholds): string {
       return `${SENSOR_LABELS[sensor]} ${describeThresholdRange(sensor, min, max)}`;
     },
   );
-  return descriptions.join(' · ') || 'No limits';
+  return descriptions.join('\n') || 'No limits';
 }

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 
 import { ListRow, type ListRowProps } from '@app/components/ListRow';
+import { useAppTheme } from '@app/theme';
 
 interface Props extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon'> {
   isOn: boolean;
@@ -10,6 +11,7 @@ interface Props extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon'> {
 
 /** The whole row is the switch: a target for a gloved thumb. */
 export function SwitchRow({ isOn, onChange, ...rowProps }: Props) {
+  const { colors } = useAppTheme();
   return (
     <ListRow
       {...rowProps}
@@ -19,7 +21,7 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: Props) {
       onPress={() => onChange(!isOn)}
       accessory={
         <View aria-hidden style={styles.indicator}>
-          <Switch value={isOn} />
+          <Switch value={isOn} trackColor={{ true: colors.inversePrimary }} />
         </View>
       }
     />

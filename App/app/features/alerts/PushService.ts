@@ -12,5 +12,7 @@ export interface PushService {
   register(token: string): void;
   /** Sets the one handler. Messages are handled one at a time. */
   onMessage(handler: PushMessageHandler): void;
+  /** Sets the one listener. Connected means that alerts arrive at once. */
+  onConnectionChange(listener: (isConnected: boolean) => void): void;
   unregister(): void;
 }

@@ -28,6 +28,7 @@ interface Dependencies {
 export class WebSocketPushService implements PushService {
   private readonly handlerMutex = new Mutex();
   private handler: PushMessageHandler | null = null;
+  private connectionListener: ((isConnected: boolean) => void) | null = null;
   private socket: Socket | null = null;
   /** The idle timeout while there is a socket, otherwise the reconnect delay. */
   private timer: ReturnType<typeof setTimeout> | undefined;
@@ -42,6 +43,10 @@ export class WebSocketPushService implements PushService {
 
   onMessage(handler: PushMessageHandler): void {
     this.handler = handler;
+  }
+
+  onConnectionChange(listener: (isConnected: boolean) => void): void {
+    this.connectionListener = listener;
   }
 
   unregister(): void {
@@ -80,6 +85,7 @@ export class WebSocketPushService implements PushService {
   private async receiveMessage(socket: Socket, text: string): Promise<void> {
     const message = pushServerMessageSchema.parse(JSON.parse(text));
     this.failureCount = 0;
+    if (message.type === 'registered') this.connectionListener?.(true);
     if (message.type !== 'deliveries') return;
 
     const isDisplayed = await this.handlerMutex.runExclusive(
@@ -117,6 +123,7 @@ export class WebSocketPushService implements PushService {
     clearTimeout(this.timer);
     this.socket?.close();
     this.socket = null;
+    this.connectionListener?.(false);
   }
 }
 

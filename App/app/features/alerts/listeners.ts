@@ -7,7 +7,7 @@ import { isResumeAction } from '@app/redux/deviceSlice';
 import type { AppStartListening, AppThunk } from '@app/redux/types';
 
 import { displayDeliveries } from './displayDeliveries';
-import { pushTokenCreated } from './slice';
+import { pushConnectionChanged, pushTokenCreated } from './slice';
 
 export function addAlertListeners(startListening: AppStartListening): void {
   addStateEffect(
@@ -30,6 +30,9 @@ function startReceivingAlerts({ dispatch, extra }: AppListenerApi): () => void {
     dispatch(baseApi.util.invalidateTags(['Incidents', 'TagHistory', 'Tags']));
     return dispatch(displayDeliveries(deliveries));
   });
+  extra.pushService.onConnectionChange(isConnected =>
+    dispatch(pushConnectionChanged(isConnected)),
+  );
   dispatch(registerPushDevice());
   return () => extra.pushService.unregister();
 }

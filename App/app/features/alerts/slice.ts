@@ -4,6 +4,7 @@ const MAX_DISPLAYED_DELIVERY_COUNT = 2000;
 
 interface AlertsState {
   pushToken: string | null;
+  isPushConnected: boolean;
   /** The most recent ones. The server resends a delivery whose receipt is lost. */
   displayedDeliveryIds: string[];
   lastSoundAtMs: number;
@@ -11,6 +12,7 @@ interface AlertsState {
 
 const initialState: AlertsState = {
   pushToken: null,
+  isPushConnected: false,
   displayedDeliveryIds: [],
   lastSoundAtMs: 0,
 };
@@ -22,6 +24,9 @@ export const alertsSlice = createSlice({
     pushTokenCreated(state, { payload }: PayloadAction<string>) {
       state.pushToken = payload;
     },
+    pushConnectionChanged(state, { payload }: PayloadAction<boolean>) {
+      state.isPushConnected = payload;
+    },
     deliveriesDisplayed(state, { payload }: PayloadAction<string[]>) {
       state.displayedDeliveryIds = [
         ...state.displayedDeliveryIds,
@@ -32,7 +37,13 @@ export const alertsSlice = createSlice({
       state.lastSoundAtMs = payload.playedAtMs;
     },
   },
+  selectors: { selectIsPushConnected: state => state.isPushConnected },
 });
 
-export const { pushTokenCreated, deliveriesDisplayed, soundPlayed } =
-  alertsSlice.actions;
+export const {
+  pushTokenCreated,
+  pushConnectionChanged,
+  deliveriesDisplayed,
+  soundPlayed,
+} = alertsSlice.actions;
+export const { selectIsPushConnected } = alertsSlice.selectors;

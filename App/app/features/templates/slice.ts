@@ -18,7 +18,9 @@ export const templatesSlice = createSlice({
   initialState,
   reducers: {
     templatesLoaded(state, { payload }: PayloadAction<ProfileTemplate[]>) {
-      state.templates = payload;
+      state.templates = [...payload].sort((left, right) =>
+        left.name.localeCompare(right.name),
+      );
     },
   },
   extraReducers: builder => resetOnAccountChange(builder, initialState),

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import {
   type EventInput,
+  MAX_EPOCH_MS,
   MAX_INT32,
   MAX_TAG_INFO_LENGTH,
   SECOND_MS,
@@ -12,9 +13,6 @@ import {
 
 import type { TagInfo } from '../types';
 import { removeFloatNoise } from './json';
-
-/** The latest time that `timestampSchema` accepts. */
-const MAX_EPOCH_MS = Date.UTC(9999, 11, 31);
 
 /** Adjusts values that the API would refuse, so they cannot block a set-up. */
 export const infoPayloadSchema = z

@@ -19,17 +19,22 @@ interface Props {
 export function OperationProgressBar({ deviceId, progress }: Props) {
   const dispatch = useAppDispatch();
   const { color, container } = useAppTheme().tones.primary;
+  // Once a write has started, only the read-back tells what the tag holds.
+  const isCancellable =
+    progress.step !== 'writing' && progress.step !== 'confirming';
   return (
     <View style={[styles.bar, { backgroundColor: container }]}>
       <ActivityIndicator color={color} />
       <AppText variant="titleSmall" isTabular style={styles.text}>
         {describeProgress(progress)}
       </AppText>
-      <ActionButton
-        variant="text"
-        label="Cancel"
-        onPress={() => dispatch(cancelTagOperation(deviceId))}
-      />
+      {isCancellable && (
+        <ActionButton
+          variant="text"
+          label="Cancel"
+          onPress={() => dispatch(cancelTagOperation(deviceId))}
+        />
+      )}
     </View>
   );
 }

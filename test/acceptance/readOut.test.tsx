@@ -1,0 +1,59 @@
+import { screen } from '@testing-library/react-native';
+
+import { createScenario } from '../support/app/createScenario';
+import { renderApp } from '../support/app/renderApp';
+import { startPhone } from '../support/app/startPhone';
+import { pressButton, pressText } from '../support/app/userActions';
+import { waitUntil } from '../support/waitUntil';
+
+async function openTagDetail({ serverUrl, driver, registerTag }) {
+  const { tag, fakeTag } = await registerTag('Vaccines pallet 7');
+  const phone = await renderApp({
+    serverUrl,
+    session: driver,
+    tags: [fakeTag],
+  });
+  await pressText('Vaccines pallet 7');
+  await screen.findByText('Read out');
+
+  return {
+    phone,
+    logTemperatures: values =>
+      values.forEach(value => fakeTag.logEvent({ sensor: 'tempC', value })),
+    getStoredEvents: async () =>
+      (await driver.get(`/tags/${tag.id}/events`)).items,
+  };
+}
+
+test('check 6: of 5 events with 3 already stored, exactly 2 new ones appear on the timeline', async () => {
+  const { logTemperatures } = await openTagDetail(await createScenario());
+  logTemperatures([4.1, 4.2, 4.3]);
+  await pressButton('Read out');
+  await screen.findByText('3 new readings');
+  logTemperatures([4.4, 4.5]);
+
+  await pressButton('Read out');
+
+  expect(await screen.findByText('2 new readings')).toBeVisible();
+  await screen.findByText('Temperature 4.5 °C');
+  expect(screen.getAllByText(/^Temperature 4\.\d °C$/)).toHaveLength(5);
+});
+
+test("check 7: 9.2 °C with max 8 is a violation, and reaches a manager's phone within 30 s", async () => {
+  const scenario = await createScenario();
+  const { serverUrl, manager } = scenario;
+  const managerPhone = await startPhone({ serverUrl, session: manager });
+  await managerPhone.waitForPushConnection();
+  const { logTemperatures, getStoredEvents } = await openTagDetail(scenario);
+  logTemperatures([9.2]);
+
+  await pressButton('Read out');
+
+  const { displayed } = managerPhone.services.notifications;
+  expect(await waitUntil(() => displayed[0], 30_000)).toMatchObject({
+    title: 'Vaccines pallet 7 — Temperature 9.2 °C, above 8 °C',
+    isAudible: true,
+  });
+  expect(await getStoredEvents()).toMatchObject([{ isViolation: true }]);
+  expect(await screen.findByText('Violation')).toBeVisible();
+});

@@ -1,0 +1,59 @@
+import { screen } from '@testing-library/react-native';
+
+import { createScenario } from '../support/app/createScenario';
+import { renderApp } from '../support/app/renderApp';
+import { fillField, pressButton } from '../support/app/userActions';
+
+const EMPTY_NEARBY_TEXT = 'No tags in range – move within 30 m.';
+
+async function requestCode(email) {
+  await fillField('E-mail address', email);
+  await pressButton('Send code');
+}
+
+async function submitCode(code) {
+  await fillField('Code', code);
+  await pressButton('Sign in');
+}
+
+test('check 1: the correct code opens Nearby, and the session survives a restart', async () => {
+  const { server, serverUrl, driver } = await createScenario();
+  const phone = await renderApp({ serverUrl });
+
+  await requestCode(driver.user.email);
+  await submitCode(await server.waitForSignInCode(driver.user.email));
+  await screen.findByText(EMPTY_NEARBY_TEXT);
+  await phone.restart();
+
+  expect(await screen.findByText(EMPTY_NEARBY_TEXT)).toBeVisible();
+});
+
+test('shows an error for a wrong code', async () => {
+  const { server, serverUrl, driver } = await createScenario();
+  await renderApp({ serverUrl });
+  await requestCode(driver.user.email);
+  const code = await server.waitForSignInCode(driver.user.email);
+
+  await submitCode(code === '111111' ? '222222' : '111111');
+
+  expect(await screen.findByText(/code is wrong/)).toBeVisible();
+});
+
+test('shows a notice when the phone is offline', async () => {
+  const { serverUrl, driver } = await createScenario();
+  const phone = await renderApp({ serverUrl });
+  phone.services.network.setAirplaneMode(true);
+
+  await requestCode(driver.user.email);
+
+  expect(await screen.findByText(/You're offline/)).toBeVisible();
+});
+
+test('returns to Sign-in when the server rejects the session', async () => {
+  const { serverUrl, driver } = await createScenario();
+  await driver.post('/auth/sign-out');
+
+  await renderApp({ serverUrl, session: driver });
+
+  expect(await screen.findByLabelText('E-mail address')).toBeVisible();
+});

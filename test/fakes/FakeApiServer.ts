@@ -1,0 +1,107 @@
+import axios, {
+  type AxiosAdapter,
+  type InternalAxiosRequestConfig,
+} from 'axios';
+import { v7 as createUuid } from 'uuid';
+import { ZodError } from 'zod';
+
+import {
+  getCurrentTimestamp,
+  type Role,
+  type VerifyCodeResponse,
+} from '@haulfinch/data';
+
+import { FakeHttpError } from './FakeHttpError';
+import { FakeOrganisation } from './FakeOrganisation';
+import { FAKE_ROUTES, type FakeRequest } from './fakeRoutes';
+
+const ID_PATTERN = /[0-9a-f-]{36}/;
+
+interface FakeResponse {
+  status: number;
+  data: unknown;
+}
+
+/** Replaces, delays or loses a response. `route` is like "POST /tags/:id/events". */
+export type RequestInterceptor = (
+  route: string,
+  handleRequest: () => FakeResponse,
+) => FakeResponse | Promise<FakeResponse>;
+
+/** The API in memory, as an axios adapter, so that it works with fake timers. */
+export class FakeApiServer {
+  readonly url = 'https://api.haulfinch.example';
+  readonly organisation = new FakeOrganisation();
+  readonly requestedRoutes: string[] = [];
+  interceptor: RequestInterceptor | null = null;
+  private readonly sessions = new Map<
+    string,
+    Pick<FakeRequest, 'user' | 'organisation'>
+  >();
+
+  createSession(
+    role: Role,
+    organisation = this.organisation,
+  ): VerifyCodeResponse {
+    const user = {
+      id: createUuid(),
+      orgId: organisation.id,
+      email: `${role}@haulfinch.example`,
+      role,
+      createdAt: getCurrentTimestamp(),
+    };
+    const token = createUuid();
+    this.sessions.set(`Bearer ${token}`, { user, organisation });
+    return { token, user };
+  }
+
+  readonly httpAdapter: AxiosAdapter = async config => {
+    const path = config.url?.replace(ID_PATTERN, ':id');
+    const route = `${config.method?.toUpperCase()} ${path}`;
+    this.requestedRoutes.push(route);
+    const handleRequest = () => this.createResponse(route, config);
+    const response = await (this.interceptor?.(route, handleRequest) ??
+      handleRequest());
+    const data = JSON.stringify(response.data) ?? '';
+    return {
+      status: response.status,
+      statusText: '',
+      headers: {},
+      config,
+      data,
+    };
+  };
+
+  private createResponse(
+    route: string,
+    config: InternalAxiosRequestConfig,
+  ): FakeResponse {
+    try {
+      const data = this.callRoute(route, config);
+      return { status: data === undefined ? 204 : 200, data };
+    } catch (error) {
+      if (error instanceof ZodError) {
+        return {
+          status: 400,
+          data: { code: 'invalidInput', message: error.message },
+        };
+      }
+      if (!(error instanceof FakeHttpError)) throw error;
+      const { status, code, message } = error;
+      return { status, data: { code, message } };
+    }
+  }
+
+  private callRoute(route: string, config: InternalAxiosRequestConfig) {
+    const session = this.sessions.get(String(config.headers.Authorization));
+    if (!session) throw new FakeHttpError(401, 'unauthenticated');
+    const handleRoute = FAKE_ROUTES[route];
+    if (!handleRoute) throw new FakeHttpError(404, 'notFound');
+    return handleRoute({
+      ...session,
+      id: config.url?.match(ID_PATTERN)?.[0] ?? '',
+      query: Object.fromEntries(new URL(axios.getUri(config)).searchParams),
+      body: config.data && JSON.parse(config.data),
+    });
+  }
+}

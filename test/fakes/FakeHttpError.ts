@@ -1,0 +1,9 @@
+export class FakeHttpError extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: string,
+    message: string = code,
+  ) {
+    super(message);
+  }
+}

@@ -1,0 +1,83 @@
+import {
+  createTagBodySchema,
+  eventInputSchema,
+  type Page,
+  pageQuerySchema,
+  parseBatch,
+  tagAvailabilityQuerySchema,
+  updateTagBodySchema,
+  uploadEventsBodySchema,
+  type User,
+} from '@haulfinch/data';
+
+import type { FakeOrganisation } from './FakeOrganisation';
+
+export interface FakeRequest {
+  user: User;
+  organisation: FakeOrganisation;
+  /** The `:id` of the route. */
+  id: string;
+  query: unknown;
+  body: unknown;
+}
+
+/** The routes that need a session. */
+export const FAKE_ROUTES: Record<string, (request: FakeRequest) => unknown> = {
+  'GET /tags': ({ organisation, query }) =>
+    getPage([...organisation.tags.values()].reverse(), query),
+
+  'GET /tags/availability': ({ organisation, query }) => {
+    const { deviceId, name } = tagAvailabilityQuerySchema.parse(query);
+    const isRegistered = organisation.findTagByDeviceId(deviceId) !== undefined;
+    return {
+      deviceOwner: isRegistered ? 'ownOrganisation' : 'none',
+      isNameAvailable: !organisation.isNameTaken(name, deviceId),
+    };
+  },
+
+  'POST /tags': ({ organisation, body, user }) =>
+    organisation.registerTag(createTagBodySchema.parse(body), user),
+
+  'PATCH /tags/:id': ({ organisation, id, body }) =>
+    organisation.updateTag(id, updateTagBodySchema.parse(body)),
+
+  'POST /tags/:id/events': ({ organisation, id, body, user }) => {
+    const { sequenceEpoch, events } = uploadEventsBodySchema.parse(body);
+    const { accepted, rejected } = parseBatch(eventInputSchema, events);
+    const tag = organisation.getTag(id);
+    const epoch = sequenceEpoch ?? tag.sequenceEpoch;
+    const insertedCount = organisation.insertEvents(tag, epoch, accepted, user);
+    const duplicateCount = accepted.length - insertedCount;
+    return {
+      insertedCount,
+      duplicateCount,
+      rejected,
+      tag: organisation.getTag(id),
+    };
+  },
+
+  // The fake keeps no history of conditions and configurations.
+  'GET /tags/:id/timeline': ({ organisation, id, query }) => {
+    const entries = organisation
+      .listEvents(organisation.getTag(id).id)
+      .map(event => ({
+        kind: 'event',
+        id: event.id,
+        occurredAt: event.occurredAt,
+        event,
+      }));
+    return getPage(entries, query);
+  },
+
+  'GET /templates': ({ organisation, query }) =>
+    getPage([...organisation.templates.values()].reverse(), query),
+};
+
+function getPage<Item>(items: Item[], query: unknown): Page<Item> {
+  const { cursor = '0', limit } = pageQuerySchema.parse(query);
+  const endIndex = Number(cursor) + limit;
+  return {
+    items: items.slice(Number(cursor), endIndex),
+    nextCursor: endIndex < items.length ? String(endIndex) : null,
+  };
+}

@@ -1,0 +1,20 @@
+import { Platform } from 'react-native';
+
+import { render } from '@testing-library/react-native';
+
+import { App } from '@app/App';
+
+import { type PhoneOptions, startPhone } from './startPhone';
+
+/** Starts the whole app on a fake device of the platform under test. */
+export async function renderApp(options: PhoneOptions) {
+  const phone = await startPhone({ os: Platform.OS, ...options });
+  const { unmount } = render(<App runtime={phone.runtime} />);
+  return {
+    ...phone,
+    restart(overrides: Partial<PhoneOptions> = {}) {
+      unmount();
+      return renderApp({ ...phone.stop(), ...overrides });
+    },
+  };
+}

@@ -1,0 +1,16 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+export async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
+
+export async function pressText(text: string | RegExp) {
+  fireEvent.press(await screen.findByText(text));
+}
+
+/** Replaces a field's text and leaves the field. */
+export async function fillField(label: string, text: string) {
+  const field = await screen.findByLabelText(label);
+  fireEvent.changeText(field, text);
+  fireEvent(field, 'blur');
+}
