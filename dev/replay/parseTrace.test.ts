@@ -4,6 +4,7 @@ import { parseTrace } from './parseTrace';
 
 test.each([
   ['commas', 'ts,sensor,value\n1718000000,tempC,9.2\n'],
+  ['mixed line ends', 'ts,sensor,value\r\n\n1718000000,tempC,9.2\n,,\n'],
   ['semicolons and a decimal comma', 'ts;sensor;value\n1718000000;tempC;9,2'],
   [
     'a BOM, CRLF and empty rows',

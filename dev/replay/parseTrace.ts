@@ -15,6 +15,7 @@ export function parseTrace(text: string): TraceRow[] {
     bom: true,
     columns: parseHeader,
     delimiter: /[,;\t]/.exec(text)?.[0],
+    record_delimiter: ['\r\n', '\n', '\r'],
     skip_empty_lines: true,
     skip_records_with_empty_values: true,
     trim: true,
