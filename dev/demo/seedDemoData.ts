@@ -1,6 +1,5 @@
 import axios from 'axios';
 
-import type { VerifyCodeResponse } from '@haulfinch/data';
 import type { Database } from '@haulfinch/server';
 
 import { FakeTag } from '../fakes/bluetooth';

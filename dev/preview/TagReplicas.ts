@@ -15,8 +15,8 @@ export class TagReplicas {
     this.controlApi = controlApi;
     // No reconnect: Vite reloads the page when the process has restarted.
     const socket = new WebSocket(`${CONTROL_PROXY_PATH}/tags/changes`);
-    socket.addEventListener('message', ({ data }) =>
-      this.applyStates(JSON.parse(data)),
+    socket.addEventListener('message', ({ data }: MessageEvent<string>) =>
+      this.applyStates(JSON.parse(data) as FakeTagState[]),
     );
   }
 

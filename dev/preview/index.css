@@ -89,3 +89,16 @@ strong {
     overflow-y: auto;
   }
 }
+
+/* A laptop screen is too low for the panel in one column. */
+@media (min-width: 1200px) and (max-height: 800px) {
+  #panel {
+    display: grid;
+    width: 680px;
+    grid-template: auto 1fr / 1fr 1fr;
+    align-items: start;
+  }
+  #panel .tags {
+    grid-row: span 2;
+  }
+}

@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
 
 import react from '@vitejs/plugin-react';
-import type { InlineConfig } from 'vite';
+import { createLogger, type InlineConfig, type Logger } from 'vite';
 
 const APP_DIRECTORY = fileURLToPath(new URL('../../App/app/', import.meta.url));
 const PREVIEW_DIRECTORY = fileURLToPath(new URL('../preview', import.meta.url));
@@ -23,8 +23,7 @@ export function createViteConfig(): InlineConfig {
     configFile: false,
     root: PREVIEW_DIRECTORY,
     appType: 'mpa',
-    logLevel: 'warn',
-    clearScreen: false,
+    customLogger: createViteLogger(),
     plugins: [react()],
     define: { global: 'globalThis', __DEV__: true },
     resolve: {
@@ -35,5 +34,16 @@ export function createViteConfig(): InlineConfig {
       extensions,
     },
     optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
+  };
+}
+
+/** Omits the ECONNRESET that the proxy reports when a browser tab closes. */
+function createViteLogger(): Logger {
+  const logger = createLogger('warn', { allowClearScreen: false });
+  return {
+    ...logger,
+    error(message, options) {
+      if (!message.includes('ECONNRESET')) logger.error(message, options);
+    },
   };
 }

@@ -30,7 +30,7 @@ export function TagsSection({ controlApi, tagReplicas }: Props) {
   }
 
   return (
-    <section>
+    <section className="tags">
       <h2>Tags</h2>
       <ActionForm submitLabel="Add tags" onSubmit={addTags}>
         <NumberField

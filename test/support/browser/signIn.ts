@@ -6,6 +6,8 @@ export async function signIn(
   email: string,
 ): Promise<void> {
   const inbox = panel.getByRole('list', { name: 'Inbox' });
+  // A loaded inbox has at least one row: an e-mail or its empty state.
+  await inbox.getByRole('listitem').first().waitFor();
   const previousCodes = await inbox.getByRole('strong').allTextContents();
 
   await app.getByRole('textbox', { name: 'E-mail address' }).fill(email);
