@@ -15,6 +15,7 @@ export * from './rules/eventSummary';
 export * from './rules/names';
 export * from './rules/position';
 export * from './rules/seqRanges';
+export * from './rules/sequenceEpoch';
 export * from './rules/thresholds';
 export * from './schemas/alert';
 export * from './schemas/configuration';

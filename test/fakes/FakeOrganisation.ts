@@ -2,22 +2,30 @@ import { v7 as createUuid } from 'uuid';
 
 import {
   appendNameSuffix,
-  applyEventSummary,
+  applyStoredEvents,
   applyTagUpdate,
   createTag,
   type CreateTagBody,
+  type EvaluatedEvent,
   evaluateEvent,
   type EventInput,
+  type EventKey,
   getNameKey,
   type ProfileTemplate,
+  resolveSequenceEpoch,
   type SensorEvent,
-  summarizeEvents,
   type Tag,
   type UpdateTagBody,
   type User,
 } from '@haulfinch/data';
 
 import { FakeHttpError } from './FakeHttpError';
+
+interface EventBatch {
+  sequenceEpoch: number;
+  anchorEvent?: EventKey | null;
+  events: EventInput[];
+}
 
 /** One organisation's records in `FakeApiServer`. The rules come from `Data`. */
 export class FakeOrganisation {
@@ -67,28 +75,28 @@ export class FakeOrganisation {
   }
 
   /** Returns the number of events that were not stored yet. */
-  insertEvents(
-    tag: Tag,
-    sequenceEpoch: number,
-    inputs: EventInput[],
-    user: User,
-  ) {
-    const insertedEvents: SensorEvent[] = [];
-    for (const input of inputs) {
-      const key = `${tag.id}/${sequenceEpoch}/${input.tagSeq}`;
-      if (this.eventsByKey.has(key)) continue;
-      const event = {
-        ...evaluateEvent(input, { tag, sequenceEpoch, nowMs: Date.now() }),
-        id: createUuid(),
-        tagId: tag.id,
-        readBy: user.id,
-        forwarded: false,
-      };
-      this.eventsByKey.set(key, event);
+  insertEvents(tag: Tag, { anchorEvent, ...batch }: EventBatch, user: User) {
+    const nowMs = Date.now();
+    const { sequenceEpoch, storedSeqs } = anchorEvent
+      ? resolveSequenceEpoch(
+          { ...batch, anchorEvent },
+          this.listEvents(tag.id),
+          nowMs,
+        )
+      : { ...batch, storedSeqs: new Set() };
+    const events = batch.events.map(event =>
+      evaluateEvent(event, { tag, sequenceEpoch, nowMs }),
+    );
+
+    const insertedEvents: EvaluatedEvent[] = [];
+    for (const event of events) {
+      const key = `${tag.id}/${sequenceEpoch}/${event.tagSeq}`;
+      if (this.eventsByKey.has(key) || storedSeqs.has(event.tagSeq)) continue;
+      const ids = { id: createUuid(), tagId: tag.id, readBy: user.id };
+      this.eventsByKey.set(key, { ...event, ...ids, forwarded: false });
       insertedEvents.push(event);
     }
-    const summary = summarizeEvents(insertedEvents);
-    if (summary) this.saveTag(applyEventSummary(tag, summary));
+    this.saveTag(applyStoredEvents(tag, events, insertedEvents));
     return insertedEvents.length;
   }
 

@@ -42,11 +42,16 @@ export const FAKE_ROUTES: Record<string, (request: FakeRequest) => unknown> = {
     organisation.updateTag(id, updateTagBodySchema.parse(body)),
 
   'POST /tags/:id/events': ({ organisation, id, body, user }) => {
-    const { sequenceEpoch, events } = uploadEventsBodySchema.parse(body);
+    const { sequenceEpoch, anchorEvent, events } =
+      uploadEventsBodySchema.parse(body);
     const { accepted, rejected } = parseBatch(eventInputSchema, events);
     const tag = organisation.getTag(id);
-    const epoch = sequenceEpoch ?? tag.sequenceEpoch;
-    const insertedCount = organisation.insertEvents(tag, epoch, accepted, user);
+    const batch = {
+      sequenceEpoch: sequenceEpoch ?? tag.sequenceEpoch,
+      anchorEvent,
+      events: accepted,
+    };
+    const insertedCount = organisation.insertEvents(tag, batch, user);
     const duplicateCount = accepted.length - insertedCount;
     return {
       insertedCount,

@@ -105,12 +105,21 @@ describe('on iOS', () => {
   });
 
   test('lists a silent update without a sound or a banner', async () => {
-    const { ios } = await displayNotification('ios', { isAudible: false });
+    const { ios } = await displayNotification('ios', {
+      isAudible: false,
+      isUpdate: true,
+    });
 
     expect(ios).toEqual({
       interruptionLevel: 'passive',
       foregroundPresentationOptions: { banner: false, list: true },
     });
+  });
+
+  test('keeps the banner of a new notification without a sound', async () => {
+    const { ios } = await displayNotification('ios', { isAudible: false });
+
+    expect(ios).toEqual({});
   });
 
   test('passes text unescaped', async () => {

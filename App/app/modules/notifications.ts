@@ -56,12 +56,13 @@ function buildIosNotification(content: NotificationContent): Notification {
     id: content.id,
     title: content.title,
     body: content.body,
-    ios: content.isAudible
-      ? { sound: 'default' }
-      : {
-          interruptionLevel: 'passive',
-          foregroundPresentationOptions: { banner: false, list: true },
-        },
+    ios: {
+      ...(content.isAudible && { sound: 'default' }),
+      ...(content.isUpdate && {
+        interruptionLevel: 'passive',
+        foregroundPresentationOptions: { banner: false, list: true },
+      }),
+    },
   };
 }
 

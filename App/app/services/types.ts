@@ -52,6 +52,8 @@ export interface NotificationContent {
   /** Plain text, like `body`. */
   title: string;
   body: string;
+  /** An update of something already reported shows no banner. */
+  isUpdate: boolean;
   isAudible: boolean;
 }
 

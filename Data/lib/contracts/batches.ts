@@ -1,10 +1,12 @@
 import { z } from 'zod';
 
+import { eventKeySchema } from '../schemas/event';
 import { phonePositionSchema } from '../schemas/location';
 import { countSchema, idSchema } from '../schemas/primitives';
 import { tagSchema } from '../schemas/tag';
 
 export const MAX_BATCH_SIZE = 1000;
+const MAX_SEQUENCE_EPOCH = 1_000_000;
 
 /** Items are validated by `parseBatch`, so one cannot fail the whole request. */
 const batchItemsSchema = z.array(z.unknown()).max(MAX_BATCH_SIZE);
@@ -12,7 +14,9 @@ const batchItemsSchema = z.array(z.unknown()).max(MAX_BATCH_SIZE);
 /** `POST /tags/:id/events`. Each item is an `EventInput`. */
 export const uploadEventsBodySchema = z.object({
   /** Defaults to the tag's current epoch. */
-  sequenceEpoch: countSchema.nullish(),
+  sequenceEpoch: countSchema.max(MAX_SEQUENCE_EPOCH).nullish(),
+  /** An event of the same log. With it, the server corrects a wrong epoch. */
+  anchorEvent: eventKeySchema.nullish(),
   events: batchItemsSchema,
 });
 

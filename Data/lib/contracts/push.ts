@@ -33,7 +33,7 @@ export const alertDeliverySchema = z.object({
   tagName: z.string(),
   /** True when the alert opens its incident; the others update silently. */
   isAudible: z.boolean(),
-  /** The alert's violation with the largest excess over its threshold. */
+  /** The incident's violation with the largest excess over its threshold. */
   event: evaluatedEventSchema,
   incidentViolationCount: countSchema,
 });

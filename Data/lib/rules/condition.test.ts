@@ -95,3 +95,9 @@ describe('pickConditionEvent', () => {
     expect(measurements.reduce(pickConditionEvent, null).value).toBe(25);
   });
 });
+
+it("computes unknown while only an earlier trip's events are stored", () => {
+  const tag = buildTag({ setupTagSeq: 3, storedSeqRanges: [[1, 3]] });
+
+  expect(computeCondition(tag)).toBe('unknown');
+});

@@ -1,6 +1,8 @@
 import type { Measurement } from '../schemas/event';
 import { SENSOR_RANGES } from '../schemas/sensor';
 import type { Condition, Tag } from '../schemas/tag';
+import { isFromEarlierTrip } from './evaluateEvent';
+import { getHighestSeq } from './seqRanges';
 import { getThresholdExcess, isWithinWarningMargin } from './thresholds';
 
 export const LOW_BATTERY_PCT = 20;
@@ -9,18 +11,20 @@ export function isBatteryLow(batteryPct: number): boolean {
   return batteryPct < LOW_BATTERY_PCT;
 }
 
-export function computeCondition(
-  tag: Pick<
-    Tag,
-    'conditionEvent' | 'batteryPct' | 'lastReadAt' | 'storedSeqRanges'
-  >,
-): Condition {
-  if (tag.lastReadAt === null && tag.storedSeqRanges.length === 0) {
-    return 'unknown';
-  }
+export function computeCondition(tag: Tag): Condition {
+  if (!hasBeenRead(tag)) return 'unknown';
   if (tag.conditionEvent?.isViolation) return 'violation';
   if (tag.conditionEvent || isBatteryLow(tag.batteryPct)) return 'warning';
   return 'ok';
+}
+
+/** The events of a reused tag's earlier trip say nothing about this one. */
+function hasBeenRead(tag: Tag): boolean {
+  const highestSeq = getHighestSeq(tag.storedSeqRanges);
+  const hasEventOfThisTrip =
+    highestSeq !== null &&
+    !isFromEarlierTrip(tag, tag.sequenceEpoch, highestSeq);
+  return tag.lastReadAt !== null || hasEventOfThisTrip;
 }
 
 export function refreshCondition(tag: Tag): Tag {

@@ -10,18 +10,24 @@ export interface EvaluationContext {
   nowMs: number;
 }
 
+export function isFromEarlierTrip(
+  { setupTagSeq }: Pick<Tag, 'setupTagSeq'>,
+  sequenceEpoch: number,
+  tagSeq: number,
+): boolean {
+  return sequenceEpoch === 0 && setupTagSeq !== null && tagSeq <= setupTagSeq;
+}
+
 /** Compares `event` with the tag's current thresholds, which it then keeps. */
 export function evaluateEvent(
   event: EventInput,
   { tag, sequenceEpoch, nowMs }: EvaluationContext,
 ): EvaluatedEvent {
   const { tagSeq, sensor, value, occurredAt } = event;
-  const isFromEarlierTrip =
-    sequenceEpoch === 0 &&
-    tag.setupTagSeq !== null &&
-    tagSeq <= tag.setupTagSeq;
   const { thresholdMin, thresholdMax } = getActiveThresholds(
-    isFromEarlierTrip ? { enabled: false } : tag.thresholds[sensor],
+    isFromEarlierTrip(tag, sequenceEpoch, tagSeq)
+      ? { enabled: false }
+      : tag.thresholds[sensor],
   );
 
   return {

@@ -48,18 +48,34 @@ export function applyEventSummary(tag: Tag, summary: EventSummary): Tag {
   });
 }
 
+/** A duplicate counts as stored, but is not evaluated against newer thresholds. */
+export function applyStoredEvents(
+  tag: Tag,
+  events: readonly EvaluatedEvent[],
+  insertedEvents: readonly EvaluatedEvent[],
+): Tag {
+  const summary = summarizeEvents(events);
+  if (!summary) return tag;
+  if (insertedEvents.length < events.length) {
+    summary.conditionEvent =
+      summarizeEvents(insertedEvents)?.conditionEvent ?? null;
+  }
+  return applyEventSummary(tag, summary);
+}
+
 function applySeqRanges(tag: Tag, summary: EventSummary): Tag {
   if (summary.sequenceEpoch < tag.sequenceEpoch) return tag;
 
   const previousRanges =
     summary.sequenceEpoch === tag.sequenceEpoch ? tag.storedSeqRanges : [];
   const ranges = mergeSeqRanges([...previousRanges, ...summary.seqRanges]);
-  const hasHighestSeq = getHighestSeq(ranges) !== getHighestSeq(previousRanges);
+  const hasHighestSeqChanged =
+    getHighestSeq(ranges) !== getHighestSeq(previousRanges);
   return {
     ...tag,
     sequenceEpoch: summary.sequenceEpoch,
     storedSeqRanges: ranges.slice(-MAX_STORED_RANGE_COUNT),
-    highestSeqOccurredAt: hasHighestSeq
+    highestSeqOccurredAt: hasHighestSeqChanged
       ? summary.highestSeqOccurredAt
       : tag.highestSeqOccurredAt,
   };

@@ -7,13 +7,18 @@ import { sensorSchema } from './sensor';
 /** Firmware counts events in an unsigned 32-bit integer. */
 export const tagSeqSchema = z.uint32();
 
+/** Tells an event from one that has the same `tagSeq` after a counter reset. */
+export const eventKeySchema = z.object({
+  tagSeq: tagSeqSchema,
+  occurredAt: timestampSchema,
+});
+export type EventKey = z.infer<typeof eventKeySchema>;
+
 /** An event as the phone uploads it. */
-export const eventInputSchema = z
-  .object({
-    tagSeq: tagSeqSchema,
+export const eventInputSchema = eventKeySchema
+  .extend({
     sensor: sensorSchema,
     value: z.number(),
-    occurredAt: timestampSchema,
     lat: latitudeSchema.nullish(),
     lng: longitudeSchema.nullish(),
   })

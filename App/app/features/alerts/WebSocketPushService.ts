@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 
 import {
+  PUSH_CLOSE_CODES,
   PUSH_HEARTBEAT_INTERVAL_MS,
   PUSH_SOCKET_PATH,
   type PushClientMessage,
@@ -18,6 +19,12 @@ import type { PushMessageHandler, PushService } from './PushService';
 const IDLE_TIMEOUT_MS = 2 * PUSH_HEARTBEAT_INTERVAL_MS + 5 * SECOND_MS;
 const FIRST_RECONNECT_DELAY_MS = SECOND_MS;
 const MAX_RECONNECT_DELAY_MS = 20 * SECOND_MS;
+
+/** The server would refuse the same session again. */
+const FINAL_CLOSE_CODES: number[] = [
+  PUSH_CLOSE_CODES.unauthenticated,
+  PUSH_CLOSE_CODES.forbidden,
+];
 
 interface Dependencies {
   network: Network;
@@ -75,7 +82,8 @@ export class WebSocketPushService implements PushService {
       },
       onClose: code => {
         logger.info(`Push socket closed with code ${code}`);
-        this.scheduleReconnect(pushToken);
+        if (FINAL_CLOSE_CODES.includes(code)) this.disconnect();
+        else this.scheduleReconnect(pushToken);
       },
     });
     this.socket = socket;

@@ -2,9 +2,11 @@ import {
   type AlertDelivery,
   describeMeasurement,
   MINUTE_MS,
+  pickConditionEvent,
 } from '@haulfinch/data';
 
 import type { AppThunk } from '@app/redux/types';
+import { formatCount } from '@app/utils/formatCount';
 import { describeEventTime } from '@app/utils/timeText';
 
 import { deliveriesDisplayed, soundPlayed } from './slice';
@@ -28,13 +30,19 @@ export function displayDeliveries(
   };
 }
 
-/** Keeps each tag's last delivery, made audible if any of the tag's is. */
+/** Keeps each tag's worst delivery, made audible if any of the tag's is. */
 function mergeDeliveriesByTag(deliveries: AlertDelivery[]): AlertDelivery[] {
   const deliveriesByTagId = new Map<string, AlertDelivery>();
   for (const delivery of deliveries) {
     const previous = deliveriesByTagId.get(delivery.tagId);
     const isAudible = delivery.isAudible || previous?.isAudible === true;
-    deliveriesByTagId.set(delivery.tagId, { ...delivery, isAudible });
+    const isPreviousWorse =
+      previous &&
+      pickConditionEvent(delivery.event, previous.event) === previous.event;
+    deliveriesByTagId.set(delivery.tagId, {
+      ...(isPreviousWorse ? previous : delivery),
+      isAudible,
+    });
   }
   return [...deliveriesByTagId.values()];
 }
@@ -49,7 +57,8 @@ function displayDelivery(delivery: AlertDelivery): AppThunk<Promise<void>> {
     await services.notifications.display({
       id: delivery.deviceId,
       title: `${delivery.tagName} — ${describeMeasurement(delivery.event)}`,
-      body: describeEventTime(delivery.event),
+      body: `${describeEventTime(delivery.event)} · ${formatCount(delivery.incidentViolationCount, 'reading')} outside the limits`,
+      isUpdate: !delivery.isAudible,
       isAudible,
     });
     if (isAudible) dispatch(soundPlayed({ playedAtMs: nowMs }));

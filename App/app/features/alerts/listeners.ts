@@ -2,6 +2,7 @@ import { v4 as createUuid } from 'uuid';
 
 import { baseApi } from '@app/api/baseApi';
 import { selectIsManager, selectSession } from '@app/features/auth/slice';
+import { notificationPermissionRequested } from '@app/features/permissions/thunks';
 import { addStateEffect, type AppListenerApi } from '@app/redux/addStateEffect';
 import { isResumeAction } from '@app/redux/deviceSlice';
 import type { AppStartListening, AppThunk } from '@app/redux/types';
@@ -20,7 +21,9 @@ export function addAlertListeners(startListening: AppStartListening): void {
   // half open. A new one also gets every unconfirmed delivery again.
   startListening({
     predicate: (action, state) =>
-      isResumeAction(action) && selectIsManager(state),
+      (isResumeAction(action) ||
+        notificationPermissionRequested.match(action)) &&
+      selectIsManager(state),
     effect: (_action, { dispatch }) => dispatch(registerPushDevice()),
   });
 }

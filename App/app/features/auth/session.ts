@@ -3,6 +3,7 @@ import type { AppThunk } from '@app/redux/types';
 import {
   type Session,
   sessionEnded,
+  sessionNotFound,
   sessionSchema,
   sessionStarted,
 } from './slice';
@@ -17,7 +18,7 @@ export function restoreSession(): AppThunk<Promise<void>> {
       // The error is not logged: a parse error quotes the token.
       logger.error('Reading the session from the keystore failed');
     }
-    dispatch(session ? sessionStarted(session) : sessionEnded());
+    dispatch(session ? sessionStarted(session) : sessionNotFound());
   };
 }
 

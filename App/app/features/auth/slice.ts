@@ -29,6 +29,8 @@ export const authSlice = createSlice({
       isRestored: true,
       session: payload,
     }),
+    /** Unlike `sessionEnded` it keeps the caches: the keystore can fail once. */
+    sessionNotFound: () => ({ isRestored: true, session: null }),
     sessionEnded: () => ({ isRestored: true, session: null }),
   },
   selectors: {
@@ -39,7 +41,8 @@ export const authSlice = createSlice({
   },
 });
 
-export const { sessionStarted, sessionEnded } = authSlice.actions;
+export const { sessionStarted, sessionNotFound, sessionEnded } =
+  authSlice.actions;
 export const {
   selectIsSessionRestored,
   selectSession,

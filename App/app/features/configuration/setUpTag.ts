@@ -65,8 +65,8 @@ export function setUpTag(
           }),
         );
 
-        const tag = selectTag(getState(), body.id);
         for (const batch of batches) {
+          const tag = selectTag(getState(), body.id);
           if (tag) await dispatch(saveEventBatch(tag, batch, null));
         }
         return body.id;

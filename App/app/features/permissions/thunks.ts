@@ -1,3 +1,5 @@
+import { createAction } from '@reduxjs/toolkit';
+
 import type { AppThunk } from '@app/redux/types';
 
 import {
@@ -5,6 +7,10 @@ import {
   getLocationPermissions,
 } from './platformPermissions';
 import { permissionsChecked } from './slice';
+
+export const notificationPermissionRequested = createAction(
+  'permissions/notificationPermissionRequested',
+);
 
 export function checkPermissions(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services: { device, permissions } }) => {
@@ -25,7 +31,10 @@ export function requestPermissions(): AppThunk<Promise<void>> {
     const { device, permissions, notifications } = services;
     await permissions.request(getBluetoothPermissions(device));
     await permissions.request(getLocationPermissions(device));
-    await notifications.requestPermission();
+    if (!(await notifications.canDisplay())) {
+      await notifications.requestPermission();
+      dispatch(notificationPermissionRequested());
+    }
     await dispatch(checkPermissions());
   };
 }

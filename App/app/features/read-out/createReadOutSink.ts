@@ -27,7 +27,7 @@ export function createReadOutSink(
       violationCount: 0,
       hasConfigurationChanged: false,
     };
-    // The position is requested beside the transfer, which does not wait for it.
+    // Requested now, so that the position is ready when the first batch is.
     const positionRequest = dispatch(requestPosition());
     let info: TagInfo | undefined;
 

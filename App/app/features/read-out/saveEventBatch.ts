@@ -1,6 +1,7 @@
 import {
   type EvaluatedEvent,
   evaluateEvent,
+  getAnchorEvent,
   getEventPosition,
   type Position,
   summarizeEvents,
@@ -38,7 +39,7 @@ export function saveEventBatch(
           eventCount: events.length,
           summary,
         },
-        { events },
+        { events, anchorEvent: getAnchorEvent(tag, batch) },
       ),
     );
     return events;

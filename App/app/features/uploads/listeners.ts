@@ -52,7 +52,7 @@ export function addUploadListeners(startListening: AppStartListening): void {
   });
 }
 
-/** Resolves to the delay until the queue needs attention again, if it does. */
+/** Resolves to the delay until the next attempt is due, if one is. */
 async function startDueUploads({
   dispatch,
   getState,

@@ -12,17 +12,17 @@ import {
 import type { ApiResult } from '@app/api/createApiClient';
 import { sendApiRequest } from '@app/api/sendApiRequest';
 import type { AppThunk } from '@app/redux/types';
+import { formatCount } from '@app/utils/formatCount';
 
 import { selectServerTagId } from './selectors';
 import { tagAliasAdded } from './slice';
-import type { UploadRow } from './types';
+import type { UploadPayload, UploadRow } from './types';
 import { writeTagAlias } from './uploadStorage';
 
 /** Resolves to the tags that the upload changed. */
 type UploadThunk = AppThunk<Promise<ApiResult<Tag[]>>>;
 
 const tagResponseSchema = tagSchema.transform(tag => [tag]);
-const eventsResponseSchema = batchResponseSchema.transform(({ tag }) => [tag]);
 
 /** Sends the API request of one upload. Every request is idempotent. */
 export function requestUpload({ upload, payload }: UploadRow): UploadThunk {
@@ -36,15 +36,7 @@ export function requestUpload({ upload, payload }: UploadRow): UploadThunk {
         return dispatch(updateTag(tagId, upload.body));
       case 'events':
         return dispatch(
-          sendApiRequest({
-            method: 'POST',
-            path: `/tags/${tagId}/events`,
-            body: {
-              sequenceEpoch: upload.summary.sequenceEpoch,
-              events: payload.events?.map(toEventInput),
-            },
-            responseSchema: eventsResponseSchema,
-          }),
+          uploadEvents(tagId, upload.summary.sequenceEpoch, payload),
         );
     }
   };
@@ -85,6 +77,31 @@ function updateTag(tagId: string, body: UpdateTagBody): UploadThunk {
     body,
     responseSchema: tagResponseSchema,
   });
+}
+
+function uploadEvents(
+  tagId: string,
+  sequenceEpoch: number,
+  { anchorEvent, events = [] }: UploadPayload,
+): UploadThunk {
+  return async dispatch => {
+    const { data, error } = await dispatch(
+      sendApiRequest({
+        method: 'POST',
+        path: `/tags/${tagId}/events`,
+        body: { sequenceEpoch, anchorEvent, events: events.map(toEventInput) },
+        responseSchema: batchResponseSchema,
+      }),
+    );
+    if (error) return { error };
+    if (data.rejected.length === 0) return { data: [data.tag] };
+
+    // The batch is kept; sending it again cannot duplicate its accepted events.
+    const message = `The server refused ${formatCount(data.rejected.length, 'reading')} as invalid.`;
+    return {
+      error: { kind: 'rejected', status: 200, code: 'invalidEvents', message },
+    };
+  };
 }
 
 function toEventInput(event: EvaluatedEvent): EventInput {

@@ -9,6 +9,8 @@ interface UploadsState {
   pendingUploads: PendingUpload[];
   rejectedUploads: RejectedUpload[];
   sendingIds: string[];
+  /** Uploads that were in flight when an immediate retry was requested. */
+  immediateRetryIds: string[];
   tagAliases: TagAliases;
   /** False until the index has been checked against the storage rows. */
   isRestored: boolean;
@@ -26,12 +28,16 @@ const initialState: UploadsState = {
   pendingUploads: [],
   rejectedUploads: [],
   sendingIds: [],
+  immediateRetryIds: [],
   tagAliases: {},
   isRestored: false,
 };
 
 function endAttempt(state: UploadsState, id: string) {
   state.sendingIds = state.sendingIds.filter(sendingId => sendingId !== id);
+  state.immediateRetryIds = state.immediateRetryIds.filter(
+    retryId => retryId !== id,
+  );
 }
 
 function removeUploads(state: UploadsState, ids: string[]) {
@@ -78,12 +84,14 @@ export const uploadsSlice = createSlice({
       state,
       { payload }: PayloadAction<{ id: string; failedAtMs: number }>,
     ) {
+      const isRetryImmediate = state.immediateRetryIds.includes(payload.id);
       endAttempt(state, payload.id);
       const upload = state.pendingUploads.find(({ id }) => id === payload.id);
       if (!upload) return;
       upload.attempts += 1;
-      upload.nextAttemptAtMs =
-        payload.failedAtMs + getRetryDelayMs(upload.attempts);
+      upload.nextAttemptAtMs = isRetryImmediate
+        ? 0
+        : payload.failedAtMs + getRetryDelayMs(upload.attempts);
     },
     uploadRejected(state, { payload }: PayloadAction<RejectedUpload>) {
       endAttempt(state, payload.upload.id);
@@ -92,6 +100,7 @@ export const uploadsSlice = createSlice({
     },
     immediateRetryRequested(state) {
       for (const upload of state.pendingUploads) upload.nextAttemptAtMs = 0;
+      state.immediateRetryIds = [...state.sendingIds];
     },
     tagAliasAdded(
       state,

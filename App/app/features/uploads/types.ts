@@ -1,6 +1,7 @@
 import type {
   CreateTagBody,
   EvaluatedEvent,
+  EventKey,
   EventSummary,
   Tag,
   UpdateTagBody,
@@ -29,6 +30,7 @@ export type UploadContent =
 /** The bulk of an upload, which stays on disk until it is sent. */
 export interface UploadPayload {
   events?: EvaluatedEvent[];
+  anchorEvent?: EventKey;
 }
 
 export type PendingUpload = UploadContent & {

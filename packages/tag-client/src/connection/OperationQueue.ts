@@ -42,7 +42,7 @@ export class OperationQueue {
     try {
       return await rejectOnAbort(lock, request.signal);
     } catch (error) {
-      // The cancelled request stays queued, so it must release its turn.
+      // The cancelled request stays queued, so it must release the lock.
       void lock.then(releaseLock => releaseLock());
       throw error;
     }

@@ -35,9 +35,12 @@ export class NewEventFilter {
     return this.epochStatus === 'verified' ? this.withheldEvents.splice(0) : [];
   }
 
-  /** Only for a stream without errors. An empty one needs no new epoch yet. */
-  acceptEndMarker(): void {
-    if (this.epochStatus === 'unverified' && this.previousEvent) {
+  /** An empty stream needs no new epoch yet. */
+  acceptEndMarker({ isDamaged }: { isDamaged: boolean }): void {
+    if (this.epochStatus !== 'unverified' || !this.previousEvent) return;
+    // The damage can hide the highest stored event, so only a later time counts.
+    const storedAt = this.storedLog.highestSeqOccurredAt ?? '';
+    if (!isDamaged || this.previousEvent.occurredAt > storedAt) {
       this.epochStatus = 'reset';
     }
   }

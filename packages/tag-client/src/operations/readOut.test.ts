@@ -178,6 +178,20 @@ describe.each(['android', 'ios'])('on %s', os => {
     },
   );
 
+  test('saves the intact events of a damaged log after a counter reset', async () => {
+    const [first, second] = buildEvents(2, 1_719_000_000);
+    const context = await createReadClient(buildEvents(6), [
+      { ...first, value: null },
+      second,
+    ]);
+
+    await expect(runReadOut(context)).rejects.toMatchObject({
+      code: 'invalidData',
+    });
+
+    expect(context.sink.getSeqs(1)).toEqual([2]);
+  });
+
   test('does not fill a gap of the old epoch after a counter reset', async () => {
     const [first, , third] = buildEvents(3);
     const context = await createReadClient(

@@ -38,13 +38,14 @@ export async function transferEvents(
         if (filter.isCounterReset) return;
       }
     }
-    if (parser.errorCount > 0) {
+    const isDamaged = parser.errorCount > 0;
+    filter.acceptEndMarker({ isDamaged });
+    if (isDamaged && !filter.isCounterReset) {
       throw new TagError(
         'invalidData',
         `the event stream is damaged: errorCount ${parser.errorCount}, receivedCount ${receivedCount}`,
       );
     }
-    filter.acceptEndMarker();
   }
 
   try {

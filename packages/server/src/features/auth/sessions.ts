@@ -17,7 +17,7 @@ import { computeHash } from './computeHash';
 const TOKEN_BYTE_COUNT = 32;
 const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
 
-/** Spares most requests a write. */
+/** Limits how often `lastUsedAt` is written. */
 const LAST_USED_RESOLUTION_MS = HOUR_MS;
 
 export interface Session {

@@ -46,7 +46,7 @@ export function createSignInLimiter(
       clientAddress: string,
     ): Promise<{ waitMs: number } | null> {
       try {
-        // In sequence, so that a refused request uses up no later allowance.
+        // In sequence, so that a refused request uses up no later quota.
         await clientLimiter.consume(computeHash(clientAddress));
         await hourlyLimiter.consume(computeHash(email));
         await dailyLimiter.consume(computeHash(email));

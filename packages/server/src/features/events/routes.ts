@@ -27,8 +27,8 @@ export const eventRoutes: RoutePlugin = async (server, { database }) => {
     async ({ session, params, body }) => {
       const { accepted, rejected } = parseBatch(eventInputSchema, body.events);
       const result = await ingestEvents(database, session.user, {
+        ...body,
         tagId: params.id,
-        sequenceEpoch: body.sequenceEpoch,
         events: accepted,
       });
       return { ...result, rejected };

@@ -9,7 +9,7 @@ import { sendPendingDeliveries } from './sendPendingDeliveries';
 import { STANDARD_CLOSE_CODES } from './socket';
 
 /**
- * Keeps this process's connections in step with the database: sends their
+ * Keeps this process's connections synchronised with the database: sends their
  * pending deliveries, and closes those whose device is gone. No method rejects.
  */
 export class OutboxDispatcher {

@@ -47,7 +47,7 @@ export async function claimDeliveries(
     .select([
       'alerts.incidentId',
       'alerts.tagId',
-      'alerts.worstEventId',
+      'incidents.worstEventId',
       'tags.deviceId',
       'tags.name as tagName',
       'incidents.violationCount as incidentViolationCount',

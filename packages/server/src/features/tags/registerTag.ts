@@ -8,10 +8,15 @@ import {
   type User,
 } from '@haulfinch/data';
 
-import type { Database, Queryable } from '../../database/createDatabase';
+import {
+  type Database,
+  type Queryable,
+  runTransactionWithClient,
+} from '../../database/createDatabase';
 import { HttpError } from '../../http/errors';
 import { resolveProfileId } from '../templates/queries';
 import { recordConfigurationChange } from '../timeline/recordChanges';
+import { applyEarlierSetup } from './applyEarlierSetup';
 import { findOwnerOrgId, findTagByDeviceId, insertTag } from './queries';
 
 const NAME_SUFFIX_LENGTH = 4;
@@ -25,7 +30,7 @@ export function registerTag(
   user: User,
   body: CreateTagBody,
 ): Promise<Tag> {
-  return database.transaction().execute(async transaction => {
+  return runTransactionWithClient(database, async (transaction, client) => {
     const id = body.id ?? createId();
     const profileId = await resolveProfileId(
       transaction,
@@ -50,7 +55,10 @@ export function registerTag(
         user.orgId,
         tag.deviceId,
       );
-      if (registeredTag) return registeredTag;
+      if (registeredTag) {
+        const context = { transaction, client, user };
+        return applyEarlierSetup(context, registeredTag.id, tag);
+      }
       await assertIdentifiersAreFree(transaction, tag);
     }
   });

@@ -1,8 +1,7 @@
 import {
-  applyEventSummary,
   applyPosition,
+  applyStoredEvents,
   clampToPresent,
-  summarizeEvents,
   type Tag,
 } from '@haulfinch/data';
 
@@ -14,15 +13,7 @@ export function applyEventsToTag(
   events: readonly BatchEvent[],
   insertedEvents: readonly BatchEvent[],
 ): Tag {
-  const summary = summarizeEvents(events);
-  if (!summary) return tag;
-
-  if (insertedEvents.length < events.length) {
-    // A duplicate counts as stored, but must not be judged by newer thresholds.
-    summary.conditionEvent =
-      summarizeEvents(insertedEvents)?.conditionEvent ?? null;
-  }
-  const updatedTag = applyEventSummary(tag, summary);
+  const updatedTag = applyStoredEvents(tag, events, insertedEvents);
 
   const event = insertedEvents.findLast(
     ({ lat, hasInvalidClock }) => lat !== null && !hasInvalidClock,

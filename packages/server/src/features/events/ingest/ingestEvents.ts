@@ -1,23 +1,13 @@
-import type { BatchResponse, EventInput, User } from '@haulfinch/data';
+import type { BatchResponse, User } from '@haulfinch/data';
 
 import {
   type Database,
   runTransactionWithClient,
 } from '../../../database/createDatabase';
 import { lockTag, saveTag } from '../../tags/queries';
-import { recordConditionChanges } from '../../timeline/recordChanges';
-import { applyEventsToTag } from './applyEventsToTag';
-import { evaluateBatch } from './evaluateBatch';
-import { findConditionChanges } from './findConditionChanges';
-import { insertEvents } from './insertEvents';
-import { raiseAlerts } from './raiseAlerts';
-import type { IngestContext } from './types';
-
-interface EventBatch {
-  tagId: string;
-  sequenceEpoch?: number | null;
-  events: readonly EventInput[];
-}
+import { resolveBatchEpoch } from './resolveBatchEpoch';
+import { storeEvents } from './storeEvents';
+import type { EventBatch } from './types';
 
 /**
  * Stores `batch` with its alerts and deliveries, all or nothing. The number of
@@ -30,28 +20,19 @@ export function ingestEvents(
 ): Promise<Omit<BatchResponse, 'rejected'>> {
   return runTransactionWithClient(database, async (transaction, client) => {
     const tag = await lockTag(transaction, user.orgId, batch.tagId);
-    const context: IngestContext = {
-      transaction,
-      client,
-      tag,
-      user,
-      sequenceEpoch: batch.sequenceEpoch ?? tag.sequenceEpoch,
-      nowMs: Date.now(),
-    };
-
-    const events = evaluateBatch(context, batch.events);
-    const insertedEvents = await insertEvents(context, events);
-    const updatedTag = applyEventsToTag(context, events, insertedEvents);
-    await recordConditionChanges(
+    const { sequenceEpoch, storedSeqs } = await resolveBatchEpoch(
       transaction,
       tag,
-      findConditionChanges(tag, updatedTag, insertedEvents),
+      batch,
     );
-    await raiseAlerts(context, insertedEvents);
-
+    const { insertedCount, tag: updatedTag } = await storeEvents(
+      { transaction, client, tag, user, sequenceEpoch, nowMs: Date.now() },
+      batch.events,
+      storedSeqs,
+    );
     return {
-      insertedCount: insertedEvents.length,
-      duplicateCount: batch.events.length - insertedEvents.length,
+      insertedCount,
+      duplicateCount: batch.events.length - insertedCount,
       tag: await saveTag(transaction, updatedTag),
     };
   });

@@ -1,8 +1,21 @@
 import type pg from 'pg';
 
-import type { EvaluatedEvent, Tag, User } from '@haulfinch/data';
+import type {
+  EvaluatedEvent,
+  EventInput,
+  EventKey,
+  Tag,
+  User,
+} from '@haulfinch/data';
 
 import type { Queryable } from '../../../database/createDatabase';
+
+export interface EventBatch {
+  tagId: string;
+  sequenceEpoch?: number | null;
+  anchorEvent?: EventKey | null;
+  events: readonly EventInput[];
+}
 
 export interface IngestContext {
   transaction: Queryable;

@@ -1,0 +1,43 @@
+import { pickConfiguration, type Tag } from '@haulfinch/data';
+
+import { storeEvents } from '../events/ingest/storeEvents';
+import type { IngestContext } from '../events/ingest/types';
+import { lockTag, saveTag } from './queries';
+
+/**
+ * One phone set the tag up offline, and another then took it for a reused tag.
+ * The events between the two set-ups were stored as an earlier trip's, so they
+ * are evaluated now, against the thresholds that the tag held at the time.
+ */
+export async function applyEarlierSetup(
+  context: Pick<IngestContext, 'transaction' | 'client' | 'user'>,
+  tagId: string,
+  setup: Tag,
+): Promise<Tag> {
+  const { transaction, user } = context;
+  const tag = await lockTag(transaction, user.orgId, tagId);
+  const firstSeq = (setup.setupTagSeq ?? -1) + 1;
+  const lastSeq = tag.setupTagSeq ?? -1;
+  if (setup.configuredAt >= tag.createdAt || firstSeq > lastSeq) return tag;
+
+  const events = await transaction
+    .deleteFrom('events')
+    .where(({ and }) => and({ orgId: tag.orgId, tagId, sequenceEpoch: 0 }))
+    .where(({ between }) => between('tagSeq', firstSeq, lastSeq))
+    .returningAll()
+    .execute();
+  const { tag: updatedTag } = await storeEvents(
+    {
+      ...context,
+      tag: {
+        ...tag,
+        ...pickConfiguration(setup),
+        setupTagSeq: setup.setupTagSeq,
+      },
+      sequenceEpoch: 0,
+      nowMs: Date.now(),
+    },
+    events,
+  );
+  return saveTag(transaction, { ...updatedTag, ...pickConfiguration(tag) });
+}
