@@ -3,6 +3,8 @@ import { MINUTE_MS, SECOND_MS } from '@haulfinch/data';
 import type { BleDevice } from '../BleCentral';
 import type { Advertisement, Sighting, Unsubscribe } from '../types';
 
+/** A sighting is stale once its tag has been silent for this long. */
+export const SIGHTING_STALE_AFTER_MS = MINUTE_MS;
 const SIGHTING_LIFETIME_MS = 5 * MINUTE_MS;
 /** How long a phone can repeat the flags from before a configuration write. */
 const STALE_FLAGS_DURATION_MS = 30 * SECOND_MS;
@@ -82,10 +84,11 @@ export class SightingStore {
   private saveEntry(entry: Entry, previous: Entry | undefined): void {
     const { sighting } = entry;
     this.entries.set(sighting.deviceId, entry);
-    const hasSameFlags =
+    const isRepeat =
       previous?.sighting.hasViolation === sighting.hasViolation &&
-      previous.sighting.isUnconfigured === sighting.isUnconfigured;
-    if (!hasSameFlags) this.listeners.forEach(listener => listener(sighting));
+      previous.sighting.isUnconfigured === sighting.isUnconfigured &&
+      sighting.seenAtMs - previous.sighting.seenAtMs < SIGHTING_STALE_AFTER_MS;
+    if (!isRepeat) this.listeners.forEach(listener => listener(sighting));
   }
 }
 
