@@ -1,5 +1,5 @@
 import { setupListeners } from '@reduxjs/toolkit/query';
-import { persistStore } from 'redux-persist';
+import { type Persistor, persistStore } from 'redux-persist';
 
 import { createTagClient } from '@haulfinch/tag-client';
 
@@ -9,6 +9,7 @@ import type { PushService } from '@app/features/alerts/PushService';
 import { WebSocketPushService } from '@app/features/alerts/WebSocketPushService';
 import { restoreSession } from '@app/features/auth/session';
 import { selectSession } from '@app/features/auth/slice';
+import { checkPermissions } from '@app/features/permissions/thunks';
 import { restoreQueue } from '@app/features/uploads/restoreQueue';
 import { createLogger, type Logger } from '@app/logger/createLogger';
 import { connectionChanged, foregroundChanged } from '@app/redux/deviceSlice';
@@ -21,6 +22,8 @@ export interface AppRuntime {
   logger: Logger;
   /** Resolves once stored state, the upload queue and the session are loaded. */
   ready: Promise<void>;
+  /** Writes the persisted slices now, instead of on their timers. */
+  flushState(): Promise<unknown>;
   /** Releases timers, the scan and the socket, as the end of the process would. */
   stop(): void;
 }
@@ -52,12 +55,19 @@ export function createAppRuntime(
   }
 
   const stopDeviceEvents = forwardDeviceEvents(store, services);
+  const persistor = persistStore(store);
+  // Timers stop in the background, where the system can end the process.
+  const stopFlushing = services.lifecycle.onForegroundChange(
+    () => void persistor.flush(),
+  );
   return {
     store,
     services,
     logger,
-    ready: loadStoredState(store),
+    ready: loadStoredState(store, persistor),
+    flushState: persistor.flush,
     stop() {
+      stopFlushing();
       stopDeviceEvents();
       stopListeners();
       store.dispatch(baseApi.util.resetApiState());
@@ -65,9 +75,19 @@ export function createAppRuntime(
   };
 }
 
-async function loadStoredState(store: AppStore): Promise<void> {
-  await new Promise<void>(resolve => persistStore(store, null, resolve));
-  await store.dispatch(restoreQueue());
+async function loadStoredState(
+  store: AppStore,
+  persistor: Persistor,
+): Promise<void> {
+  await new Promise<void>(resolve =>
+    persistor.subscribe(() => {
+      if (persistor.getState().bootstrapped) resolve();
+    }),
+  );
+  await Promise.all([
+    store.dispatch(restoreQueue()),
+    store.dispatch(checkPermissions()),
+  ]);
   await store.dispatch(restoreSession());
 }
 

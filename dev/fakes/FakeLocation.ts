@@ -15,6 +15,10 @@ export class FakeLocation implements Location {
     this.permissions = permissions;
   }
 
+  async isEnabled(): Promise<boolean> {
+    return this.position !== null;
+  }
+
   async getCurrentPosition(): Promise<PhonePosition> {
     if (!this.permissions.isGranted('location')) {
       throw new Error('Location permission is not granted');

@@ -3,6 +3,7 @@ import type { OperatingSystem } from '@haulfinch/tag-client';
 import type { AppServices } from '@app/services/types';
 
 import { fakeBase64, FakeBleCentral, type FakeTag } from './bluetooth';
+import { FakeKeepAwake } from './FakeKeepAwake';
 import { FakeKeystore } from './FakeKeystore';
 import { FakeLifecycle } from './FakeLifecycle';
 import { FakeLocation } from './FakeLocation';
@@ -10,6 +11,7 @@ import { FakeNetwork, type Transports } from './FakeNetwork';
 import { FakeNotifications } from './FakeNotifications';
 import { FakePermissions } from './FakePermissions';
 import { FakeStorage } from './FakeStorage';
+import { FakeSystemSettings } from './FakeSystemSettings';
 import { MemoryPersistence, type Persistence } from './MemoryPersistence';
 
 export { MemoryPersistence };
@@ -36,6 +38,8 @@ export interface FakeServices extends AppServices {
   notifications: FakeNotifications;
   location: FakeLocation;
   permissions: FakePermissions;
+  systemSettings: FakeSystemSettings;
+  keepAwake: FakeKeepAwake;
   keystore: FakeKeystore;
   storage: FakeStorage;
 }
@@ -71,6 +75,8 @@ export function createFakeServices({
     notifications: new FakeNotifications(device, persistence),
     location: new FakeLocation(permissions),
     permissions,
+    systemSettings: new FakeSystemSettings(),
+    keepAwake: new FakeKeepAwake(),
     keystore: new FakeKeystore(persistence),
     storage: new FakeStorage(persistence),
   };

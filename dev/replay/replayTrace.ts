@@ -11,7 +11,7 @@ import {
 import { fetchAllPages } from '@app/api/sendApiRequest';
 import { setUpTag } from '@app/features/configuration/setUpTag';
 import { readOutTag } from '@app/features/read-out/readOutTag';
-import { selectSighting } from '@app/features/scanning/slice';
+import { selectSighting } from '@app/features/scanning/selectors';
 import { selectTag } from '@app/features/tags/selectors';
 
 import {

@@ -22,6 +22,7 @@ test('check 1: the correct code opens Nearby, and the session survives a restart
 
   await requestCode(driver.user.email);
   await submitCode(await server.waitForSignInCode(driver.user.email));
+  await pressButton('Continue');
   await screen.findByText(EMPTY_NEARBY_TEXT);
   await phone.restart();
 

@@ -2,7 +2,7 @@ import { afterAll, afterEach, expect, test } from 'vitest';
 
 import { setUpTag } from '@app/features/configuration/setUpTag';
 import { readOutTag } from '@app/features/read-out/readOutTag';
-import { selectSighting } from '@app/features/scanning/slice';
+import { selectSighting } from '@app/features/scanning/selectors';
 import { selectTagsByDeviceId } from '@app/features/tags/selectors';
 
 import { buildEvents } from '../../dev/fakes/bluetooth/createTestClient';

@@ -4,6 +4,7 @@ import { base64 } from './base64';
 import { createBleCentral } from './bleCentral';
 import { getBuildSettings } from './buildSettings';
 import { getDeviceDetails } from './device';
+import { createKeepAwake } from './keepAwake';
 import { keystore } from './keystore';
 import { lifecycle } from './lifecycle';
 import { createLocation } from './location';
@@ -11,6 +12,7 @@ import { createNetwork } from './network';
 import { notifications } from './notifications';
 import { permissions } from './permissions';
 import { createStorage } from './storage';
+import { systemSettings } from './systemSettings';
 
 export function createNativeServices(): AppServices {
   return {
@@ -23,6 +25,8 @@ export function createNativeServices(): AppServices {
     notifications,
     location: createLocation(),
     permissions,
+    systemSettings,
+    keepAwake: createKeepAwake(),
     keystore,
     storage: createStorage(),
   };

@@ -6,6 +6,9 @@ jest.mock('@react-native-community/geolocation', () => ({
   setRNConfiguration: jest.fn(),
   getCurrentPosition: jest.fn(),
 }));
+jest.mock('react-native-device-info', () => ({
+  isLocationEnabled: async () => false,
+}));
 
 const request = { enableHighAccuracy: true, timeoutMs: 5000, maxAgeMs: 60_000 };
 
@@ -14,6 +17,10 @@ function stubCoordinates(coords) {
     onSuccess({ coords, timestamp: 1_718_000_000_000.4 }),
   );
 }
+
+test("reports the phone's location switch", async () => {
+  expect(await createLocation().isEnabled()).toBe(false);
+});
 
 test('disables permission prompts and background updates', () => {
   createLocation();

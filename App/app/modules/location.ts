@@ -1,6 +1,7 @@
 import Geolocation, {
   type GeolocationResponse,
 } from '@react-native-community/geolocation';
+import { isLocationEnabled } from 'react-native-device-info';
 
 import type { PhonePosition } from '@haulfinch/data';
 
@@ -12,7 +13,7 @@ export function createLocation(): Location {
     skipPermissionRequests: true,
     enableBackgroundLocationUpdates: false,
   });
-  return { getCurrentPosition };
+  return { isEnabled: isLocationEnabled, getCurrentPosition };
 }
 
 async function getCurrentPosition(

@@ -7,6 +7,9 @@ import {
   selectSession,
 } from '@app/features/auth/slice';
 import { SetupScreen } from '@app/features/configuration/screens/SetupScreen';
+import { NearbyFilterScreen } from '@app/features/nearby/screens/NearbyFilterScreen';
+import { PermissionsScreen } from '@app/features/permissions/screens/PermissionsScreen';
+import { selectIsGatePassed } from '@app/features/permissions/slice';
 import { useAppNavigation } from '@app/hooks/useAppNavigation';
 import { useAppSelector } from '@app/redux/hooks';
 import { TagDetailScreen } from '@app/screens/TagDetailScreen';
@@ -20,6 +23,7 @@ const Stack = createNativeStackNavigator<AppStackParamList>();
 export function AppNavigator() {
   const isSessionRestored = useAppSelector(selectIsSessionRestored);
   const session = useAppSelector(selectSession);
+  const isGatePassed = useAppSelector(selectIsGatePassed);
   if (!isSessionRestored) return null;
 
   return (
@@ -29,15 +33,21 @@ export function AppNavigator() {
         headerTitleStyle: FONTS.bold,
       }}
     >
-      {session ? (
-        renderSignedInScreens()
-      ) : (
+      {!session && (
         <Stack.Screen
           name="SignIn"
           component={SignInScreen}
           options={{ title: 'Sign in', headerShown: false }}
         />
       )}
+      {session && !isGatePassed && (
+        <Stack.Screen
+          name="Permissions"
+          component={PermissionsScreen}
+          options={{ title: 'Allow access', headerShown: false }}
+        />
+      )}
+      {session && isGatePassed && renderSignedInScreens()}
     </Stack.Navigator>
   );
 }
@@ -65,6 +75,11 @@ function renderSignedInScreens() {
           name="Setup"
           component={SetupScreen}
           options={{ title: 'Set up tag' }}
+        />
+        <Stack.Screen
+          name="NearbyFilter"
+          component={NearbyFilterScreen}
+          options={{ title: 'Filters' }}
         />
       </Stack.Group>
     </>

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '@app/components/Icon';
 import { AlertsScreen } from '@app/features/alerts/screens/AlertsScreen';
 import { NearbyScreen } from '@app/features/nearby/screens/NearbyScreen';
+import { SettingsScreen } from '@app/screens/SettingsScreen';
 import { ROW_HEIGHT, useAppTheme } from '@app/theme';
 
 import { createTabScreen } from './createTabScreen';
@@ -16,6 +17,7 @@ const Tabs = createBottomTabNavigator<MainTabParamList>();
 
 const NearbyTab = createTabScreen('Nearby', NearbyScreen);
 const AlertsTab = createTabScreen('Alerts', AlertsScreen);
+const SettingsTab = createTabScreen('Settings', SettingsScreen);
 
 export function MainTabs() {
   const { tones } = useAppTheme();
@@ -38,6 +40,11 @@ export function MainTabs() {
         name="AlertsTab"
         component={AlertsTab}
         options={getTabOptions('Alerts', 'bell-outline')}
+      />
+      <Tabs.Screen
+        name="SettingsTab"
+        component={SettingsTab}
+        options={getTabOptions('Settings', 'cog-outline')}
       />
     </Tabs.Navigator>
   );

@@ -1,18 +1,19 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { Advertisement } from '@haulfinch/tag-client';
-
 export type MainTabParamList = {
   NearbyTab: undefined;
   AlertsTab: undefined;
+  SettingsTab: undefined;
 };
 
 export type AppStackParamList = {
   SignIn: undefined;
+  Permissions: undefined;
   Main: NavigatorScreenParams<MainTabParamList> | undefined;
   TagDetail: { tagId: string };
-  Setup: { advertisement: Advertisement };
+  Setup: { deviceId: string };
+  NearbyFilter: undefined;
 };
 
 export type AppScreenProps<Name extends keyof AppStackParamList> =

@@ -10,6 +10,8 @@ import { addAlertListeners } from '@app/features/alerts/listeners';
 import { alertsSlice } from '@app/features/alerts/slice';
 import { addAuthListeners } from '@app/features/auth/listeners';
 import { authSlice } from '@app/features/auth/slice';
+import { addNearbyListeners } from '@app/features/nearby/listeners';
+import { nearbySlice } from '@app/features/nearby/slice';
 import { addPermissionListeners } from '@app/features/permissions/listeners';
 import { permissionsSlice } from '@app/features/permissions/slice';
 import { readOutSlice } from '@app/features/read-out/slice';
@@ -41,9 +43,14 @@ export function createSliceReducers(storage: KeyValueStorage) {
     alerts: persistSlice(alertsSlice, ['pushToken', 'displayedDeliveryIds']),
     auth: authSlice.reducer,
     device: deviceSlice.reducer,
-    permissions: permissionsSlice.reducer,
+    nearby: nearbySlice.reducer,
+    permissions: persistSlice(permissionsSlice, ['hasRequestedBefore']),
     readOut: readOutSlice.reducer,
-    scanning: scanningSlice.reducer,
+    scanning: persistSlice(scanningSlice, [
+      'isScanEnabled',
+      'keepsScreenOn',
+      'isBatteryNoticeDismissed',
+    ]),
     tagOperations: tagOperationsSlice.reducer,
     tags: persistSlice(tagsSlice, ['accountId', 'tagsById', 'isListLoaded']),
     templates: persistSlice(templatesSlice, ['accountId', 'templates']),
@@ -63,6 +70,7 @@ export function createAppStore(dependencies: AppDependencies) {
   });
   addAlertListeners(listeners.startListening);
   addAuthListeners(listeners.startListening);
+  addNearbyListeners(listeners.startListening);
   addPermissionListeners(listeners.startListening);
   addScanningListeners(listeners.startListening);
   addTagListeners(listeners.startListening);

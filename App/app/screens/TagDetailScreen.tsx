@@ -2,7 +2,7 @@ import { EmptyState } from '@app/components/EmptyState';
 import { ScreenLayout } from '@app/components/ScreenLayout';
 import { ScreenScrollView } from '@app/components/ScreenScrollView';
 import { ReadOutControls } from '@app/features/read-out/components/ReadOutControls';
-import { selectSighting } from '@app/features/scanning/slice';
+import { selectSighting } from '@app/features/scanning/selectors';
 import { TagSummary } from '@app/features/tags/components/TagSummary';
 import { selectTag } from '@app/features/tags/selectors';
 import { TimelineList } from '@app/features/timeline/components/TimelineList';

@@ -72,6 +72,8 @@ export interface PositionRequest {
 }
 
 export interface Location {
+  /** The phone's own location switch, whatever the app is permitted. */
+  isEnabled(): Promise<boolean>;
   /** Rejects on a timeout, without permission, and with location switched off. */
   getCurrentPosition(request: PositionRequest): Promise<PhonePosition>;
 }
@@ -80,6 +82,17 @@ export interface Location {
 export interface Permissions {
   check(permissions: Permission[]): Promise<PermissionStatus[]>;
   request(permissions: Permission[]): Promise<PermissionStatus[]>;
+}
+
+export type SettingsPage = 'app' | 'bluetooth' | 'location';
+
+export interface SystemSettings {
+  openPage(page: SettingsPage): Promise<void>;
+}
+
+export interface KeepAwake {
+  /** Keeps the screen on until the returned function is called. */
+  acquireLock(): () => void;
 }
 
 /** One secret in the Keychain or the Android Keystore. */
@@ -108,6 +121,8 @@ export interface AppServices {
   notifications: Notifications;
   location: Location;
   permissions: Permissions;
+  systemSettings: SystemSettings;
+  keepAwake: KeepAwake;
   keystore: Keystore;
   storage: KeyValueStorage;
 }

@@ -12,8 +12,9 @@ export async function renderApp(options: PhoneOptions) {
   const { unmount } = render(<App runtime={phone.runtime} />);
   return {
     ...phone,
-    restart(overrides: Partial<PhoneOptions> = {}) {
+    async restart(overrides: Partial<PhoneOptions> = {}) {
       unmount();
+      await phone.runtime.flushState();
       return renderApp({ ...phone.stop(), ...overrides });
     },
   };

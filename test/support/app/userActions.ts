@@ -1,5 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import type { FakeServices } from '../../../dev/fakes/createFakeServices';
+import type { PermissionGroup } from '../../../dev/fakes/FakePermissions';
+
 export async function pressButton(name: string | RegExp) {
   fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
@@ -13,4 +16,13 @@ export async function fillField(label: string, text: string) {
   const field = await screen.findByLabelText(label);
   fireEvent.changeText(field, text);
   fireEvent(field, 'blur');
+}
+
+/** Revokes a permission, and refuses each later prompt for it. */
+export function denyPermission(
+  { permissions }: FakeServices,
+  group: PermissionGroup,
+) {
+  permissions.setUserChoice(group, 'deny');
+  permissions.setGranted(group, false);
 }

@@ -1,6 +1,6 @@
 import type { Phone } from './openPhone';
 
-/** Signs in with the code from the panel's inbox, and waits for Nearby. */
+/** Signs in with the code from the panel's inbox, passes the gate, and waits for Nearby. */
 export async function signIn(
   { app, panel }: Phone,
   email: string,
@@ -21,5 +21,6 @@ export async function signIn(
 
   await app.getByRole('textbox', { name: 'Code' }).fill(code);
   await app.getByRole('button', { name: 'Sign in' }).click();
+  await app.getByRole('button', { name: 'Continue' }).click();
   await app.getByRole('heading', { name: 'Nearby' }).waitFor();
 }

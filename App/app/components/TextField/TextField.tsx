@@ -1,8 +1,25 @@
 import { type Ref, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import {
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+  type TextStyle,
+  View,
+} from 'react-native';
 
 import { AppText } from '@app/components/AppText';
 import { FONTS, MIN_TARGET_SIZE, useAppTheme } from '@app/theme';
+
+export const INPUT_STYLE: TextStyle = {
+  ...FONTS.regular,
+  flex: 1,
+  minWidth: 0,
+  minHeight: MIN_TARGET_SIZE,
+  padding: 12,
+  fontSize: 17,
+  outlineStyle: 'solid',
+  outlineWidth: 0,
+};
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -42,7 +59,7 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, { color: colors.onSurface }, style]}
+          style={[INPUT_STYLE, { color: colors.onSurface }, style]}
         />
         {unit !== undefined && (
           <AppText tone="muted" style={styles.unit}>
@@ -71,16 +88,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     borderWidth: 1,
     borderRadius: 10,
-  },
-  input: {
-    ...FONTS.regular,
-    flex: 1,
-    minWidth: 0,
-    minHeight: MIN_TARGET_SIZE,
-    padding: 12,
-    fontSize: 17,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   unit: { paddingRight: 12 },
 });

@@ -2,10 +2,10 @@ import { v4 as createUuid } from 'uuid';
 
 import { baseApi } from '@app/api/baseApi';
 import { selectIsManager, selectSession } from '@app/features/auth/slice';
-import { notificationPermissionRequested } from '@app/features/permissions/thunks';
+import { selectCanDisplayNotifications } from '@app/features/permissions/slice';
 import { addStateEffect, type AppListenerApi } from '@app/redux/addStateEffect';
 import { isResumeAction } from '@app/redux/deviceSlice';
-import type { AppStartListening, AppThunk } from '@app/redux/types';
+import type { AppStartListening, AppThunk, RootState } from '@app/redux/types';
 
 import { displayDeliveries } from './displayDeliveries';
 import { pushConnectionChanged, pushTokenCreated } from './slice';
@@ -13,7 +13,7 @@ import { pushConnectionChanged, pushTokenCreated } from './slice';
 export function addAlertListeners(startListening: AppStartListening): void {
   addStateEffect(
     startListening,
-    state => selectIsManager(state) && selectSession(state)?.token,
+    state => selectShouldReceiveAlerts(state) && selectSession(state)?.token,
     startReceivingAlerts,
   );
 
@@ -21,11 +21,13 @@ export function addAlertListeners(startListening: AppStartListening): void {
   // half open. A new one also gets every unconfirmed delivery again.
   startListening({
     predicate: (action, state) =>
-      (isResumeAction(action) ||
-        notificationPermissionRequested.match(action)) &&
-      selectIsManager(state),
+      isResumeAction(action) && selectShouldReceiveAlerts(state),
     effect: (_action, { dispatch }) => dispatch(registerPushDevice()),
   });
+}
+
+function selectShouldReceiveAlerts(state: RootState): boolean {
+  return selectIsManager(state) && selectCanDisplayNotifications(state);
 }
 
 function startReceivingAlerts({ dispatch, extra }: AppListenerApi): () => void {

@@ -13,9 +13,7 @@ export function isLocationRequiredToScan({
 
 export function getBluetoothPermissions(device: DeviceDetails): Permission[] {
   if (device.os === 'ios') return ['ios.permission.BLUETOOTH'];
-  if (isLocationRequiredToScan(device)) {
-    return ['android.permission.ACCESS_FINE_LOCATION'];
-  }
+  if (isLocationRequiredToScan(device)) return [];
   return [
     'android.permission.BLUETOOTH_SCAN',
     'android.permission.BLUETOOTH_CONNECT',

@@ -1,18 +1,32 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+/** What keeps this phone from scanning, as far as permissions tell. */
+export type PermissionBlocker =
+  'bluetoothUnsupported' | 'bluetoothDenied' | 'locationDenied' | 'locationOff';
+
 export interface PermissionGrants {
-  /** Everything that scanning and connecting need on this phone. */
   hasBluetooth: boolean;
   hasLocation: boolean;
   hasPreciseLocation: boolean;
+  /** The phone's own location switch. */
+  isLocationEnabled: boolean;
+  canDisplayNotifications: boolean;
+  scanBlocker: PermissionBlocker | null;
 }
 
 interface PermissionsState {
   /** Null until the first check has finished. */
   grants: PermissionGrants | null;
+  /** The gate shows at most once per launch. */
+  isGatePassed: boolean;
+  hasRequestedBefore: boolean;
 }
 
-const initialState: PermissionsState = { grants: null };
+const initialState: PermissionsState = {
+  grants: null,
+  isGatePassed: false,
+  hasRequestedBefore: false,
+};
 
 export const permissionsSlice = createSlice({
   name: 'permissions',
@@ -20,10 +34,27 @@ export const permissionsSlice = createSlice({
   reducers: {
     permissionsChecked(state, { payload }: PayloadAction<PermissionGrants>) {
       state.grants = payload;
+      if (payload.hasBluetooth && payload.hasLocation)
+        state.isGatePassed = true;
+    },
+    gatePassed(state) {
+      state.isGatePassed = true;
+      state.hasRequestedBefore = true;
     },
   },
-  selectors: { selectPermissionGrants: state => state.grants },
+  selectors: {
+    selectPermissionGrants: state => state.grants,
+    selectIsGatePassed: state => state.isGatePassed,
+    selectHasRequestedBefore: state => state.hasRequestedBefore,
+    selectCanDisplayNotifications: state =>
+      state.grants?.canDisplayNotifications === true,
+  },
 });
 
-export const { permissionsChecked } = permissionsSlice.actions;
-export const { selectPermissionGrants } = permissionsSlice.selectors;
+export const { permissionsChecked, gatePassed } = permissionsSlice.actions;
+export const {
+  selectPermissionGrants,
+  selectIsGatePassed,
+  selectHasRequestedBefore,
+  selectCanDisplayNotifications,
+} = permissionsSlice.selectors;

@@ -1,40 +1,36 @@
-import { createAction } from '@reduxjs/toolkit';
-
 import type { AppThunk } from '@app/redux/types';
 
 import {
   getBluetoothPermissions,
   getLocationPermissions,
 } from './platformPermissions';
-import { permissionsChecked } from './slice';
-
-export const notificationPermissionRequested = createAction(
-  'permissions/notificationPermissionRequested',
-);
+import { readGrants } from './readGrants';
+import { gatePassed, permissionsChecked } from './slice';
 
 export function checkPermissions(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { services: { device, permissions } }) => {
-    const bluetooth = await permissions.check(getBluetoothPermissions(device));
-    const location = await permissions.check(getLocationPermissions(device));
-    dispatch(
-      permissionsChecked({
-        hasBluetooth: bluetooth.every(status => status === 'granted'),
-        hasLocation: location.includes('granted'),
-        hasPreciseLocation: location[0] === 'granted',
-      }),
-    );
+  return async (dispatch, _getState, { services, logger }) => {
+    try {
+      dispatch(permissionsChecked(await readGrants(services)));
+    } catch (error) {
+      logger.error(`Checking permissions failed: ${String(error)}`);
+    }
   };
 }
 
+/** Raises the system's prompts, and leaves the gate whatever the answers are. */
 export function requestPermissions(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { services }) => {
+  return async (dispatch, _getState, { services, logger }) => {
     const { device, permissions, notifications } = services;
-    await permissions.request(getBluetoothPermissions(device));
-    await permissions.request(getLocationPermissions(device));
-    if (!(await notifications.canDisplay())) {
+    try {
+      // The results are not used: with Bluetooth off, iOS answers a request
+      // with "unavailable" even when the user has allowed it.
+      await permissions.request(getBluetoothPermissions(device));
+      await permissions.request(getLocationPermissions(device));
       await notifications.requestPermission();
-      dispatch(notificationPermissionRequested());
+      await dispatch(checkPermissions());
+    } catch (error) {
+      logger.error(`Requesting permissions failed: ${String(error)}`);
     }
-    await dispatch(checkPermissions());
+    dispatch(gatePassed());
   };
 }

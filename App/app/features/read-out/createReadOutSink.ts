@@ -6,7 +6,7 @@ import {
 import type { ReadOutSink, TagInfo } from '@haulfinch/tag-client';
 
 import { requestPosition } from '@app/features/scanning/requestPosition';
-import { selectSighting } from '@app/features/scanning/slice';
+import { selectSighting } from '@app/features/scanning/selectors';
 import {
   saveConfigurationChange,
   saveTagMetadata,

@@ -1,28 +1,97 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { Sighting } from '@haulfinch/tag-client';
+import type { BluetoothState, Sighting } from '@haulfinch/tag-client';
 
 interface ScanningState {
+  bluetoothState: BluetoothState;
   /** As of the last scan cycle, followed by the tags discovered since. */
   sightings: Sighting[];
+  cycleAtMs: number;
+  /** The scan has only just started, so an empty list means nothing yet. */
+  isSearching: boolean;
+  isScanEnabled: boolean;
+  keepsScreenOn: boolean;
+  isBatteryNoticeDismissed: boolean;
 }
 
-const initialState: ScanningState = { sightings: [] };
+const initialState: ScanningState = {
+  bluetoothState: 'unknown',
+  sightings: [],
+  cycleAtMs: 0,
+  isSearching: true,
+  isScanEnabled: true,
+  keepsScreenOn: false,
+  isBatteryNoticeDismissed: false,
+};
+
+/** A listed tag takes its new flags at once; signal and battery wait for the cycle. */
+function mergeSightings(listed: Sighting[], discovered: Sighting[]) {
+  const sightings = new Map(
+    listed.map(sighting => [sighting.deviceId, sighting]),
+  );
+  for (const sighting of discovered) {
+    const { rssiDbm, batteryPct } =
+      sightings.get(sighting.deviceId) ?? sighting;
+    sightings.set(sighting.deviceId, { ...sighting, rssiDbm, batteryPct });
+  }
+  return [...sightings.values()];
+}
 
 export const scanningSlice = createSlice({
   name: 'scanning',
   initialState,
   reducers: {
-    sightingsUpdated(state, { payload }: PayloadAction<Sighting[]>) {
-      state.sightings = payload;
+    bluetoothStateChanged(state, { payload }: PayloadAction<BluetoothState>) {
+      state.bluetoothState = payload;
+    },
+    searchingChanged(state, { payload }: PayloadAction<boolean>) {
+      state.isSearching = payload;
+    },
+    scanCycleCompleted(
+      state,
+      { payload }: PayloadAction<{ sightings: Sighting[]; nowMs: number }>,
+    ) {
+      state.sightings = payload.sightings;
+      state.cycleAtMs = payload.nowMs;
+    },
+    tagsDiscovered(state, { payload }: PayloadAction<Sighting[]>) {
+      // `original` avoids creating a draft for every listed tag.
+      state.sightings = mergeSightings(original(state.sightings), payload);
+    },
+    scanEnabledChanged(state, { payload }: PayloadAction<boolean>) {
+      state.isScanEnabled = payload;
+    },
+    keepsScreenOnChanged(state, { payload }: PayloadAction<boolean>) {
+      state.keepsScreenOn = payload;
+    },
+    batteryNoticeDismissed(state) {
+      state.isBatteryNoticeDismissed = true;
     },
   },
   selectors: {
     selectSightings: state => state.sightings,
-    selectSighting: (state, deviceId: string) =>
-      state.sightings.find(sighting => sighting.deviceId === deviceId),
+    selectCycleAtMs: state => state.cycleAtMs,
+    selectIsSearching: state => state.isSearching,
+    selectIsScanEnabled: state => state.isScanEnabled,
+    selectKeepsScreenOn: state => state.keepsScreenOn,
+    selectIsBatteryNoticeDismissed: state => state.isBatteryNoticeDismissed,
   },
 });
 
-export const { sightingsUpdated } = scanningSlice.actions;
-export const { selectSightings, selectSighting } = scanningSlice.selectors;
+export const {
+  bluetoothStateChanged,
+  searchingChanged,
+  scanCycleCompleted,
+  tagsDiscovered,
+  scanEnabledChanged,
+  keepsScreenOnChanged,
+  batteryNoticeDismissed,
+} = scanningSlice.actions;
+export const {
+  selectSightings,
+  selectCycleAtMs,
+  selectIsSearching,
+  selectIsScanEnabled,
+  selectKeepsScreenOn,
+  selectIsBatteryNoticeDismissed,
+} = scanningSlice.selectors;

@@ -15,6 +15,7 @@ import { FormModal } from '@app/components/FormModal';
 import { FormTextField } from '@app/components/FormTextField';
 import { ListSection } from '@app/components/ListSection';
 import { Notice } from '@app/components/Notice';
+import { selectSighting } from '@app/features/scanning/selectors';
 import { OperationProgressBar } from '@app/features/tag-operations/components/OperationProgressBar';
 import { FAILURE_MESSAGES } from '@app/features/tag-operations/operationText';
 import { selectOperationProgress } from '@app/features/tag-operations/slice';
@@ -37,8 +38,10 @@ const CONFLICT_MESSAGES: Record<SetupConflict, string> = {
 };
 
 export function SetupScreen({ route, navigation }: AppScreenProps<'Setup'>) {
-  const { advertisement } = route.params;
-  const { deviceId, model } = advertisement;
+  const { deviceId } = route.params;
+  const advertisement = useAppSelector(state =>
+    selectSighting(state, deviceId),
+  );
   const dispatch = useAppDispatch();
   const progress = useAppSelector(state =>
     selectOperationProgress(state, deviceId),
@@ -62,6 +65,10 @@ export function SetupScreen({ route, navigation }: AppScreenProps<'Setup'>) {
 
   const submitForm = form.handleSubmit(async values => {
     const { name, profileId, ...configuration } = values;
+    if (!advertisement) {
+      form.setError('root', { message: FAILURE_MESSAGES.tagLost });
+      return;
+    }
     const conflict = await dispatch(findSetupConflict(advertisement, name));
     if (conflict) {
       form.setError(
@@ -95,7 +102,7 @@ export function SetupScreen({ route, navigation }: AppScreenProps<'Setup'>) {
   return (
     <FormProvider {...form}>
       <FormModal hasUnsavedChanges={isDirty && !tagId} footer={footer}>
-        <ListSection header={`${model} · ${deviceId}`}>
+        <ListSection header={`Tag ${deviceId}`}>
           <FieldRow>
             <FormTextField
               control={form.control}

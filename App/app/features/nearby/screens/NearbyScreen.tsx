@@ -1,70 +1,65 @@
-import type { Sighting } from '@haulfinch/tag-client';
-
-import { Badge } from '@app/components/Badge';
 import { EmptyState } from '@app/components/EmptyState';
-import { ListRow } from '@app/components/ListRow';
 import { ScreenLayout } from '@app/components/ScreenLayout';
 import { ScreenList } from '@app/components/ScreenList';
-import { selectSightings } from '@app/features/scanning/slice';
-import {
-  CONDITION_DISPLAY,
-  getDisplayedCondition,
-  type StatusDisplay,
-} from '@app/features/tags/conditionDisplay';
-import { selectTagsByDeviceId } from '@app/features/tags/selectors';
-import { selectIsTagListLoaded } from '@app/features/tags/slice';
+import { selectScanBlocker } from '@app/features/scanning/selectors';
+import { selectIsSearching } from '@app/features/scanning/slice';
+import { describeMatchCount } from '@app/features/tags/list/describeMatchCount';
+import { NoMatchingTags } from '@app/features/tags/list/NoMatchingTags';
+import { TagFilterBar } from '@app/features/tags/list/TagFilterBar';
 import { useAppNavigation } from '@app/hooks/useAppNavigation';
 import { useAppSelector } from '@app/redux/hooks';
 
-const NEW_TAG_DISPLAY: StatusDisplay = {
-  label: 'New',
-  icon: 'tag-plus',
-  tone: 'primary',
-};
+import { NearbyNotices } from '../components/NearbyNotices';
+import { NearbyRow } from '../components/NearbyRow';
+import { ScanBlockerCard } from '../components/ScanBlockerCard';
+import { useNearbyFilter } from '../hooks/useNearbyFilter';
+import { selectNearbyRows } from '../selectors';
 
 export function NearbyScreen() {
   const navigation = useAppNavigation();
-  const sightings = useAppSelector(selectSightings);
-  const tags = useAppSelector(selectTagsByDeviceId);
-  const isListLoaded = useAppSelector(selectIsTagListLoaded);
+  const blocker = useAppSelector(selectScanBlocker);
+  const isSearching = useAppSelector(selectIsSearching);
+  const rows = useAppSelector(selectNearbyRows);
+  const filterProps = useNearbyFilter();
+  const tagCount = filterProps.items.length;
+  const matchCountText = describeMatchCount(rows.length, tagCount);
 
-  function renderRow(advertisement: Sighting) {
-    const { deviceId, model, batteryPct } = advertisement;
-    const tag = tags.get(deviceId);
-    const unregisteredDisplay = isListLoaded
-      ? NEW_TAG_DISPLAY
-      : CONDITION_DISPLAY.unknown;
-    const { label, icon, tone } = tag
-      ? CONDITION_DISPLAY[getDisplayedCondition(tag, advertisement)]
-      : unregisteredDisplay;
+  function renderEmptyState() {
+    if (blocker) return <ScanBlockerCard blocker={blocker} />;
+    if (tagCount > 0) return <NoMatchingTags {...filterProps} />;
     return (
-      <ListRow
-        icon={icon}
-        iconTone={tone}
-        title={tag?.name ?? deviceId}
-        subtitle={`${model} · battery ${batteryPct} %`}
-        accessory={<Badge label={label} tone={tone} />}
-        onPress={() =>
-          tag
-            ? navigation.navigate('TagDetail', { tagId: tag.id })
-            : navigation.navigate('Setup', { advertisement })
+      <EmptyState
+        icon="access-point"
+        title={
+          isSearching
+            ? 'Looking for tags…'
+            : 'No tags in range – move within 30 m.'
         }
       />
     );
   }
 
+  const header = !blocker && (
+    <>
+      <NearbyNotices />
+      {tagCount > 0 && (
+        <TagFilterBar
+          {...filterProps}
+          onOpenFilters={() => navigation.navigate('NearbyFilter')}
+        />
+      )}
+    </>
+  );
+
   return (
     <ScreenLayout>
       <ScreenList
-        items={sightings}
-        getKey={sighting => sighting.deviceId}
-        renderRow={renderRow}
-        emptyState={
-          <EmptyState
-            icon="access-point"
-            title="No tags in range – move within 30 m."
-          />
-        }
+        items={blocker ? [] : rows}
+        getKey={row => row.deviceId}
+        getSectionTitle={() => matchCountText}
+        renderRow={row => <NearbyRow {...row} />}
+        header={header}
+        emptyState={renderEmptyState()}
       />
     </ScreenLayout>
   );

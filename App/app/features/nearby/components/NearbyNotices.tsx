@@ -1,0 +1,50 @@
+import { Notice } from '@app/components/Notice';
+import { selectPermissionGrants } from '@app/features/permissions/slice';
+import {
+  batteryNoticeDismissed,
+  selectIsBatteryNoticeDismissed,
+} from '@app/features/scanning/slice';
+import { TagListErrorNotice } from '@app/features/tags/list/TagListErrorNotice';
+import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
+import { useServices } from '@app/services/ServicesContext';
+
+export function NearbyNotices() {
+  const dispatch = useAppDispatch();
+  const { systemSettings } = useServices();
+  const grants = useAppSelector(selectPermissionGrants);
+  const isBatteryNoticeDismissed = useAppSelector(
+    selectIsBatteryNoticeDismissed,
+  );
+
+  return (
+    <>
+      {!isBatteryNoticeDismissed && (
+        <Notice
+          tone="primary"
+          icon="battery-clock-outline"
+          message="Continuous scanning uses battery"
+          detail="Scanning pauses when the app goes to the background."
+          action={{
+            label: 'Got it',
+            onPress: () => dispatch(batteryNoticeDismissed()),
+          }}
+        />
+      )}
+      {grants && !(grants.hasLocation && grants.isLocationEnabled) && (
+        <Notice
+          tone="muted"
+          icon="map-marker-off"
+          message="Without location, positions are unknown"
+          action={{
+            label: 'Turn on',
+            onPress: () =>
+              void systemSettings.openPage(
+                grants.hasLocation ? 'location' : 'app',
+              ),
+          }}
+        />
+      )}
+      <TagListErrorNotice />
+    </>
+  );
+}

@@ -1,0 +1,92 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import type { Tag } from '@haulfinch/data';
+import { type Sighting, SIGHTING_STALE_AFTER_MS } from '@haulfinch/tag-client';
+
+import { selectCycleAtMs, selectSightings } from '@app/features/scanning/slice';
+import {
+  describeReadAge,
+  getDisplayedCondition,
+} from '@app/features/tags/conditionDisplay';
+import { filterTagItems } from '@app/features/tags/list/tagFilter';
+import type { TagListItem } from '@app/features/tags/list/tagListItem';
+import { selectTagsByDeviceId } from '@app/features/tags/selectors';
+import { selectIsTagListLoaded } from '@app/features/tags/slice';
+
+import { getSignalLevel } from './signalLevel';
+import { selectNearbyFilter, selectOrderedDeviceIds } from './slice';
+
+export interface NearbyItem extends TagListItem {
+  signalLevel: number;
+  /** The tag has not advertised for 60 s. */
+  isStale: boolean;
+}
+
+export const selectNearbyItemsByDeviceId = createSelector(
+  [
+    selectSightings,
+    selectTagsByDeviceId,
+    selectIsTagListLoaded,
+    selectCycleAtMs,
+  ],
+  (sightings, tags, isListLoaded, nowMs): ReadonlyMap<string, NearbyItem> => {
+    const items = new Map<string, NearbyItem>();
+    for (const sighting of sightings) {
+      const { deviceId } = sighting;
+      const tag = tags.get(deviceId);
+      const { status, statusDetail } = tag
+        ? getRegisteredStatus(tag, sighting, nowMs)
+        : getUnregisteredStatus(sighting, isListLoaded);
+      items.set(deviceId, {
+        deviceId,
+        tagId: tag?.id ?? null,
+        title: tag?.name ?? deviceId,
+        model: tag?.model ?? sighting.model,
+        status,
+        statusDetail,
+        batteryPct: sighting.batteryPct,
+        profileId: tag?.profileId ?? null,
+        signalLevel: getSignalLevel(sighting.rssiDbm),
+        isStale: nowMs - sighting.seenAtMs >= SIGHTING_STALE_AFTER_MS,
+      });
+    }
+    return items;
+  },
+);
+
+type Status = Pick<TagListItem, 'status' | 'statusDetail'>;
+
+function getRegisteredStatus(
+  tag: Tag,
+  sighting: Sighting,
+  nowMs: number,
+): Status {
+  const status = getDisplayedCondition(tag, sighting);
+  const isUnread = status !== tag.condition;
+  return {
+    status,
+    statusDetail: isUnread ? 'not read yet' : describeReadAge(tag, nowMs),
+  };
+}
+
+function getUnregisteredStatus(
+  sighting: Sighting,
+  isListLoaded: boolean,
+): Status {
+  return isListLoaded || sighting.isUnconfigured
+    ? { status: 'new', statusDetail: 'tap to set up' }
+    : { status: 'unidentified', statusDetail: '' };
+}
+
+export const selectUnfilteredNearbyRows = createSelector(
+  [selectOrderedDeviceIds, selectNearbyItemsByDeviceId],
+  (deviceIds, items) =>
+    deviceIds
+      .map(deviceId => items.get(deviceId))
+      .filter(item => item !== undefined),
+);
+
+export const selectNearbyRows = createSelector(
+  [selectUnfilteredNearbyRows, selectNearbyFilter],
+  (rows, filter) => filterTagItems(rows, filter),
+);

@@ -1,0 +1,6 @@
+/** Returns `values` without `value` if it has it, otherwise with it. */
+export function toggleValue<Value>(values: Value[], value: Value): Value[] {
+  return values.includes(value)
+    ? values.filter(other => other !== value)
+    : [...values, value];
+}
