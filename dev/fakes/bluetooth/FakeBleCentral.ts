@@ -8,6 +8,7 @@ import type {
 
 import { FakeAdapterState } from './FakeAdapterState';
 import { FakeBleError } from './FakeBleError';
+import { type BleFault, FakeFaults } from './FakeFaults';
 import { FakeLink } from './FakeLink';
 import { FakeScan } from './FakeScan';
 import type { FakeRadioOptions } from './linkModel';
@@ -18,17 +19,32 @@ const SYSTEM_CONNECT_TIMEOUT_MS = 30_000;
 export class FakeBleCentral implements BleCentral {
   private readonly adapterState: FakeAdapterState;
   private readonly scan: FakeScan;
+  private readonly faults = new FakeFaults();
   private readonly links = new Map<string, FakeLink>();
   private readonly disconnectListeners = new Set<(id: string) => void>();
 
   constructor(private readonly options: FakeRadioOptions) {
     this.adapterState = new FakeAdapterState(options);
-    this.scan = new FakeScan(options);
+    this.scan = new FakeScan(options, this.faults);
   }
 
   /** Counts pending connections too. */
   get connectionCount(): number {
     return this.links.size;
+  }
+
+  /** Applies `fault` to the next `count` calls or advertisements that it can affect. */
+  enableFault(fault: BleFault, count = Infinity): void {
+    this.faults.setRemainingCount(fault, count);
+  }
+
+  disableFault(fault: BleFault): void {
+    this.faults.setRemainingCount(fault, 0);
+  }
+
+  /** Adds advertisements of devices that are not tags. */
+  setForeignAdvertisementRate(countPerSecond: number): void {
+    this.scan.foreignAdvertisementsPerSecond = countPerSecond;
   }
 
   setState(state: BleState): void {
@@ -70,12 +86,13 @@ export class FakeBleCentral implements BleCentral {
         throw new FakeBleError('deviceAlreadyConnected');
       await this.cancelDeviceConnection(id);
     }
-    const link = new FakeLink(id, this.options, () => {
+    const link = new FakeLink(id, this.options, this.faults, () => {
       this.links.delete(id);
       this.disconnectListeners.forEach(listener => listener(id));
     });
     this.links.set(id, link);
     await link.connect(options?.timeout ?? SYSTEM_CONNECT_TIMEOUT_MS);
+    return link.getDevice();
   }
 
   async cancelDeviceConnection(id: string) {
@@ -91,9 +108,9 @@ export class FakeBleCentral implements BleCentral {
   }
 
   /** Also fires after a failed connect, and after the phone's own disconnect. */
-  onDeviceDisconnected(id: string, listener: () => void) {
+  onDeviceDisconnected(id: string, listener: (error: null) => void) {
     const filteredListener = (disconnectedId: string) => {
-      if (disconnectedId === id) listener();
+      if (disconnectedId === id) listener(null);
     };
     this.disconnectListeners.add(filteredListener);
     return {
@@ -102,7 +119,9 @@ export class FakeBleCentral implements BleCentral {
   }
 
   async requestMTUForDevice(id: string, mtu: number) {
-    await this.getLink(id).requestMtu(mtu);
+    const link = this.getLink(id);
+    await link.requestMtu(mtu);
+    return link.getDevice();
   }
 
   async requestConnectionPriorityForDevice(id: string, priority: number) {
@@ -110,7 +129,9 @@ export class FakeBleCentral implements BleCentral {
   }
 
   async discoverAllServicesAndCharacteristicsForDevice(id: string) {
-    await this.getLink(id).discoverServices();
+    const link = this.getLink(id);
+    await link.discoverServices();
+    return link.getDevice();
   }
 
   async readCharacteristicForDevice(

@@ -6,7 +6,10 @@ export class FakeBleError extends Error {
   override readonly name = 'BleError';
   readonly errorCode: number;
 
-  constructor(errorName: BleErrorName) {
+  constructor(
+    errorName: BleErrorName,
+    readonly androidErrorCode: number | null = null,
+  ) {
     super(errorName);
     this.errorCode = BLE_ERROR_CODES[errorName];
   }

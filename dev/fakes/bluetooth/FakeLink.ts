@@ -7,6 +7,7 @@ import {
 
 import { fakeBase64 } from './fakeBase64';
 import { FakeBleError } from './FakeBleError';
+import type { FakeFaults } from './FakeFaults';
 import type { FakeTag } from './FakeTag';
 import {
   ANDROID_HIGH_PRIORITY_INTERVAL_MS,
@@ -23,6 +24,8 @@ const REQUEST_INTERVAL_COUNT = 2;
 const DISCOVERY_INTERVAL_COUNT = 10;
 const ATT_HEADER_LENGTH = 3;
 const MAX_ATTRIBUTE_LENGTH = 512;
+const DEFAULT_MTU = 23;
+const ANDROID_GATT_ERROR = 133;
 
 /** One connection between the phone and a tag. */
 export class FakeLink {
@@ -34,12 +37,27 @@ export class FakeLink {
   constructor(
     private readonly peripheralId: string,
     private readonly options: FakeRadioOptions,
+    private readonly faults: FakeFaults,
     private readonly onClose: () => void,
   ) {
     this.parameters = { ...LINK_PARAMETERS[options.os] };
   }
 
+  /** iOS reports the default MTU until discovery, whatever it has negotiated. */
+  getDevice() {
+    const isMtuKnown = this.options.os === 'android' || this.isDiscovered;
+    const mtu = isMtuKnown ? this.parameters.mtu : DEFAULT_MTU;
+    return { id: this.peripheralId, mtu };
+  }
+
   async connect(timeoutMs: number): Promise<void> {
+    if (this.faults.consumeFault('connectNeverSettles')) {
+      return new Promise(() => {});
+    }
+    if (this.faults.consumeFault('gattError133')) {
+      await this.waitForDelay(CONNECT_DELAY_MS);
+      this.failLink(new FakeBleError('deviceDisconnected', ANDROID_GATT_ERROR));
+    }
     for (
       let remainingMs = timeoutMs;
       remainingMs > 0;
@@ -53,8 +71,7 @@ export class FakeLink {
         ? 'operationCancelled'
         : 'operationTimedOut',
     );
-    this.close(error);
-    throw error;
+    this.failLink(error);
   }
 
   /** Rejects every pending call with `error`. */
@@ -68,6 +85,9 @@ export class FakeLink {
   async requestMtu(mtu: number): Promise<void> {
     if (this.options.os === 'ios') return;
     await this.waitForIntervals(REQUEST_INTERVAL_COUNT);
+    if (this.faults.consumeFault('mtuRefused')) {
+      throw new FakeBleError('deviceMtuChangeFailed');
+    }
     this.parameters.mtu = Math.min(mtu, ANDROID_MAX_MTU);
   }
 
@@ -112,15 +132,24 @@ export class FakeLink {
     isSubscribed: () => boolean,
   ): Promise<never> {
     const tag = await this.waitForIntervals(1);
+    if (this.faults.consumeFault('notifyError403')) {
+      throw new FakeBleError('characteristicNotifyChangeFailed');
+    }
     const { mtu, notificationsPerInterval } = this.parameters;
     const notifications = tag.getNotifications(uuid, mtu - ATT_HEADER_LENGTH);
+    const discardsBuffer = this.faults.consumeFault('notificationsDiscarded');
+    const bufferLength = discardsBuffer ? notificationsPerInterval : 0;
+    const buffer: Uint8Array[] = [];
     for (let index = 0; isSubscribed(); index++) {
       if (index % notificationsPerInterval === 0)
         await this.waitForIntervals(1);
       const next = notifications.next();
       if (next.done) break;
-      listener(null, { value: fakeBase64.encode(next.value) });
+      buffer.push(next.value);
+      const bytes = buffer.length > bufferLength ? buffer.shift() : undefined;
+      if (bytes) listener(null, { value: fakeBase64.encode(bytes) });
     }
+    if (discardsBuffer) this.failLink(new FakeBleError('deviceDisconnected'));
     if (this.closeError) throw this.closeError;
     return new Promise((_resolve, reject) => this.pendingWaits.add(reject));
   }
@@ -130,7 +159,10 @@ export class FakeLink {
     await this.waitForDelay(intervalCount * this.parameters.intervalMs);
     const tag = this.findTag();
     if (tag) return tag;
-    const error = new FakeBleError('deviceDisconnected');
+    this.failLink(new FakeBleError('deviceDisconnected'));
+  }
+
+  private failLink(error: Error): never {
     this.close(error);
     throw error;
   }

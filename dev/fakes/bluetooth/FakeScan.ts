@@ -1,34 +1,40 @@
-import { uniformInt } from 'pure-rand/distribution/uniformInt';
 import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
 import type { RandomGenerator } from 'pure-rand/types/RandomGenerator';
 
 import type { BleDevice, BleListener } from '@haulfinch/tag-client';
 
-import { encodeManufacturerData } from './encoding';
-import { fakeBase64 } from './fakeBase64';
-import { FakeBleError } from './FakeBleError';
 import {
+  applyAdvertisementFaults,
+  createForeignAdvertisement,
+  createTagAdvertisement,
+} from './advertisements';
+import { FakeBleError } from './FakeBleError';
+import type { FakeFaults } from './FakeFaults';
+import {
+  ADVERTISING_INTERVAL_MS,
   type FakeRadioOptions,
-  getMeanRssiDbm,
-  getPeripheralId,
   getTagsInRange,
 } from './linkModel';
 
-const ADVERTISING_INTERVAL_MS = 1285;
 const INSTANT_ADVERTISING_INTERVAL_MS = 50;
-const RSSI_NOISE_DB = 3;
 const ANDROID_MAX_START_COUNT = 5;
 const ANDROID_START_WINDOW_MS = 30_000;
 const ANDROID_MAX_SCAN_DURATION_MS = 600_000;
 
 export class FakeScan {
+  foreignAdvertisementsPerSecond = 0;
+  /** The fraction of an advertisement that carries over to the next interval. */
+  private foreignRemainder = 0;
   private readonly listeners: BleListener<BleDevice>[] = [];
   private readonly random: RandomGenerator;
   private isStarted = false;
   private startTimesMs: number[] = [];
   private timer: ReturnType<typeof setTimeout> | undefined;
 
-  constructor(private readonly options: FakeRadioOptions) {
+  constructor(
+    private readonly options: FakeRadioOptions,
+    private readonly faults: FakeFaults,
+  ) {
     this.random = xoroshiro128plus(options.seed ?? 0);
   }
 
@@ -40,7 +46,8 @@ export class FakeScan {
     this.suspend();
     this.listeners.push(listener);
     this.isStarted = true;
-    const error = stateError ?? this.checkStartLimit();
+    const error =
+      stateError ?? this.checkStartLimit() ?? this.checkStartFaults();
     if (error) {
       void Promise.resolve().then(() => this.emitResult(error, null));
       return;
@@ -72,6 +79,16 @@ export class FakeScan {
     return null;
   }
 
+  private checkStartFaults(): Error | null {
+    if (this.faults.consumeFault('locationOff')) {
+      return new FakeBleError('locationServicesDisabled');
+    }
+    if (this.faults.consumeFault('scanStartFailed')) {
+      return new FakeBleError('scanStartFailed');
+    }
+    return null;
+  }
+
   private receiveAdvertisements(allowDuplicates: boolean): void {
     const { os, isInstant } = this.options;
     const intervalMs = isInstant
@@ -79,26 +96,40 @@ export class FakeScan {
       : ADVERTISING_INTERVAL_MS;
     const silencedAtMs =
       os === 'android' ? Date.now() + ANDROID_MAX_SCAN_DURATION_MS : Infinity;
+    const filtersDuplicates = os === 'ios' && !allowDuplicates;
     const reportedIds = new Set<string>();
 
-    const reportTags = () => {
+    const reportDevices = () => {
       if (Date.now() >= silencedAtMs) return;
-      this.timer = setTimeout(reportTags, intervalMs);
-      for (const tag of getTagsInRange(this.options)) {
-        const id = getPeripheralId(tag, this.options);
-        if (os === 'ios' && !allowDuplicates && reportedIds.has(id)) continue;
-        reportedIds.add(id);
-        const noiseDb = uniformInt(this.random, -RSSI_NOISE_DB, RSSI_NOISE_DB);
-        this.emitResult(null, {
-          id,
-          rssi: Math.round(getMeanRssiDbm(tag)) + noiseDb,
-          manufacturerData: fakeBase64.encode(
-            encodeManufacturerData(tag.state),
-          ),
-        });
+      this.timer = setTimeout(reportDevices, intervalMs);
+      const devices = [
+        ...this.createTagAdvertisements(),
+        ...this.createForeignAdvertisements(intervalMs),
+      ];
+      for (const device of devices) {
+        if (reportedIds.has(device.id)) continue;
+        if (filtersDuplicates) reportedIds.add(device.id);
+        this.emitResult(null, device);
       }
     };
-    this.timer = setTimeout(reportTags, intervalMs);
+    this.timer = setTimeout(reportDevices, intervalMs);
+  }
+
+  private createTagAdvertisements(): BleDevice[] {
+    return getTagsInRange(this.options).map(tag => {
+      const device = createTagAdvertisement(tag, this.options, this.random);
+      return applyAdvertisementFaults(device, tag, this.faults);
+    });
+  }
+
+  private createForeignAdvertisements(intervalMs: number): BleDevice[] {
+    const dueCount =
+      this.foreignRemainder +
+      (this.foreignAdvertisementsPerSecond * intervalMs) / 1000;
+    this.foreignRemainder = dueCount % 1;
+    return Array.from({ length: Math.floor(dueCount) }, () =>
+      createForeignAdvertisement(this.options, this.random),
+    );
   }
 
   private emitResult(error: Error | null, device: BleDevice | null): void {

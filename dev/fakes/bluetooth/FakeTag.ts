@@ -26,6 +26,10 @@ type WriteListener = (changes: Partial<FakeTagState>) => void;
 /** A tag's firmware: its state and its GATT characteristics. */
 export class FakeTag {
   state: FakeTagState;
+  lastConfigurationWrite: {
+    writtenAtMs: number;
+    previousState: FakeTagState;
+  } | null = null;
   private readonly writeListeners = new Set<WriteListener>();
 
   constructor(state: Partial<FakeTagState> & { deviceId: string }) {
@@ -82,6 +86,12 @@ export class FakeTag {
   writeCharacteristic(uuid: string, bytes: Uint8Array): void {
     const changes = parseWrite(uuid, bytes);
     if (!changes) throw new FakeBleError('characteristicWriteFailed');
+    if (uuid === CONFIG_UUID) {
+      this.lastConfigurationWrite = {
+        writtenAtMs: Date.now(),
+        previousState: this.state,
+      };
+    }
     this.update(changes);
     this.writeListeners.forEach(listener => listener(changes));
   }

@@ -5,11 +5,13 @@ import type { FakeTag } from './FakeTag';
 export interface FakeRadioOptions {
   os: OperatingSystem;
   getTags(): readonly FakeTag[];
-  /** Seeds the RSSI noise and, on iOS, the phone's `peripheralId`s. */
+  /** Seeds the RSSI noise, foreign devices and, on iOS, the phone's `peripheralId`s. */
   seed?: number;
   /** Removes the link delays, for tests on real timers. */
   isInstant?: boolean;
 }
+
+export const ADVERTISING_INTERVAL_MS = 1285;
 
 const MIN_RSSI_DBM = -100;
 
@@ -30,12 +32,19 @@ export function getTagsInRange(options: FakeRadioOptions): FakeTag[] {
   return options.getTags().filter(tag => getMeanRssiDbm(tag) >= MIN_RSSI_DBM);
 }
 
-/** A MAC address on Android, and a UUID that differs per phone on iOS. */
 export function getPeripheralId(
-  { state }: FakeTag,
+  tag: FakeTag,
+  options: FakeRadioOptions,
+): string {
+  return formatPeripheralId(tag.state.deviceId, options);
+}
+
+/** A MAC address on Android, and a UUID that differs per phone on iOS. */
+export function formatPeripheralId(
+  hexAddress: string,
   { os, seed = 0 }: FakeRadioOptions,
 ): string {
-  const octets = (state.deviceId.match(/../g) ?? []).reverse();
+  const octets = (hexAddress.match(/../g) ?? []).reverse();
   if (os === 'android') return octets.join(':');
   const prefix = (seed >>> 0).toString(16).toUpperCase().padStart(8, '0');
   return `${prefix}-0000-4000-8000-${octets.join('')}`;

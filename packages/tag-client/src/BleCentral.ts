@@ -82,9 +82,11 @@ export const BLE_ERROR_CODES = {
   deviceDisconnected: 201,
   deviceAlreadyConnected: 203,
   deviceNotConnected: 205,
+  deviceMtuChangeFailed: 206,
   serviceNotFound: 302,
   characteristicWriteFailed: 401,
   characteristicReadFailed: 402,
   characteristicNotifyChangeFailed: 403,
   scanStartFailed: 600,
+  locationServicesDisabled: 601,
 } as const;

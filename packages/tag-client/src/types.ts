@@ -80,7 +80,10 @@ export interface Scanner {
   stop(): void;
   /** Every tag that has advertised in the last 5 min. */
   getSightings(): Sighting[];
-  /** Reports a tag's first advertisement, and each change of its flags. */
+  /**
+   * Reports a tag's first advertisement, its first after a silence of
+   * `SIGHTING_STALE_AFTER_MS`, and each change of its flags.
+   */
   onSighting(listener: (sighting: Sighting) => void): Unsubscribe;
 }
 

@@ -119,3 +119,20 @@ describe('when Android refuses the MTU request', () => {
     await expect(result).rejects.toMatchObject({ code: 'invalidData' });
   });
 });
+
+test.each([
+  'gattError133',
+  'connectNeverSettles',
+  'mtuRefused',
+  'notifyError403',
+  'notificationsDiscarded',
+])('completes a read-out after one %s', async fault => {
+  const { client, central, sink, options } = createTestClient('android', {
+    events: buildEvents(8),
+  });
+  central.enableFault(fault, 1);
+
+  await runUntilSettled(client.readOut(DEVICE_ID, sink, options));
+
+  expect(sink.getSeqs()).toEqual([1, 2, 3, 4, 5, 6, 7, 8]);
+});

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { parseAdvertisement } from './parseAdvertisement';
@@ -5,6 +6,23 @@ import { parseAdvertisement } from './parseAdvertisement';
 function parseHex(hex) {
   return parseAdvertisement(Buffer.from(hex.replaceAll(' ', ''), 'hex'));
 }
+
+test('throws for no byte string', () => {
+  const withCompanyId = fc
+    .uint8Array({ minLength: 8, maxLength: 10 })
+    .map(payload => Uint8Array.of(0xff, 0xff, ...payload));
+  const byteStrings = fc.oneof(
+    fc.uint8Array({ maxLength: 31, size: 'max' }),
+    withCompanyId,
+  );
+
+  fc.assert(
+    fc.property(byteStrings, bytes => {
+      expect(() => parseAdvertisement(bytes)).not.toThrow();
+    }),
+    { seed: 1, numRuns: 5000 },
+  );
+});
 
 test('parses every field', () => {
   expect(parseHex('ffff 0ab2c3d4e5f6 02 57 01')).toEqual({

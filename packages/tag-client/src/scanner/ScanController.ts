@@ -9,9 +9,12 @@ import type { Unsubscribe } from '../types';
 /** Android silences a long scan: after 10 min on Android 14. */
 const RESTART_INTERVAL_MS = 4 * MINUTE_MS;
 const RETRY_DELAY_MS = 5 * SECOND_MS;
-// Android rejects a sixth scan start within 30 s; 1 s is added as a margin.
-const MAX_START_COUNT = 5;
-const START_WINDOW_MS = 31 * SECOND_MS;
+// Android rejects a sixth scan start within 30 s. Five immediate starts would
+// block the next for up to 30 s, so only two are immediate and the others are
+// spaced: six starts then span at least 4 × 8 s, and none waits over 8 s.
+const IMMEDIATE_START_COUNT = 2;
+const START_SPACING_MS = 8 * SECOND_MS;
+const START_WINDOW_MS = 32 * SECOND_MS;
 
 const SCAN_OPTIONS = { allowDuplicates: true, scanMode: LOW_LATENCY_SCAN_MODE };
 
@@ -53,7 +56,7 @@ export class ScanController {
     this.dependencies.logger.debug('scan: starting');
     this.isScanning = true;
     this.startTimesMs = [...this.startTimesMs, Date.now()].slice(
-      -MAX_START_COUNT,
+      -IMMEDIATE_START_COUNT,
     );
     this.scheduleStart(RESTART_INTERVAL_MS);
     // No UUID filter: a tag's advertisement has no room for its service UUID.
@@ -88,11 +91,13 @@ export class ScanController {
   }
 
   private getStartDelayMs(): number {
-    const oldestStartMs = this.startTimesMs.at(-MAX_START_COUNT);
-    if (this.dependencies.os === 'ios' || oldestStartMs === undefined) return 0;
-    const elapsedMs = Date.now() - oldestStartMs;
-    // Negative after the phone's clock was set back.
-    return elapsedMs < 0 ? 0 : START_WINDOW_MS - elapsedMs;
+    if (this.dependencies.os === 'ios') return 0;
+    const startAgesMs = this.startTimesMs
+      .map(startTimeMs => Date.now() - startTimeMs)
+      // An age is negative after the phone's clock was set back.
+      .filter(ageMs => ageMs >= 0 && ageMs < START_WINDOW_MS);
+    if (startAgesMs.length < IMMEDIATE_START_COUNT) return 0;
+    return START_SPACING_MS - Math.min(...startAgesMs);
   }
 
   private logError(error: unknown): void {

@@ -23,11 +23,17 @@ export class SightingStore {
   private readonly listeners = new Set<(sighting: Sighting) => void>();
 
   recordAdvertisement(advertisement: Advertisement, device: BleDevice): void {
-    const previous = this.getEntry(advertisement.deviceId);
+    const nowMs = Date.now();
+    const previous = this.getEntry(advertisement.deviceId, nowMs);
+    // Runs for every advertisement, and a spread is slow without a JIT.
     const sighting = {
-      ...advertisement,
+      deviceId: advertisement.deviceId,
+      model: advertisement.model,
+      batteryPct: advertisement.batteryPct,
+      hasViolation: advertisement.hasViolation,
+      isUnconfigured: advertisement.isUnconfigured,
       rssiDbm: smoothRssi(previous?.sighting.rssiDbm ?? null, device.rssi),
-      seenAtMs: Date.now(),
+      seenAtMs: nowMs,
     };
     const staleFlags = previous?.staleFlags;
     if (staleFlags && sighting.seenAtMs <= staleFlags.untilMs) {
@@ -59,12 +65,13 @@ export class SightingStore {
   }
 
   getPeripheralId(deviceId: string): string | undefined {
-    return this.getEntry(deviceId)?.peripheralId;
+    return this.getEntry(deviceId, Date.now())?.peripheralId;
   }
 
   getSightings(): Sighting[] {
+    const nowMs = Date.now();
     this.entries.forEach((entry, deviceId) => {
-      if (isExpired(entry)) this.entries.delete(deviceId);
+      if (isExpired(entry, nowMs)) this.entries.delete(deviceId);
     });
     return Array.from(this.entries.values(), entry => entry.sighting);
   }
@@ -76,9 +83,9 @@ export class SightingStore {
     };
   }
 
-  private getEntry(deviceId: string): Entry | undefined {
+  private getEntry(deviceId: string, nowMs: number): Entry | undefined {
     const entry = this.entries.get(deviceId);
-    return entry && !isExpired(entry) ? entry : undefined;
+    return entry && !isExpired(entry, nowMs) ? entry : undefined;
   }
 
   private saveEntry(entry: Entry, previous: Entry | undefined): void {
@@ -92,8 +99,8 @@ export class SightingStore {
   }
 }
 
-function isExpired({ sighting }: Entry): boolean {
-  return Date.now() - sighting.seenAtMs > SIGHTING_LIFETIME_MS;
+function isExpired({ sighting }: Entry, nowMs: number): boolean {
+  return nowMs - sighting.seenAtMs > SIGHTING_LIFETIME_MS;
 }
 
 function smoothRssi(previousDbm: number | null, sampleDbm: number | null) {

@@ -1,17 +1,16 @@
 import type { BleDevice } from '../BleCentral';
 import type { Dependencies } from '../dependencies';
-import { parseAdvertisement } from '../payloads/parseAdvertisement';
-import { MANUFACTURER_DATA_LENGTH } from '../protocol';
 import { TagError } from '../TagError';
 import type { Scanner } from '../types';
 import { rejectOnAbort, rejectOnTimeout } from '../waiting';
+import { createAdvertisementDecoder } from './createAdvertisementDecoder';
 import { ScanController } from './ScanController';
 import { SightingStore } from './SightingStore';
 
 const LOOKUP_TIMEOUT_MS = 10_000;
-const BASE64_DATA_LENGTH = 4 * Math.ceil(MANUFACTURER_DATA_LENGTH / 3);
 
 export function createScanner(dependencies: Dependencies) {
+  const decodeAdvertisement = createAdvertisementDecoder(dependencies.base64);
   const store = new SightingStore();
   const controller = new ScanController(dependencies, handleDevice);
   /** Resolves with the `peripheralId`; keyed by `deviceId`. */
@@ -19,10 +18,7 @@ export function createScanner(dependencies: Dependencies) {
   let isStarted = false;
 
   function handleDevice(device: BleDevice): void {
-    // Most callbacks come from other devices, and are dropped before decoding.
-    if (device.manufacturerData?.length !== BASE64_DATA_LENGTH) return;
-    const bytes = dependencies.base64.decode(device.manufacturerData);
-    const advertisement = parseAdvertisement(bytes);
+    const advertisement = decodeAdvertisement(device.manufacturerData);
     if (!advertisement) return;
     store.recordAdvertisement(advertisement, device);
     pendingLookups.get(advertisement.deviceId)?.(device.id);
