@@ -2,7 +2,7 @@
 const FEATURE_LAYERS = [
   ['nearby', 'alerts', 'timeline', 'photos', 'team'],
   ['configuration', 'calibration'],
-  ['read-out', 'events', 'templates'],
+  ['read-out', 'sightings', 'events', 'templates'],
   ['tag-operations'],
   ['scanning', 'tags'],
   ['uploads', 'permissions'],

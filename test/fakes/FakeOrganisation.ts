@@ -2,8 +2,10 @@ import { v7 as createUuid } from 'uuid';
 
 import {
   appendNameSuffix,
+  applySighting,
   applyStoredEvents,
   applyTagUpdate,
+  clampToPresent,
   createTag,
   type CreateTagBody,
   type EvaluatedEvent,
@@ -11,9 +13,12 @@ import {
   type EventInput,
   type EventKey,
   getNameKey,
+  type LocationFix,
   type ProfileTemplate,
   resolveSequenceEpoch,
   type SensorEvent,
+  type SightingBatch,
+  type SightingBatchResponse,
   type Tag,
   type UpdateTagBody,
   type User,
@@ -32,6 +37,7 @@ export class FakeOrganisation {
   readonly id = createUuid();
   readonly tags = new Map<string, Tag>();
   readonly templates = new Map<string, ProfileTemplate>();
+  private readonly fixesByKey = new Map<string, LocationFix>();
   private readonly eventsByKey = new Map<string, SensorEvent>();
 
   getTag(tagId: string): Tag {
@@ -109,6 +115,31 @@ export class FakeOrganisation {
           Date.parse(left.occurredAt) - Date.parse(right.occurredAt),
       )
       .reverse();
+  }
+
+  storeSightings(batch: SightingBatch, user: User): SightingBatchResponse {
+    const { id, position } = batch;
+    const seenAt = clampToPresent(batch.seenAt, Date.now());
+    const previousFixCount = this.fixesByKey.size;
+    const unknownTagIds: string[] = [];
+    for (const { tagId, batteryPct } of batch.sightings) {
+      const tag = this.tags.get(tagId);
+      if (!tag) {
+        unknownTagIds.push(tagId);
+        continue;
+      }
+      this.saveTag(applySighting(tag, { seenAt, position }, batteryPct));
+      if (!position) continue;
+      const fix = { id, tagId, recordedAt: seenAt, reportedBy: user.id };
+      this.fixesByKey.set(`${tagId}/${id}`, { ...position, ...fix });
+    }
+    const insertedFixCount = this.fixesByKey.size - previousFixCount;
+    return { insertedFixCount, unknownTagIds };
+  }
+
+  /** In upload order. */
+  listFixes(tagId: string): LocationFix[] {
+    return [...this.fixesByKey.values()].filter(fix => fix.tagId === tagId);
   }
 
   saveTag(tag: Tag): Tag {

@@ -1,10 +1,15 @@
+import { v5 as createNameUuid } from 'uuid';
+
 import {
   createTagBodySchema,
   eventInputSchema,
   type Page,
   pageQuerySchema,
   parseBatch,
+  sightingBatchSchema,
   tagAvailabilityQuerySchema,
+  tagPageQuerySchema,
+  tagRevisionsQuerySchema,
   updateTagBodySchema,
   uploadEventsBodySchema,
   type User,
@@ -23,8 +28,22 @@ export interface FakeRequest {
 
 /** The routes that need a session. */
 export const FAKE_ROUTES: Record<string, (request: FakeRequest) => unknown> = {
-  'GET /tags': ({ organisation, query }) =>
-    getPage([...organisation.tags.values()].reverse(), query),
+  'GET /tags': ({ organisation: { tags }, query }) => {
+    const { ids = [...tags.keys()] } = tagPageQuerySchema.parse(query);
+    return getPage(ids.flatMap(id => tags.get(id) ?? []).reverse(), query);
+  },
+
+  'GET /tags/revisions': ({ organisation, query }) => {
+    const revisions = Object.fromEntries(
+      [...organisation.tags.values()].map(tag => [tag.id, tag.revision]),
+    );
+    const digest = createNameUuid(JSON.stringify(revisions), organisation.id);
+    const isCurrent = tagRevisionsQuerySchema.parse(query).digest === digest;
+    return { digest, revisions: isCurrent ? null : revisions };
+  },
+
+  'POST /sightings': ({ organisation, body, user }) =>
+    organisation.storeSightings(sightingBatchSchema.parse(body), user),
 
   'GET /tags/availability': ({ organisation, query }) => {
     const { deviceId, name } = tagAvailabilityQuerySchema.parse(query);

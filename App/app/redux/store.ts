@@ -3,7 +3,7 @@ import {
   createListenerMiddleware,
   type Reducer,
 } from '@reduxjs/toolkit';
-import { persistReducer } from 'redux-persist';
+import { type PersistConfig, persistReducer } from 'redux-persist';
 
 import { baseApi } from '@app/api/baseApi';
 import { addAlertListeners } from '@app/features/alerts/listeners';
@@ -17,9 +17,12 @@ import { permissionsSlice } from '@app/features/permissions/slice';
 import { readOutSlice } from '@app/features/read-out/slice';
 import { addScanningListeners } from '@app/features/scanning/listeners';
 import { scanningSlice } from '@app/features/scanning/slice';
+import { addSightingListeners } from '@app/features/sightings/listeners';
+import { sightingsSlice } from '@app/features/sightings/slice';
 import { tagOperationsSlice } from '@app/features/tag-operations/slice';
 import { addTagListeners } from '@app/features/tags/listeners';
 import { tagsSlice } from '@app/features/tags/slice';
+import { readStoredTagsState } from '@app/features/tags/tagCache';
 import { addTemplateListeners } from '@app/features/templates/listeners';
 import { templatesSlice } from '@app/features/templates/slice';
 import { addUploadListeners } from '@app/features/uploads/listeners';
@@ -33,9 +36,16 @@ export function createSliceReducers(storage: KeyValueStorage) {
   function persistSlice<State>(
     slice: { name: string; reducer: Reducer<State> },
     whitelist: (keyof State & string)[],
+    getStoredState?: PersistConfig<State>['getStoredState'],
   ) {
     // With a timeout, redux-persist overwrites state that was slow to read.
-    const config = { key: slice.name, storage, whitelist, timeout: 0 };
+    const config = {
+      key: slice.name,
+      storage,
+      whitelist,
+      getStoredState,
+      timeout: 0,
+    };
     return persistReducer(config, slice.reducer);
   }
 
@@ -51,8 +61,17 @@ export function createSliceReducers(storage: KeyValueStorage) {
       'keepsScreenOn',
       'isBatteryNoticeDismissed',
     ]),
+    sightings: persistSlice(sightingsSlice, [
+      'reports',
+      'periodicRoundAtMs',
+      'lastRoundAtMs',
+    ]),
     tagOperations: tagOperationsSlice.reducer,
-    tags: persistSlice(tagsSlice, ['accountId', 'tagsById', 'isListLoaded']),
+    tags: persistSlice(
+      tagsSlice,
+      ['accountId', 'pendingSightingBatches'],
+      readStoredTagsState,
+    ),
     templates: persistSlice(templatesSlice, ['accountId', 'templates']),
     uploads: persistSlice(uploadsSlice, ['pendingUploads', 'rejectedUploads']),
   };
@@ -73,6 +92,7 @@ export function createAppStore(dependencies: AppDependencies) {
   addNearbyListeners(listeners.startListening);
   addPermissionListeners(listeners.startListening);
   addScanningListeners(listeners.startListening);
+  addSightingListeners(listeners.startListening);
   addTagListeners(listeners.startListening);
   addTemplateListeners(listeners.startListening);
   addUploadListeners(listeners.startListening);

@@ -19,6 +19,9 @@ import { pageQuerySchema } from './common';
 
 export const MAX_TAG_INFO_LENGTH = 40;
 
+/** Keeps the URL under 4 kB. */
+export const MAX_TAG_IDS_PER_QUERY = 100;
+
 const writableTagSchema = tagConfigurationSchema.extend({
   name: nameSchema,
   model: createTextSchema(MAX_TAG_INFO_LENGTH),
@@ -29,6 +32,28 @@ const writableTagSchema = tagConfigurationSchema.extend({
   /** When the configuration was written to the tag. Defaults to the present. */
   configuredAt: timestampSchema.nullish(),
 });
+
+/** `GET /tags`. `ids` is comma-separated, and limits the list to those tags. */
+export const tagPageQuerySchema = pageQuerySchema.extend({
+  ids: z
+    .string()
+    .transform(text => text.split(','))
+    .pipe(z.array(idSchema).max(MAX_TAG_IDS_PER_QUERY))
+    .optional(),
+});
+export type TagPageQuery = z.infer<typeof tagPageQuerySchema>;
+
+/** `GET /tags/revisions`. `digest` is that of the last response. */
+export const tagRevisionsQuerySchema = z.object({
+  digest: z.string().optional(),
+});
+
+export const tagRevisionsSchema = z.object({
+  digest: z.string(),
+  /** Every tag's revision, by id. Null if the request's `digest` is current. */
+  revisions: z.record(z.string(), z.number()).nullable(),
+});
+export type TagRevisions = z.infer<typeof tagRevisionsSchema>;
 
 /** `POST /tags` */
 export const createTagBodySchema = writableTagSchema.extend({

@@ -19,6 +19,7 @@ const tag = buildTag({
   profileId: 'stored-profile',
   configuredAt: STORED,
   lastSeenAt: STORED,
+  lastBatteryAt: STORED,
   lastReadAt: STORED,
   batteryPct: 80,
   operatingHours: 812,

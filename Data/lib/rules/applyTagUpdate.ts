@@ -3,6 +3,7 @@ import type { Tag } from '../schemas/tag';
 import { clampToPresent } from './clock';
 import { refreshCondition } from './condition';
 import { isSameConfiguration } from './configuration';
+import { getSightingChanges } from './sighting';
 
 /** Uploads arrive late and out of order, so none moves a tag back in time. */
 export function applyTagUpdate(
@@ -54,16 +55,14 @@ function getObservationChanges(
     return {};
   }
 
-  const lastSeenAt = clampToPresent(update.lastSeenAt, nowMs);
-  if (lastSeenAt < tag.lastSeenAt) {
-    // A later sighting has no operating hours; they still only count up.
-    const hasNewerInfo = (operatingHours ?? 0) > tag.operatingHours;
-    return hasNewerInfo ? getInfoChanges(tag, update) : {};
-  }
+  const seenAt = clampToPresent(update.lastSeenAt, nowMs);
+  // Only a connection yields the info, so a later sighting does not outdate it.
+  const hasNewerInfo =
+    seenAt >= (tag.lastReadAt ?? tag.configuredAt) ||
+    (operatingHours ?? 0) > tag.operatingHours;
   return {
-    ...getInfoChanges(tag, update),
-    lastSeenAt,
-    batteryPct: batteryPct ?? tag.batteryPct,
+    ...(hasNewerInfo ? getInfoChanges(tag, update) : {}),
+    ...getSightingChanges(tag, seenAt, batteryPct),
   };
 }
 

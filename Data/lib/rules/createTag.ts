@@ -21,6 +21,7 @@ export function createTag(
     conditionEvent: null,
     lastReadAt: null,
     lastSeenAt: configuredAt,
+    lastBatteryAt: configuredAt,
     lastLat: null,
     lastLng: null,
     lastPositionAt: null,

@@ -41,6 +41,8 @@ export const tagSchema = tagConfigurationSchema.extend({
   model: z.string(),
   firmware: z.string(),
   batteryPct: batteryPctSchema,
+  /** When `batteryPct` was observed. A fix advances only `lastSeenAt`. */
+  lastBatteryAt: timestampSchema.optional(),
   operatingHours: countSchema,
   profileId: idSchema.nullable(),
   configuredAt: timestampSchema,

@@ -1,25 +1,20 @@
 import {
-  type Tag,
   type TagAvailability,
   type TagAvailabilityQuery,
   tagAvailabilitySchema,
-  tagSchema,
 } from '@haulfinch/data';
 
 import { baseApi } from '@app/api/baseApi';
-import type { ApiResult } from '@app/api/createApiClient';
-import { fetchAllPages, sendApiRequest } from '@app/api/sendApiRequest';
-import type { AppThunk } from '@app/redux/types';
+import { sendApiRequest } from '@app/api/sendApiRequest';
 
-import { tagListLoaded } from './slice';
+import { refreshTagList } from './refreshTagList';
 
 export const tagsApi = baseApi.injectEndpoints({
   endpoints: build => ({
     /** Screens read the result through `selectTags`, which also works offline. */
-    getTags: build.query<Tag[], void>({
-      query: loadTagList,
+    getTags: build.query<null, void>({
+      query: refreshTagList,
       providesTags: ['Tags'],
-      structuralSharing: false,
     }),
     getTagAvailability: build.query<TagAvailability, TagAvailabilityQuery>({
       query: query =>
@@ -32,13 +27,3 @@ export const tagsApi = baseApi.injectEndpoints({
     }),
   }),
 });
-
-function loadTagList(): AppThunk<Promise<ApiResult<Tag[]>>> {
-  return async (dispatch, getState) => {
-    const previousIds = Object.keys(getState().tags.tagsById);
-    const result = await dispatch(fetchAllPages('/tags', tagSchema));
-    if (result.data)
-      dispatch(tagListLoaded({ tags: result.data, previousIds }));
-    return result;
-  };
-}

@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import {
   applyEventSummary,
+  applySighting,
   applyTagUpdate,
   createTag,
   type Tag,
@@ -21,17 +22,36 @@ import type { RootState } from '@app/redux/types';
 const selectTagsById = createSelector(
   [
     (state: RootState) => state.tags.tagsById,
+    (state: RootState) => state.tags.pendingSightingBatches,
     selectPendingUploads,
     selectTagAliases,
     selectSession,
   ],
-  (serverTags, uploads, tagAliases, session): ReadonlyMap<string, Tag> => {
+  (
+    serverTags,
+    sightingBatches,
+    uploads,
+    tagAliases,
+    session,
+  ): ReadonlyMap<string, Tag> => {
     if (!session) return new Map();
     const tags = new Map(Object.entries(serverTags));
+    const queuedBatchIds = new Set<string>();
     for (const upload of uploads) {
+      if (upload.kind === 'sightings') {
+        queuedBatchIds.add(upload.batchId);
+        continue;
+      }
       const tagId = tagAliases[upload.tag.id] ?? upload.tag.id;
       const tag = applyUpload(tags.get(tagId), upload, session.user);
       if (tag) tags.set(tagId, tag);
+    }
+    for (const batch of sightingBatches) {
+      if (!queuedBatchIds.has(batch.id)) continue;
+      for (const { tagId, batteryPct } of batch.sightings) {
+        const tag = tags.get(tagAliases[tagId] ?? tagId);
+        if (tag) tags.set(tag.id, applySighting(tag, batch, batteryPct));
+      }
     }
     return tags;
   },
@@ -39,7 +59,7 @@ const selectTagsById = createSelector(
 
 function applyUpload(
   tag: Tag | undefined,
-  upload: PendingUpload,
+  upload: Exclude<PendingUpload, { kind: 'sightings' }>,
   user: User,
 ): Tag | undefined {
   switch (upload.kind) {

@@ -4,6 +4,7 @@ import {
   type EvaluatedEvent,
   type EventInput,
   pickConfiguration,
+  sightingBatchResponseSchema,
   type Tag,
   tagSchema,
   type UpdateTagBody,
@@ -19,7 +20,7 @@ import { tagAliasAdded } from './slice';
 import type { UploadPayload, UploadRow } from './types';
 import { writeTagAlias } from './uploadStorage';
 
-/** Resolves to the tags that the upload changed. */
+/** Resolves to the tag records in the response. */
 type UploadThunk = AppThunk<Promise<ApiResult<Tag[]>>>;
 
 const tagResponseSchema = tagSchema.transform(tag => [tag]);
@@ -27,6 +28,8 @@ const tagResponseSchema = tagSchema.transform(tag => [tag]);
 /** Sends the API request of one upload. Every request is idempotent. */
 export function requestUpload({ upload, payload }: UploadRow): UploadThunk {
   return (dispatch, getState) => {
+    if (upload.kind === 'sightings') return dispatch(uploadSightings(payload));
+
     const tagId = selectServerTagId(getState(), upload.tag.id);
     switch (upload.kind) {
       case 'registration':
@@ -101,6 +104,30 @@ function uploadEvents(
     return {
       error: { kind: 'rejected', status: 200, code: 'invalidEvents', message },
     };
+  };
+}
+
+function uploadSightings({ sightingBatch }: UploadPayload): UploadThunk {
+  return async (dispatch, getState, { logger }) => {
+    const sightings = sightingBatch?.sightings.map(sighting => ({
+      ...sighting,
+      tagId: selectServerTagId(getState(), sighting.tagId),
+    }));
+    const { data, error } = await dispatch(
+      sendApiRequest({
+        method: 'POST',
+        path: '/sightings',
+        body: { ...sightingBatch, sightings },
+        responseSchema: sightingBatchResponseSchema,
+      }),
+    );
+    if (error) return { error };
+    if (data.unknownTagIds.length > 0) {
+      logger.warn(
+        `Sightings of unknown tags skipped: ${data.unknownTagIds.join(', ')}`,
+      );
+    }
+    return { data: [] };
   };
 }
 

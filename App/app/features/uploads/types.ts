@@ -3,6 +3,7 @@ import type {
   EvaluatedEvent,
   EventKey,
   EventSummary,
+  SightingBatch,
   Tag,
   UpdateTagBody,
 } from '@haulfinch/data';
@@ -25,12 +26,15 @@ export type UploadContent =
       tag: UploadTarget;
       eventCount: number;
       summary: EventSummary;
-    };
+    }
+  /** The tags that were in range at one time. */
+  | { kind: 'sightings'; batchId: string };
 
 /** The bulk of an upload, which stays on disk until it is sent. */
 export interface UploadPayload {
   events?: EvaluatedEvent[];
   anchorEvent?: EventKey;
+  sightingBatch?: SightingBatch;
 }
 
 export type PendingUpload = UploadContent & {

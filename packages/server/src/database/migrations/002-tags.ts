@@ -28,6 +28,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       model text NOT NULL,
       firmware text NOT NULL,
       battery_pct integer NOT NULL,
+      last_battery_at timestamptz(3) NOT NULL,
       operating_hours integer NOT NULL,
       profile_id uuid REFERENCES templates ON DELETE SET NULL,
       thresholds jsonb NOT NULL,

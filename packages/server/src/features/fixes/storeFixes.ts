@@ -10,6 +10,7 @@ import {
 
 import type { Database } from '../../database/createDatabase';
 import { lockTag, saveTag } from '../tags/queries';
+import { insertFixes } from './insertFixes';
 
 export function storeFixes(
   database: Database,
@@ -25,17 +26,10 @@ export function storeFixes(
     const rows = fixes.map(fix => ({
       ...fix,
       id: fix.id ?? createId(),
-      orgId: user.orgId,
       tagId,
       recordedAt: clampToPresent(fix.recordedAt, nowMs),
-      reportedBy: user.id,
     }));
-    const insertedFixes = await transaction
-      .insertInto('fixes')
-      .values(rows)
-      .onConflict(conflict => conflict.doNothing())
-      .returning(['lat', 'lng', 'recordedAt'])
-      .execute();
+    const insertedFixes = await insertFixes(transaction, user, rows);
     for (const fix of insertedFixes) {
       tag = applyPosition(tag, fix, fix.recordedAt);
     }

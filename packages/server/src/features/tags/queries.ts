@@ -3,10 +3,10 @@ import pg from 'pg';
 import {
   getNameKey,
   type Page,
-  type PageQuery,
   type Tag,
   type TagAvailability,
   type TagAvailabilityQuery,
+  type TagPageQuery,
 } from '@haulfinch/data';
 
 import type { Queryable } from '../../database/createDatabase';
@@ -16,9 +16,11 @@ import { applyKeyset, createPage } from '../../http/pagination';
 export async function listTags(
   database: Queryable,
   orgId: string,
-  page: PageQuery,
+  { ids, ...page }: TagPageQuery,
 ): Promise<Page<Tag>> {
-  const rows = await applyKeyset(selectTags(database, orgId), page, {
+  const allTags = selectTags(database, orgId);
+  const query = ids ? allTags.where('id', 'in', ids) : allTags;
+  const rows = await applyKeyset(query, page, {
     timeColumn: 'createdAt',
     idColumn: 'id',
   }).execute();
@@ -45,6 +47,21 @@ export function lockTag(
     .where('id', '=', tagId)
     .forUpdate()
     .executeTakeFirstOrThrow(createNotFoundError);
+}
+
+/** Locks in id order, so that two batches cannot deadlock. Omits unknown ids. */
+export async function lockTags(
+  transaction: Queryable,
+  orgId: string,
+  tagIds: readonly string[],
+): Promise<Map<string, Tag>> {
+  if (tagIds.length === 0) return new Map();
+  const tags = await selectTags(transaction, orgId)
+    .where('id', 'in', tagIds)
+    .orderBy('id')
+    .forUpdate()
+    .execute();
+  return new Map(tags.map(tag => [tag.id, tag]));
 }
 
 export function findTagByDeviceId(

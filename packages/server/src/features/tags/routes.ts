@@ -2,14 +2,17 @@ import {
   createPageSchema,
   createTagBodySchema,
   idParamsSchema,
-  pageQuerySchema,
   tagAvailabilityQuerySchema,
   tagAvailabilitySchema,
+  tagPageQuerySchema,
+  tagRevisionsQuerySchema,
+  tagRevisionsSchema,
   tagSchema,
   updateTagBodySchema,
 } from '@haulfinch/data';
 
 import type { RoutePlugin } from '../../http/RoutePlugin';
+import { getTagRevisions } from './getTagRevisions';
 import { getTag, getTagAvailability, listTags } from './queries';
 import { registerTag } from './registerTag';
 import { updateTag } from './updateTag';
@@ -19,11 +22,23 @@ export const tagRoutes: RoutePlugin = async (server, { database }) => {
     '/tags',
     {
       schema: {
-        querystring: pageQuerySchema,
+        querystring: tagPageQuerySchema,
         response: { 200: createPageSchema(tagSchema) },
       },
     },
     ({ session, query }) => listTags(database, session.user.orgId, query),
+  );
+
+  server.get(
+    '/tags/revisions',
+    {
+      schema: {
+        querystring: tagRevisionsQuerySchema,
+        response: { 200: tagRevisionsSchema },
+      },
+    },
+    ({ session, query }) =>
+      getTagRevisions(database, session.user.orgId, query.digest),
   );
 
   server.get(

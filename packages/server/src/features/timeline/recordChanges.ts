@@ -22,18 +22,31 @@ export interface ConditionChange {
   cause: ChangeCause;
 }
 
-export async function recordConditionChanges(
+export interface TagConditionChange extends ConditionChange {
+  tagId: string;
+}
+
+export function recordConditionChanges(
   transaction: Queryable,
   tag: Tag,
   changes: readonly ConditionChange[],
 ): Promise<void> {
+  const tagChanges = changes.map(change => ({ ...change, tagId: tag.id }));
+  return insertConditionChanges(transaction, tag.orgId, tagChanges);
+}
+
+export async function insertConditionChanges(
+  transaction: Queryable,
+  orgId: string,
+  changes: readonly TagConditionChange[],
+): Promise<void> {
   if (changes.length === 0) return;
-  const rows = changes.map(({ previousCondition, condition, cause }) => {
+  const rows = changes.map(({ tagId, previousCondition, condition, cause }) => {
     const id = createId();
     return {
       id,
-      orgId: tag.orgId,
-      tagId: tag.id,
+      orgId,
+      tagId,
       causeId: cause.id ?? id,
       previousCondition,
       condition,
