@@ -49,6 +49,7 @@ export function buildTag(overrides: Partial<Tag> = {}): Tag {
     conditionEvent: null,
     lastReadAt: null,
     lastSeenAt: CONFIGURED_AT,
+    lastBatteryAt: CONFIGURED_AT,
     lastLat: null,
     lastLng: null,
     lastPositionAt: null,

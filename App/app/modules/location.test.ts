@@ -5,6 +5,8 @@ import { createLocation } from './location';
 jest.mock('@react-native-community/geolocation', () => ({
   setRNConfiguration: jest.fn(),
   getCurrentPosition: jest.fn(),
+  watchPosition: jest.fn(() => 7),
+  clearWatch: jest.fn(),
 }));
 jest.mock('react-native-device-info', () => ({
   isLocationEnabled: async () => false,
@@ -12,9 +14,11 @@ jest.mock('react-native-device-info', () => ({
 
 const request = { enableHighAccuracy: true, timeoutMs: 5000, maxAgeMs: 60_000 };
 
-function stubCoordinates(coords) {
+beforeEach(() => jest.useFakeTimers({ now: 1_718_000_000_000 }));
+
+function stubCoordinates(coords, timestamp = 1_718_000_000_000.4) {
   Geolocation.getCurrentPosition.mockImplementationOnce(onSuccess =>
-    onSuccess({ coords, timestamp: 1_718_000_000_000.4 }),
+    onSuccess({ coords, timestamp }),
   );
 }
 
@@ -70,4 +74,22 @@ test("rejects with the library's error code and message", async () => {
   await expect(createLocation().getCurrentPosition(request)).rejects.toThrow(
     'Geolocation error 3: Location request timed out',
   );
+});
+
+test('waits for a current position when the system answers with an old one', async () => {
+  stubCoordinates(
+    { latitude: 1, longitude: 1, accuracy: 5 },
+    Date.now() - 60_001,
+  );
+  const position = createLocation().getCurrentPosition(request);
+  await jest.advanceTimersByTimeAsync(1000);
+
+  const [emitPosition] = Geolocation.watchPosition.mock.lastCall;
+  emitPosition({
+    coords: { latitude: 2, longitude: 2, accuracy: 5 },
+    timestamp: Date.now(),
+  });
+
+  expect(await position).toMatchObject({ lat: 2, lng: 2 });
+  expect(Geolocation.clearWatch).toHaveBeenCalledWith(7);
 });

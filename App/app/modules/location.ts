@@ -19,7 +19,13 @@ export function createLocation(): Location {
 async function getCurrentPosition(
   request: PositionRequest,
 ): Promise<PhonePosition> {
-  const { coords, timestamp } = await requestPosition(request);
+  const oldestTimeMs = Date.now() - request.maxAgeMs;
+  const response = await requestPosition(request);
+  // iOS can answer with Core Location's cached position, whatever its age.
+  const { coords, timestamp } =
+    response.timestamp >= oldestTimeMs
+      ? response
+      : await waitForNewerPosition(request, oldestTimeMs);
   // iOS marks invalid coordinates with a negative accuracy.
   if (coords.accuracy < 0) {
     throw new Error(`accuracy must be at least 0, received ${coords.accuracy}`);
@@ -44,5 +50,29 @@ function requestPosition({
         reject(new Error(`Geolocation error ${code}: ${message}`)),
       { enableHighAccuracy, timeout: timeoutMs, maximumAge: maxAgeMs },
     );
+  });
+}
+
+function waitForNewerPosition(
+  { enableHighAccuracy, timeoutMs }: PositionRequest,
+  oldestTimeMs: number,
+): Promise<GeolocationResponse> {
+  let watchId: number;
+  let timer: ReturnType<typeof setTimeout>;
+  return new Promise<GeolocationResponse>((resolve, reject) => {
+    watchId = Geolocation.watchPosition(
+      response => {
+        if (response.timestamp >= oldestTimeMs) resolve(response);
+      },
+      undefined,
+      { enableHighAccuracy, distanceFilter: 0 },
+    );
+    timer = setTimeout(
+      () => reject(new Error(`No current position within ${timeoutMs} ms`)),
+      timeoutMs,
+    );
+  }).finally(() => {
+    Geolocation.clearWatch(watchId);
+    clearTimeout(timer);
   });
 }

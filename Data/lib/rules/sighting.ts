@@ -23,7 +23,7 @@ export function getSightingChanges(
   batteryPct: number | null | undefined,
 ): Partial<Tag> {
   const lastSeenAt = seenAt > tag.lastSeenAt ? seenAt : tag.lastSeenAt;
-  const hasNewerBattery = tag.lastBatteryAt && tag.lastBatteryAt > seenAt;
+  const hasNewerBattery = tag.lastBatteryAt > seenAt;
   if (batteryPct == null || hasNewerBattery) return { lastSeenAt };
   return { lastSeenAt, batteryPct, lastBatteryAt: seenAt };
 }

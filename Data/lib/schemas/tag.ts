@@ -42,7 +42,7 @@ export const tagSchema = tagConfigurationSchema.extend({
   firmware: z.string(),
   batteryPct: batteryPctSchema,
   /** When `batteryPct` was observed. A fix advances only `lastSeenAt`. */
-  lastBatteryAt: timestampSchema.optional(),
+  lastBatteryAt: timestampSchema,
   operatingHours: countSchema,
   profileId: idSchema.nullable(),
   configuredAt: timestampSchema,

@@ -10,12 +10,15 @@ import {
 } from './advertisements';
 import { FakeBleError } from './FakeBleError';
 import type { FakeFaults } from './FakeFaults';
+import type { FakeTag } from './FakeTag';
 import {
   ADVERTISING_INTERVAL_MS,
   type FakeRadioOptions,
   getTagsInRange,
 } from './linkModel';
 
+/** Tags are not synchronised: they advertise at different points of the interval. */
+const ADVERTISING_PHASE_COUNT = 5;
 const INSTANT_ADVERTISING_INTERVAL_MS = 50;
 const ANDROID_MAX_START_COUNT = 5;
 const ANDROID_START_WINDOW_MS = 30_000;
@@ -91,9 +94,11 @@ export class FakeScan {
 
   private receiveAdvertisements(allowDuplicates: boolean): void {
     const { os, isInstant } = this.options;
+    const phaseCount = isInstant ? 1 : ADVERTISING_PHASE_COUNT;
     const intervalMs = isInstant
       ? INSTANT_ADVERTISING_INTERVAL_MS
-      : ADVERTISING_INTERVAL_MS;
+      : ADVERTISING_INTERVAL_MS / phaseCount;
+    let tickCount = 0;
     const silencedAtMs =
       os === 'android' ? Date.now() + ANDROID_MAX_SCAN_DURATION_MS : Infinity;
     const filtersDuplicates = os === 'ios' && !allowDuplicates;
@@ -102,8 +107,12 @@ export class FakeScan {
     const reportDevices = () => {
       if (Date.now() >= silencedAtMs) return;
       this.timer = setTimeout(reportDevices, intervalMs);
+      tickCount++;
+      const tags = getTagsInRange(this.options).filter(
+        (_tag, index) => (tickCount + index) % phaseCount === 0,
+      );
       const devices = [
-        ...this.createTagAdvertisements(),
+        ...this.createTagAdvertisements(tags),
         ...this.createForeignAdvertisements(intervalMs),
       ];
       for (const device of devices) {
@@ -115,19 +124,18 @@ export class FakeScan {
     this.timer = setTimeout(reportDevices, intervalMs);
   }
 
-  private createTagAdvertisements(): BleDevice[] {
-    return getTagsInRange(this.options).map(tag => {
+  private createTagAdvertisements(tags: FakeTag[]): BleDevice[] {
+    return tags.map(tag => {
       const device = createTagAdvertisement(tag, this.options, this.random);
       return applyAdvertisementFaults(device, tag, this.faults);
     });
   }
 
   private createForeignAdvertisements(intervalMs: number): BleDevice[] {
-    const dueCount =
-      this.foreignRemainder +
-      (this.foreignAdvertisementsPerSecond * intervalMs) / 1000;
-    this.foreignRemainder = dueCount % 1;
-    return Array.from({ length: Math.floor(dueCount) }, () =>
+    const dueThousandths =
+      this.foreignRemainder + this.foreignAdvertisementsPerSecond * intervalMs;
+    this.foreignRemainder = dueThousandths % 1000;
+    return Array.from({ length: Math.floor(dueThousandths / 1000) }, () =>
       createForeignAdvertisement(this.options, this.random),
     );
   }

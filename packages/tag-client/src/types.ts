@@ -78,6 +78,8 @@ export interface Scanner {
   /** Idempotent. The scan runs whenever Bluetooth is powered on. */
   start(): void;
   stop(): void;
+  /** Whether the system keeps refusing the scan, which is still being retried. */
+  isFailing(): boolean;
   /** Every tag that has advertised in the last 5 min. */
   getSightings(): Sighting[];
   /**

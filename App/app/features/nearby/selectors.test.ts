@@ -141,6 +141,15 @@ describe.each(['android', 'ios'])('on %s', os => {
     expect(getRows()).toMatchObject([{ status: 'unidentified' }]);
   });
 
+  test('shows the violation of a tag that is not in the tag list', async () => {
+    const scenario = createFakeScenario();
+    scenario.registerTag('Vaccines', { hasViolation: true });
+
+    const getRows = await startScanning(scenario, OFFLINE);
+
+    expect(getRows()).toMatchObject([{ status: 'violation', tagId: null }]);
+  });
+
   test('names tags from the cache after an offline start', async () => {
     const scenario = createFakeScenario();
     scenario.registerTag('Vaccines');

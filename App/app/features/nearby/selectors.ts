@@ -1,8 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import type { Tag } from '@haulfinch/data';
-import { type Sighting, SIGHTING_STALE_AFTER_MS } from '@haulfinch/tag-client';
+import type { Sighting } from '@haulfinch/tag-client';
 
+import { isSightingStale } from '@app/features/scanning/isSightingStale';
 import { selectCycleAtMs, selectSightings } from '@app/features/scanning/slice';
 import {
   describeReadAge,
@@ -47,7 +48,7 @@ export const selectNearbyItemsByDeviceId = createSelector(
         batteryPct: sighting.batteryPct,
         profileId: tag?.profileId ?? null,
         signalLevel: getSignalLevel(sighting.rssiDbm),
-        isStale: nowMs - sighting.seenAtMs >= SIGHTING_STALE_AFTER_MS,
+        isStale: isSightingStale(sighting, nowMs),
       });
     }
     return items;
@@ -73,6 +74,9 @@ function getUnregisteredStatus(
   sighting: Sighting,
   isListLoaded: boolean,
 ): Status {
+  // A colleague can have registered the tag since this phone was last online.
+  if (sighting.hasViolation)
+    return { status: 'violation', statusDetail: 'not in your tag list' };
   return isListLoaded || sighting.isUnconfigured
     ? { status: 'new', statusDetail: 'tap to set up' }
     : { status: 'unidentified', statusDetail: '' };

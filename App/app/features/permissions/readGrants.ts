@@ -23,6 +23,7 @@ export async function readGrants(
   const hasPreciseLocation = location[0] === 'granted';
 
   function getScanBlocker(): PermissionBlocker | null {
+    // iOS reports missing hardware and a restriction by an administrator alike.
     if (bluetooth.includes('unavailable')) return 'bluetoothUnsupported';
     if (!hasBluetooth) return 'bluetoothDenied';
     if (!isLocationRequiredToScan(device)) return null;

@@ -6,6 +6,7 @@ import {
   installSimulatedTime,
 } from '../../../../test/support/app/simulatedTime';
 import { startPhone } from '../../../../test/support/app/startPhone';
+import { selectScanBlocker } from './selectors';
 import {
   keepsScreenOnChanged,
   scanEnabledChanged,
@@ -89,5 +90,23 @@ test.each([true, false])(
     phone.dispatch(scanEnabledChanged(isScanEnabled));
 
     expect(phone.services.keepAwake.isScreenKeptOn).toBe(isScanEnabled);
+  },
+);
+
+test.each([
+  [1, null],
+  [Infinity, 'scanFailing'],
+])(
+  'after %d failed scan starts, the blocker is %s',
+  async (failureCount, expectedBlocker) => {
+    const phone = await startPhone({
+      ...createFakeScenario().phoneOptions,
+      prepareServices: ({ bleCentral }) =>
+        bleCentral.enableFault('scanStartFailed', failureCount),
+    });
+
+    await advanceSeconds(30);
+
+    expect(selectScanBlocker(phone.getState())).toBe(expectedBlocker);
   },
 );

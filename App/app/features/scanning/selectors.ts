@@ -12,7 +12,8 @@ import type { RootState } from '@app/redux/types';
 
 import { selectIsScanEnabled, selectSightings } from './slice';
 
-export type ScanBlocker = PermissionBlocker | 'bluetoothOff' | 'scanDisabled';
+export type ScanBlocker =
+  PermissionBlocker | 'bluetoothOff' | 'scanDisabled' | 'scanFailing';
 
 export const selectSightingsByDeviceId = createSelector(
   [selectSightings],
@@ -40,13 +41,16 @@ export function selectScanBlocker(state: RootState): ScanBlocker | null {
   if (permissionBlocker) return permissionBlocker;
   if (bluetoothState === 'unauthorized') return 'bluetoothDenied';
   if (bluetoothState === 'poweredOff') return 'bluetoothOff';
-  return selectIsScanEnabled(state) ? null : 'scanDisabled';
+  if (!selectIsScanEnabled(state)) return 'scanDisabled';
+  return state.scanning.isScanFailing ? 'scanFailing' : null;
 }
 
+/** True for a failing scan too, so that it keeps being retried. */
 export function selectIsScanning(state: RootState): boolean {
+  const blocker = selectScanBlocker(state);
   return (
     selectCanUseBluetooth(state) &&
     selectIsForeground(state) &&
-    selectScanBlocker(state) === null
+    (blocker === null || blocker === 'scanFailing')
   );
 }

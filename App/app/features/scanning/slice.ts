@@ -2,6 +2,8 @@ import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { BluetoothState, Sighting } from '@haulfinch/tag-client';
 
+import { isSightingStale } from './isSightingStale';
+
 interface ScanningState {
   bluetoothState: BluetoothState;
   /** As of the last scan cycle, followed by the tags discovered since. */
@@ -9,6 +11,7 @@ interface ScanningState {
   cycleAtMs: number;
   /** The scan has only just started, so an empty list means nothing yet. */
   isSearching: boolean;
+  isScanFailing: boolean;
   isScanEnabled: boolean;
   keepsScreenOn: boolean;
   isBatteryNoticeDismissed: boolean;
@@ -19,19 +22,23 @@ const initialState: ScanningState = {
   sightings: [],
   cycleAtMs: 0,
   isSearching: true,
+  isScanFailing: false,
   isScanEnabled: true,
   keepsScreenOn: false,
   isBatteryNoticeDismissed: false,
 };
 
-/** A listed tag takes its new flags at once; signal and battery wait for the cycle. */
+/** A tag in range takes its new flags at once; signal and battery wait for the cycle. */
 function mergeSightings(listed: Sighting[], discovered: Sighting[]) {
   const sightings = new Map(
     listed.map(sighting => [sighting.deviceId, sighting]),
   );
   for (const sighting of discovered) {
+    const previous = sightings.get(sighting.deviceId);
     const { rssiDbm, batteryPct } =
-      sightings.get(sighting.deviceId) ?? sighting;
+      previous && !isSightingStale(previous, sighting.seenAtMs)
+        ? previous
+        : sighting;
     sightings.set(sighting.deviceId, { ...sighting, rssiDbm, batteryPct });
   }
   return [...sightings.values()];
@@ -49,10 +56,17 @@ export const scanningSlice = createSlice({
     },
     scanCycleCompleted(
       state,
-      { payload }: PayloadAction<{ sightings: Sighting[]; nowMs: number }>,
+      {
+        payload,
+      }: PayloadAction<{
+        sightings: Sighting[];
+        nowMs: number;
+        isScanFailing: boolean;
+      }>,
     ) {
       state.sightings = payload.sightings;
       state.cycleAtMs = payload.nowMs;
+      state.isScanFailing = payload.isScanFailing;
     },
     tagsDiscovered(state, { payload }: PayloadAction<Sighting[]>) {
       // `original` avoids creating a draft for every listed tag.

@@ -10,7 +10,7 @@ const SCAN_CYCLE_MS = 10 * SECOND_MS;
 /** Tags that are discovered together reach the store in one action. */
 const DISCOVERY_DELAY_MS = 500;
 
-/** Long enough for every tag in range to advertise twice. */
+/** The first cycle is short: long enough for every tag to advertise twice. */
 const SEARCH_DURATION_MS = 3 * SECOND_MS;
 
 /**
@@ -24,7 +24,13 @@ export function startScan({ dispatch, extra }: AppListenerApi): () => void {
 
   function completeCycle() {
     const sightings = scanner.getSightings();
-    dispatch(scanCycleCompleted({ sightings, nowMs: Date.now() }));
+    dispatch(
+      scanCycleCompleted({
+        sightings,
+        nowMs: Date.now(),
+        isScanFailing: scanner.isFailing(),
+      }),
+    );
   }
 
   const unsubscribe = scanner.onSighting(sighting => {
@@ -36,10 +42,10 @@ export function startScan({ dispatch, extra }: AppListenerApi): () => void {
     );
   });
   const cycleTimer = setInterval(completeCycle, SCAN_CYCLE_MS);
-  const searchTimer = setTimeout(
-    () => dispatch(searchingChanged(false)),
-    SEARCH_DURATION_MS,
-  );
+  const searchTimer = setTimeout(() => {
+    completeCycle();
+    dispatch(searchingChanged(false));
+  }, SEARCH_DURATION_MS);
   dispatch(searchingChanged(true));
   // Drops the tags that expired while the scan was paused.
   completeCycle();

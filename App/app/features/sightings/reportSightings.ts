@@ -17,9 +17,12 @@ import { enqueueUpload } from '@app/features/uploads/enqueueUpload';
 import type { AppThunk } from '@app/redux/types';
 
 import { planRound } from './planRound';
-import { clockSetBack, roundQueued } from './slice';
+import { clockSetBack, positionRequested, roundQueued } from './slice';
 
 const MAX_POSITION_DELAY_MS = 10 * SECOND_MS;
+
+/** Keeps GPS from running continuously where it has no reception. */
+const POSITION_RETRY_INTERVAL_MS = 60 * SECOND_MS;
 
 /** Queues the registered tags among `sightings` that are due, with one position. */
 export function reportSightings(
@@ -41,8 +44,13 @@ export function reportSightings(
       getState().sightings,
       nowMs,
     );
-    if (dueTags.length === 0 && tagsWithoutFix.length === 0) return;
+    const isRetryDue =
+      tagsWithoutFix.length > 0 &&
+      Math.abs(nowMs - getState().sightings.positionRequestedAtMs) >=
+        POSITION_RETRY_INTERVAL_MS;
+    if (dueTags.length === 0 && !isRetryDue) return;
 
+    dispatch(positionRequested(nowMs));
     const position = await dispatch(requestPositionAt(nowMs));
     const hasFix = position !== null;
     const reportedTags = hasFix ? [...dueTags, ...tagsWithoutFix] : dueTags;

@@ -5,6 +5,7 @@ import { REPORT_EXPIRY_MS, type ReportHistory } from './planRound';
 /** Outlives a session: the 5 min limit applies to the phone, whoever uses it. */
 interface SightingsState extends ReportHistory {
   lastRoundAtMs: number;
+  positionRequestedAtMs: number;
 }
 
 interface Round {
@@ -18,12 +19,16 @@ const initialState: SightingsState = {
   reports: {},
   periodicRoundAtMs: 0,
   lastRoundAtMs: 0,
+  positionRequestedAtMs: 0,
 };
 
 export const sightingsSlice = createSlice({
   name: 'sightings',
   initialState,
   reducers: {
+    positionRequested(state, { payload: nowMs }: PayloadAction<number>) {
+      state.positionRequestedAtMs = nowMs;
+    },
     roundQueued(state, { payload }: PayloadAction<Round>) {
       const { deviceIds, nowMs, hasFix, isPeriodic } = payload;
       const reports = Object.fromEntries(
@@ -47,4 +52,5 @@ export const sightingsSlice = createSlice({
   },
 });
 
-export const { roundQueued, clockSetBack } = sightingsSlice.actions;
+export const { positionRequested, roundQueued, clockSetBack } =
+  sightingsSlice.actions;

@@ -9,6 +9,7 @@ import type { Unsubscribe } from '../types';
 /** Android silences a long scan: after 10 min on Android 14. */
 const RESTART_INTERVAL_MS = 4 * MINUTE_MS;
 const RETRY_DELAY_MS = 5 * SECOND_MS;
+const FAILURE_WINDOW_MS = 20 * SECOND_MS;
 // Android rejects a sixth scan start within 30 s. Five immediate starts would
 // block the next for up to 30 s, so only two are immediate and the others are
 // spaced: six starts then span at least 4 × 8 s, and none waits over 8 s.
@@ -23,6 +24,7 @@ export class ScanController {
   private unsubscribeState: Unsubscribe | null = null;
   private isScanning = false;
   private startTimesMs: number[] = [];
+  private failureTimesMs: number[] = [];
   private timer: ReturnType<typeof setTimeout> | null = null;
 
   constructor(
@@ -43,6 +45,13 @@ export class ScanController {
       if (state !== 'poweredOn') this.stopScan();
       else if (!this.isScanning) this.startScan();
     });
+  }
+
+  isFailing(): boolean {
+    const recentFailures = this.failureTimesMs.filter(
+      timeMs => Math.abs(Date.now() - timeMs) < FAILURE_WINDOW_MS,
+    );
+    return recentFailures.length > 1;
   }
 
   private startScan(): void {
@@ -82,6 +91,7 @@ export class ScanController {
   private handleFailure(error: unknown): void {
     this.logError(error);
     if (!this.isScanning) return;
+    this.failureTimesMs = [...this.failureTimesMs.slice(-1), Date.now()];
     this.stopScan();
     this.scheduleStart(RETRY_DELAY_MS);
   }

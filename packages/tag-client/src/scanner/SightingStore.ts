@@ -24,7 +24,12 @@ export class SightingStore {
 
   recordAdvertisement(advertisement: Advertisement, device: BleDevice): void {
     const nowMs = Date.now();
-    const previous = this.getEntry(advertisement.deviceId, nowMs);
+    const entry = this.entries.get(advertisement.deviceId);
+    // A tag that returns is discovered again, without its old signal.
+    const previous =
+      entry && getAgeMs(entry, nowMs) < SIGHTING_STALE_AFTER_MS
+        ? entry
+        : undefined;
     // Runs for every advertisement, and a spread is slow without a JIT.
     const sighting = {
       deviceId: advertisement.deviceId,
@@ -65,7 +70,10 @@ export class SightingStore {
   }
 
   getPeripheralId(deviceId: string): string | undefined {
-    return this.getEntry(deviceId, Date.now())?.peripheralId;
+    const entry = this.entries.get(deviceId);
+    return entry && !isExpired(entry, Date.now())
+      ? entry.peripheralId
+      : undefined;
   }
 
   getSightings(): Sighting[] {
@@ -83,24 +91,23 @@ export class SightingStore {
     };
   }
 
-  private getEntry(deviceId: string, nowMs: number): Entry | undefined {
-    const entry = this.entries.get(deviceId);
-    return entry && !isExpired(entry, nowMs) ? entry : undefined;
-  }
-
   private saveEntry(entry: Entry, previous: Entry | undefined): void {
     const { sighting } = entry;
     this.entries.set(sighting.deviceId, entry);
     const isRepeat =
       previous?.sighting.hasViolation === sighting.hasViolation &&
-      previous.sighting.isUnconfigured === sighting.isUnconfigured &&
-      sighting.seenAtMs - previous.sighting.seenAtMs < SIGHTING_STALE_AFTER_MS;
+      previous.sighting.isUnconfigured === sighting.isUnconfigured;
     if (!isRepeat) this.listeners.forEach(listener => listener(sighting));
   }
 }
 
-function isExpired({ sighting }: Entry, nowMs: number): boolean {
-  return nowMs - sighting.seenAtMs > SIGHTING_LIFETIME_MS;
+/** Absolute, so that setting the phone's clock back makes no sighting recent. */
+function getAgeMs({ sighting }: Entry, nowMs: number): number {
+  return Math.abs(nowMs - sighting.seenAtMs);
+}
+
+function isExpired(entry: Entry, nowMs: number): boolean {
+  return getAgeMs(entry, nowMs) > SIGHTING_LIFETIME_MS;
 }
 
 function smoothRssi(previousDbm: number | null, sampleDbm: number | null) {

@@ -64,6 +64,7 @@ export function createScanner(dependencies: Dependencies) {
       isStarted = false;
       updateScan();
     },
+    isFailing: () => controller.isFailing(),
     getSightings: () => store.getSightings(),
     onSighting: listener => store.onSighting(listener),
   };

@@ -10,7 +10,7 @@ import { useServices } from '@app/services/ServicesContext';
 
 export function NearbyNotices() {
   const dispatch = useAppDispatch();
-  const { systemSettings } = useServices();
+  const { device, systemSettings } = useServices();
   const grants = useAppSelector(selectPermissionGrants);
   const isBatteryNoticeDismissed = useAppSelector(
     selectIsBatteryNoticeDismissed,
@@ -35,6 +35,11 @@ export function NearbyNotices() {
           tone="muted"
           icon="map-marker-off"
           message="Without location, positions are unknown"
+          detail={
+            device.os === 'ios' && !grants.isLocationEnabled
+              ? 'The switch is under Settings > Privacy & Security > Location Services.'
+              : undefined
+          }
           action={{
             label: 'Turn on',
             onPress: () =>

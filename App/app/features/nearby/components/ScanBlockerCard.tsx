@@ -37,8 +37,9 @@ export function ScanBlockerCard({ blocker }: { blocker: ScanBlocker }) {
     },
     bluetoothUnsupported: {
       icon: 'cellphone-off',
-      title: 'This device has no Bluetooth',
-      message: 'It can still show what other phones have read.',
+      title: "Bluetooth isn't available",
+      message:
+        'This device has no Bluetooth, or its administrator has blocked it. It can still show what other phones have read.',
       action: {
         label: 'Show alerts',
         onPress: () => navigation.navigate('Main', { screen: 'AlertsTab' }),
@@ -56,6 +57,13 @@ export function ScanBlockerCard({ blocker }: { blocker: ScanBlocker }) {
       title: 'Location is switched off',
       message: 'This version of Android finds tags only while location is on.',
       action: createSettingsAction('location'),
+    },
+    scanFailing: {
+      icon: 'bluetooth-settings',
+      title: "Your phone won't scan",
+      message:
+        'Haulfinch keeps trying. Turning Bluetooth off and on again usually helps.',
+      action: createSettingsAction('bluetooth'),
     },
     scanDisabled: {
       icon: 'pause-circle-outline',

@@ -93,7 +93,7 @@ test('keeps updating after being left and reopened ten times', async () => {
 
 test.each([
   ['PoweredOff', 'Bluetooth is off'],
-  ['Unsupported', 'This device has no Bluetooth'],
+  ['Unsupported', "Bluetooth isn't available"],
   ['Unauthorized', 'Bluetooth access is needed'],
 ])(
   'replaces the list with a card when Bluetooth is %s',

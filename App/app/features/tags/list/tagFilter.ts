@@ -6,9 +6,6 @@ import { foldText } from '@app/utils/foldText';
 
 import type { TagListItem } from './tagListItem';
 
-/** Fewer digits occur in most device IDs, and would hide "Pallet 7" among them. */
-const MIN_DEVICE_ID_SEARCH_LENGTH = 3;
-
 const foldTitle = weakMapMemoize(foldText);
 
 /** A row must match every criterion, and any value of a criterion's list. */
@@ -42,9 +39,8 @@ export function filterTagItems<Item extends TagListItem>(
   items: readonly Item[],
   filter: TagFilter,
 ): Item[] {
-  const matchesSearch = createSearchMatcher(filter.searchText);
-  return items.filter(
-    item => matchesCriteria(item, filter) && matchesSearch(item),
+  return searchItems(items, filter.searchText).filter(item =>
+    matchesCriteria(item, filter),
   );
 }
 
@@ -66,13 +62,17 @@ function allowsValue(selectedValues: readonly unknown[], value: unknown) {
   return selectedValues.length === 0 || selectedValues.includes(value);
 }
 
-/** Matches a name that has every word of `searchText`, or a part of a `deviceId`. */
-function createSearchMatcher(searchText: string) {
+/** Device IDs share digits, so they are searched only when no name matches. */
+function searchItems<Item extends TagListItem>(
+  items: readonly Item[],
+  searchText: string,
+): Item[] {
   const words = foldText(searchText).split(/\s+/).filter(Boolean);
+  const nameMatches = items.filter(({ tagId, title }) =>
+    words.every(word => tagId !== null && foldTitle(title).includes(word)),
+  );
   // Labels print a device ID with separators, as in "A4:C1:38".
   const hexDigits = searchText.replace(/[\s:-]/g, '').toUpperCase();
-  return ({ title, deviceId }: TagListItem) =>
-    words.every(word => foldTitle(title).includes(word)) ||
-    (hexDigits.length >= MIN_DEVICE_ID_SEARCH_LENGTH &&
-      deviceId.includes(hexDigits));
+  if (nameMatches.length > 0 || hexDigits === '') return nameMatches;
+  return items.filter(({ deviceId }) => deviceId.includes(hexDigits));
 }
