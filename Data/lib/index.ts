@@ -7,6 +7,7 @@ export * from './contracts/sightings';
 export * from './contracts/tags';
 export * from './rules/applyTagUpdate';
 export * from './rules/backoff';
+export * from './rules/calibration';
 export * from './rules/clock';
 export * from './rules/condition';
 export * from './rules/configuration';

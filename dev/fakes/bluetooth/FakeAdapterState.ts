@@ -25,6 +25,10 @@ export class FakeAdapterState {
     this.state = options.os === 'ios' ? null : 'PoweredOn';
   }
 
+  get listenerCount(): number {
+    return this.listeners.size;
+  }
+
   setState(state: BleState): void {
     if (state === this.state) return;
     this.state = state;

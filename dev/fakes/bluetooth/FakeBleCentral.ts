@@ -22,6 +22,7 @@ export class FakeBleCentral implements BleCentral {
   private readonly faults = new FakeFaults();
   private readonly links = new Map<string, FakeLink>();
   private readonly disconnectListeners = new Set<(id: string) => void>();
+  private readonly monitorListeners = new Set<BleListener<BleCharacteristic>>();
 
   constructor(private readonly options: FakeRadioOptions) {
     this.adapterState = new FakeAdapterState(options);
@@ -31,6 +32,15 @@ export class FakeBleCentral implements BleCentral {
   /** Counts pending connections too. */
   get connectionCount(): number {
     return this.links.size;
+  }
+
+  /** Counts the state, disconnect and monitor subscriptions that were not removed. */
+  get listenerCount(): number {
+    return (
+      this.adapterState.listenerCount +
+      this.disconnectListeners.size +
+      this.monitorListeners.size
+    );
   }
 
   /** Applies `fault` to the next `count` calls or advertisements that it can affect. */
@@ -134,6 +144,10 @@ export class FakeBleCentral implements BleCentral {
     return link.getDevice();
   }
 
+  async characteristicsForDevice(id: string, serviceUuid: string) {
+    return this.getServiceLink(id, serviceUuid).getCharacteristics();
+  }
+
   async readCharacteristicForDevice(
     id: string,
     serviceUuid: string,
@@ -172,11 +186,14 @@ export class FakeBleCentral implements BleCentral {
         link.sendNotifications(uuid, emitResult, () => isSubscribed),
       )
       .catch(emitError);
+    this.monitorListeners.add(emitResult);
     return {
-      remove: () =>
+      remove: () => {
+        this.monitorListeners.delete(emitResult);
         void Promise.resolve(new FakeBleError('operationCancelled')).then(
           emitError,
-        ),
+        );
+      },
     };
   }
 

@@ -14,7 +14,7 @@ export type BleFault =
   | 'gattError133'
   /** The connect call ignores its timeout and its cancellation. */
   | 'connectNeverSettles'
-  /** The MTU request rejects with error 206. iOS sends no such request. */
+  /** The MTU stays at 23. On Android, its request rejects with error 206. */
   | 'mtuRefused'
   /** Enabling notifications fails with error 403. */
   | 'notifyError403'

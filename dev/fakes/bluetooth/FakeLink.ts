@@ -1,7 +1,11 @@
+import { SECOND_MS } from '@haulfinch/data';
 import {
+  type Base64Codec,
   type BleCharacteristic,
   type BleListener,
+  CALIBRATION_UUID,
   HIGH_CONNECTION_PRIORITY,
+  SAMPLE_RATE_HZ,
   SERVICE_UUID,
 } from '@haulfinch/tag-client';
 
@@ -30,9 +34,11 @@ const ANDROID_GATT_ERROR = 133;
 /** One connection between the phone and a tag. */
 export class FakeLink {
   private readonly parameters: (typeof LINK_PARAMETERS)['android'];
+  private readonly base64: Base64Codec;
   private readonly pendingWaits = new Set<(error: Error) => void>();
   private closeError: Error | null = null;
   private isDiscovered = false;
+  private characteristics: ReturnType<FakeTag['getCharacteristics']> = [];
 
   constructor(
     private readonly peripheralId: string,
@@ -41,6 +47,10 @@ export class FakeLink {
     private readonly onClose: () => void,
   ) {
     this.parameters = { ...LINK_PARAMETERS[options.os] };
+    this.base64 = options.base64 ?? fakeBase64;
+    if (options.os === 'ios' && faults.consumeFault('mtuRefused')) {
+      this.parameters.mtu = DEFAULT_MTU;
+    }
   }
 
   /** iOS reports the default MTU until discovery, whatever it has negotiated. */
@@ -101,7 +111,8 @@ export class FakeLink {
   }
 
   async discoverServices(): Promise<void> {
-    await this.waitForIntervals(DISCOVERY_INTERVAL_COUNT);
+    const tag = await this.waitForIntervals(DISCOVERY_INTERVAL_COUNT);
+    this.characteristics = tag.getCharacteristics();
     this.isDiscovered = true;
   }
 
@@ -109,14 +120,19 @@ export class FakeLink {
     return this.isDiscovered && serviceUuid === SERVICE_UUID;
   }
 
+  /** The result of the discovery, which the phone keeps. */
+  getCharacteristics() {
+    return this.characteristics;
+  }
+
   async readCharacteristic(uuid: string): Promise<BleCharacteristic> {
     const tag = await this.waitForIntervals(REQUEST_INTERVAL_COUNT);
-    return { value: fakeBase64.encode(tag.readCharacteristic(uuid)) };
+    return { value: this.base64.encode(tag.readCharacteristic(uuid)) };
   }
 
   /** The link can drop between the tag's write and its response. */
   async writeCharacteristic(uuid: string, base64Value: string): Promise<void> {
-    const bytes = fakeBase64.decode(base64Value);
+    const bytes = this.base64.decode(base64Value);
     if (bytes.length > MAX_ATTRIBUTE_LENGTH) {
       throw new FakeBleError('characteristicWriteFailed');
     }
@@ -125,15 +141,18 @@ export class FakeLink {
     await this.waitForIntervals(1);
   }
 
-  /** Never resolves: rejects when the link closes or the tag refuses. */
+  /** Stays pending while subscribed. Rejects when the link closes or the tag refuses. */
   async sendNotifications(
     uuid: string,
     listener: BleListener<BleCharacteristic>,
     isSubscribed: () => boolean,
-  ): Promise<never> {
+  ): Promise<void> {
     const tag = await this.waitForIntervals(1);
     if (this.faults.consumeFault('notifyError403')) {
       throw new FakeBleError('characteristicNotifyChangeFailed');
+    }
+    if (uuid === CALIBRATION_UUID && tag.state.isCalibrationNotifiable) {
+      return this.sendSamples(listener, isSubscribed);
     }
     const { mtu, notificationsPerInterval } = this.parameters;
     const notifications = tag.getNotifications(uuid, mtu - ATT_HEADER_LENGTH);
@@ -147,16 +166,39 @@ export class FakeLink {
       if (next.done) break;
       buffer.push(next.value);
       const bytes = buffer.length > bufferLength ? buffer.shift() : undefined;
-      if (bytes) listener(null, { value: fakeBase64.encode(bytes) });
+      if (bytes) listener(null, { value: this.base64.encode(bytes) });
     }
     if (discardsBuffer) this.failLink(new FakeBleError('deviceDisconnected'));
     if (this.closeError) throw this.closeError;
     return new Promise((_resolve, reject) => this.pendingWaits.add(reject));
   }
 
-  /** Resolves with the tag, or drops the link if the tag is out of range. */
+  private async sendSamples(
+    listener: BleListener<BleCharacteristic>,
+    isSubscribed: () => boolean,
+  ): Promise<void> {
+    const payloadLength = this.parameters.mtu - ATT_HEADER_LENGTH;
+    while (isSubscribed()) {
+      for (const bytes of this.requireTag().getSampleNotifications(
+        payloadLength,
+      )) {
+        listener(null, { value: this.base64.encode(bytes) });
+      }
+      // The sample rate is no link delay, so `isInstant` does not remove it.
+      await this.waitForDelay(SECOND_MS / SAMPLE_RATE_HZ, {
+        ...this.options,
+        isInstant: false,
+      });
+    }
+  }
+
   private async waitForIntervals(intervalCount: number): Promise<FakeTag> {
     await this.waitForDelay(intervalCount * this.parameters.intervalMs);
+    return this.requireTag();
+  }
+
+  /** Drops the link if the tag is out of range. */
+  private requireTag(): FakeTag {
     const tag = this.findTag();
     if (tag) return tag;
     this.failLink(new FakeBleError('deviceDisconnected'));
@@ -167,14 +209,14 @@ export class FakeLink {
     throw error;
   }
 
-  private waitForDelay(delayMs: number): Promise<void> {
+  private waitForDelay(delayMs: number, options = this.options): Promise<void> {
     if (this.closeError) return Promise.reject(this.closeError);
     return new Promise((resolve, reject) => {
       const rejectWait = (error: Error) => {
         cancelTask();
         reject(error);
       };
-      const cancelTask = scheduleTask(this.options, delayMs, () => {
+      const cancelTask = scheduleTask(options, delayMs, () => {
         this.pendingWaits.delete(rejectWait);
         resolve();
       });

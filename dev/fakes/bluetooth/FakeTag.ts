@@ -1,3 +1,5 @@
+import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
+
 import {
   accelerationSchema,
   mapSensors,
@@ -13,13 +15,21 @@ import {
   type Unsubscribe,
 } from '@haulfinch/tag-client';
 
-import { decodeJson, encodeEventStream, encodeJson } from './encoding';
+import {
+  decodeJson,
+  encodeEventStream,
+  encodeJson,
+  splitFrame,
+} from './encoding';
 import { FakeBleError } from './FakeBleError';
 import {
   createDefaultState,
   type FakeTagEvent,
   type FakeTagState,
 } from './FakeTagState';
+import { sampleAcceleration } from './sampleAcceleration';
+
+const NOISE_SEED = 1;
 
 type WriteListener = (changes: Partial<FakeTagState>) => void;
 
@@ -31,6 +41,7 @@ export class FakeTag {
     previousState: FakeTagState;
   } | null = null;
   private readonly writeListeners = new Set<WriteListener>();
+  private readonly random = xoroshiro128plus(NOISE_SEED);
 
   constructor(state: Partial<FakeTagState> & { deviceId: string }) {
     this.state = createDefaultState(state.deviceId);
@@ -72,6 +83,18 @@ export class FakeTag {
     };
   }
 
+  getCharacteristics() {
+    return [
+      { uuid: INFO_UUID, isNotifiable: false },
+      { uuid: CONFIG_UUID, isNotifiable: false },
+      {
+        uuid: CALIBRATION_UUID,
+        isNotifiable: this.state.isCalibrationNotifiable,
+      },
+      { uuid: EVENTS_UUID, isNotifiable: true },
+    ];
+  }
+
   readCharacteristic(uuid: string): Uint8Array {
     const { configuration, firmware, modelCode, operatingHours } = this.state;
     if (uuid === CONFIG_UUID) return encodeJson(configuration ?? {});
@@ -101,6 +124,12 @@ export class FakeTag {
       throw new FakeBleError('characteristicNotifyChangeFailed');
     }
     return encodeEventStream(this.state, payloadLength);
+  }
+
+  /** The notifications of one accelerometer sample, taken now. */
+  getSampleNotifications(payloadLength: number): Uint8Array[] {
+    const bytes = encodeJson(sampleAcceleration(this.state, this.random));
+    return [...splitFrame(bytes, this.state.framing, payloadLength)];
   }
 }
 

@@ -17,7 +17,11 @@ export interface FakeTagState {
   operatingHours: number;
   /** The tag is out of range beyond about 51 m. */
   distanceM: number;
+  /** The mounting orientation: what the accelerometer measures at rest, in g. */
+  gravity: Acceleration;
   isShaking: boolean;
+  /** False for firmware whose Calibration characteristic sends no samples. */
+  isCalibrationNotifiable: boolean;
   hasViolation: boolean;
   /** Null makes the tag advertise as unconfigured. */
   configuration: TagConfiguration | null;
@@ -36,7 +40,9 @@ export function createDefaultState(deviceId: string): FakeTagState {
     firmware: '2.4.1',
     operatingHours: 812,
     distanceM: 3,
+    gravity: { x: 0.02, y: -0.05, z: 0.99 },
     isShaking: false,
+    isCalibrationNotifiable: true,
     hasViolation: false,
     configuration: null,
     calibration: null,

@@ -40,10 +40,18 @@ export function* encodeEventStream(
   );
   const frames = framing === 'packed' ? [messages.join('')] : messages;
   for (const frame of frames) {
-    const bytes = textEncoder.encode(frame);
-    const sentLength = framing === 'truncated' ? payloadLength : bytes.length;
-    for (let offset = 0; offset < sentLength; offset += payloadLength) {
-      yield bytes.subarray(offset, offset + payloadLength);
-    }
+    yield* splitFrame(textEncoder.encode(frame), framing, payloadLength);
+  }
+}
+
+/** Yields the notifications that carry `bytes`. */
+export function* splitFrame(
+  bytes: Uint8Array,
+  framing: FakeTagState['framing'],
+  payloadLength: number,
+): Generator<Uint8Array> {
+  const sentLength = framing === 'truncated' ? payloadLength : bytes.length;
+  for (let offset = 0; offset < sentLength; offset += payloadLength) {
+    yield bytes.subarray(offset, offset + payloadLength);
   }
 }

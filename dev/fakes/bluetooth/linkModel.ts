@@ -1,4 +1,4 @@
-import type { OperatingSystem } from '@haulfinch/tag-client';
+import type { Base64Codec, OperatingSystem } from '@haulfinch/tag-client';
 
 import type { FakeTag } from './FakeTag';
 
@@ -9,6 +9,8 @@ export interface FakeRadioOptions {
   seed?: number;
   /** Removes the link delays, for tests on real timers. */
   isInstant?: boolean;
+  /** Encodes the values of characteristics. Defaults to `fakeBase64`. */
+  base64?: Base64Codec;
 }
 
 export const ADVERTISING_INTERVAL_MS = 1285;

@@ -49,6 +49,10 @@ export interface BleCentral {
   discoverAllServicesAndCharacteristicsForDevice(
     peripheralId: string,
   ): Promise<unknown>;
+  characteristicsForDevice(
+    peripheralId: string,
+    serviceUuid: string,
+  ): Promise<{ uuid: string; isNotifiable: boolean }[]>;
   readCharacteristicForDevice(
     peripheralId: string,
     serviceUuid: string,

@@ -1,3 +1,5 @@
+import type { CalibrationFailure } from '@haulfinch/data';
+
 import { BLE_ERROR_CODES } from './BleCentral';
 
 export type TagErrorCode =
@@ -6,7 +8,9 @@ export type TagErrorCode =
   | 'bluetoothOff'
   | 'bluetoothDenied'
   | 'invalidData'
-  | 'configurationMismatch';
+  | 'configurationMismatch'
+  | 'calibrationUnsupported'
+  | CalibrationFailure;
 
 /** `message` is for the log. The app chooses the user's text by `code`. */
 export class TagError extends Error {

@@ -2,6 +2,7 @@ import type { BleCentral } from './BleCentral';
 import { observeBluetoothState } from './bluetoothState';
 import { OperationQueue } from './connection/OperationQueue';
 import type { TagClientOptions } from './dependencies';
+import { calibrate } from './operations/calibrate';
 import { configure } from './operations/configure';
 import { readOut } from './operations/readOut';
 import { createScanner } from './scanner/createScanner';
@@ -35,5 +36,11 @@ export function createTagClient(clientOptions: TagClientOptions): TagClient {
       clearFlags(deviceId);
       return info;
     },
+
+    calibrate: (deviceId, options) =>
+      queue.runOperation(
+        { ...options, name: 'calibrate', deviceId },
+        calibrate,
+      ),
   };
 }

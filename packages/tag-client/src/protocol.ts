@@ -12,6 +12,9 @@ export const CONFIG_UUID = 'b52a0003-cde5-4bda-9654-db67ce13b4da';
 export const CALIBRATION_UUID = 'b52a0004-cde5-4bda-9654-db67ce13b4da';
 export const EVENTS_UUID = 'b52a0005-cde5-4bda-9654-db67ce13b4da';
 
+/** How often Calibration notifies an accelerometer sample while subscribed. */
+export const SAMPLE_RATE_HZ = 10;
+
 export const MODEL_NAMES: Readonly<Record<number, string>> = {
   1: 'T-100',
   2: 'T-200',

@@ -1,4 +1,9 @@
-import type { EventInput, Tag, TagConfiguration } from '@haulfinch/data';
+import type {
+  Acceleration,
+  EventInput,
+  Tag,
+  TagConfiguration,
+} from '@haulfinch/data';
 
 export type Unsubscribe = () => void;
 
@@ -66,7 +71,9 @@ export interface ReadOutSink {
 
 export type OperationProgress =
   | { step: 'waiting' | 'connecting' | 'writing' | 'confirming' }
-  | { step: 'reading'; receivedCount: number };
+  | { step: 'reading'; receivedCount: number }
+  /** `isStill` covers the samples of the last second. */
+  | { step: 'sampling'; remainingMs: number; isStill: boolean };
 
 export interface OperationOptions {
   signal: AbortSignal;
@@ -89,7 +96,11 @@ export interface Scanner {
   onSighting(listener: (sighting: Sighting) => void): Unsubscribe;
 }
 
-/** Operations reject with a `TagError`, or with the error of their sink. */
+/**
+ * Operations reject with a `TagError`, or with the error of their sink. Before
+ * the `writing` step, a rejection leaves the tag unchanged. From that step on,
+ * the signal is ignored, and a rejection leaves the tag's value unknown.
+ */
 export interface TagClient {
   scanner: Scanner;
   /** Reports the current state first. On iOS this raises the permission prompt. */
@@ -112,4 +123,9 @@ export interface TagClient {
     sink: ReadOutSink | null,
     options: OperationOptions,
   ): Promise<TagInfo>;
+  /**
+   * Samples the accelerometer, and resolves to the offset written, in g. A
+   * refused sample writes nothing.
+   */
+  calibrate(deviceId: string, options: OperationOptions): Promise<Acceleration>;
 }

@@ -77,6 +77,17 @@ export class Connection {
     }
   }
 
+  async isNotifiable(uuid: string): Promise<boolean> {
+    const characteristics = await this.runCall('list characteristics', () =>
+      this.central.characteristicsForDevice(this.peripheralId, SERVICE_UUID),
+    );
+    return characteristics.some(
+      characteristic =>
+        characteristic.uuid.toLowerCase() === uuid &&
+        characteristic.isNotifiable,
+    );
+  }
+
   async readCharacteristic(uuid: string): Promise<Uint8Array> {
     const { value } = await this.runCall(`read ${uuid}`, () =>
       this.central.readCharacteristicForDevice(

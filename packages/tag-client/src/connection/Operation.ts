@@ -53,12 +53,16 @@ export class Operation {
     return step(await this.ensureConnection());
   }
 
-  /** Reports a new step at once, and throttles the updates within a step. */
+  /** Logs and reports a new step at once, and throttles the updates within a step. */
   reportProgress(progress: OperationProgress): void {
-    const isThrottled =
-      this.lastProgress?.step === progress.step &&
-      Date.now() - this.lastProgress.reportedAtMs < PROGRESS_INTERVAL_MS;
-    if (isThrottled) return;
+    const { name, deviceId } = this.request;
+    if (this.lastProgress?.step === progress.step) {
+      // The age is negative after the phone's clock was set back.
+      const ageMs = Math.abs(Date.now() - this.lastProgress.reportedAtMs);
+      if (ageMs < PROGRESS_INTERVAL_MS) return;
+    } else {
+      this.dependencies.logger.info(`${name} ${deviceId}: ${progress.step}`);
+    }
     this.lastProgress = { step: progress.step, reportedAtMs: Date.now() };
     this.request.onProgress(progress);
   }

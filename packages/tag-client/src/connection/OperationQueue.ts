@@ -37,7 +37,12 @@ export class OperationQueue {
   }
 
   private async acquireLock(request: OperationRequest): Promise<() => void> {
-    if (this.mutex.isLocked()) request.onProgress({ step: 'waiting' });
+    if (this.mutex.isLocked()) {
+      this.dependencies.logger.info(
+        `${request.name} ${request.deviceId}: waiting`,
+      );
+      request.onProgress({ step: 'waiting' });
+    }
     const lock = this.mutex.acquire();
     try {
       return await rejectOnAbort(lock, request.signal);

@@ -1,38 +1,54 @@
-import { containsSeq, type EventInput, getHighestSeq } from '@haulfinch/data';
+import {
+  containsSeq,
+  type EventInput,
+  getHighestSeq,
+  isClockInvalid,
+} from '@haulfinch/data';
 
 import type { StoredLog } from '../types';
 
 /**
  * Selects the events of a stream that are not stored, and detects a counter
- * reset. Which epoch the stream belongs to is unknown until it reaches the
- * highest stored `tagSeq`, so events that fill a gap below it are withheld.
+ * reset. The stream's epoch is unknown until it reaches the highest stored
+ * `tagSeq`. An event that fills a gap below it is accepted if its time places
+ * it in the stored log, and is otherwise deferred to a second stream.
  */
 export class NewEventFilter {
   private epochStatus: 'unverified' | 'verified' | 'reset';
   private readonly highestSeq: number;
-  private readonly withheldEvents: EventInput[] = [];
+  private hasDeferredEvents = false;
   private previousEvent: EventInput | null = null;
 
-  constructor(private readonly storedLog: StoredLog) {
+  /** @param isEpochKnown Whether an earlier stream has established the epoch. */
+  constructor(
+    private readonly storedLog: StoredLog,
+    private readonly isEpochKnown: boolean,
+  ) {
     const highestSeq = getHighestSeq(storedLog.storedSeqRanges);
     this.highestSeq = highestSeq ?? 0;
     this.epochStatus = highestSeq === null ? 'verified' : 'unverified';
   }
 
-  get isCounterReset(): boolean {
-    return this.epochStatus === 'reset';
+  /** Why the log must be streamed again: skipped events are not kept in memory. */
+  get restartReason(): 'counterReset' | 'deferredEvents' | null {
+    if (this.epochStatus === 'unverified') return null;
+    if (this.epochStatus === 'reset') return 'counterReset';
+    return this.hasDeferredEvents ? 'deferredEvents' : null;
   }
 
-  /** Takes events in ascending order. Returns those that can be saved now. */
-  acceptEvent(event: EventInput): EventInput[] {
+  /** Takes events in ascending order. Returns whether `event` is to be saved. */
+  acceptEvent(event: EventInput): boolean {
     if (this.epochStatus === 'unverified' && event.tagSeq >= this.highestSeq) {
       this.epochStatus = this.matchesStoredLog(event) ? 'verified' : 'reset';
     }
     this.previousEvent = event;
-    if (!containsSeq(this.storedLog.storedSeqRanges, event.tagSeq)) {
-      this.withheldEvents.push(event);
-    }
-    return this.epochStatus === 'verified' ? this.withheldEvents.splice(0) : [];
+    if (containsSeq(this.storedLog.storedSeqRanges, event.tagSeq)) return false;
+    if (this.epochStatus !== 'unverified')
+      return this.epochStatus === 'verified';
+    if (this.isEpochKnown || this.precedesHighestStoredEvent(event))
+      return true;
+    this.hasDeferredEvents = true;
+    return false;
   }
 
   /** An empty stream needs no new epoch yet. */
@@ -43,6 +59,16 @@ export class NewEventFilter {
     if (!isDamaged || this.previousEvent.occurredAt > storedAt) {
       this.epochStatus = 'reset';
     }
+  }
+
+  /** With a valid clock, every event after a reset is later than the stored log. */
+  private precedesHighestStoredEvent({ occurredAt }: EventInput): boolean {
+    const storedAt = this.storedLog.highestSeqOccurredAt;
+    if (storedAt === null || occurredAt > storedAt) return false;
+    const nowMs = Date.now();
+    return (
+      !isClockInvalid(occurredAt, nowMs) && !isClockInvalid(storedAt, nowMs)
+    );
   }
 
   /** `event` is the first one at or above the highest stored `tagSeq`. */

@@ -2,7 +2,7 @@ import { isSameConfiguration, type TagConfiguration } from '@haulfinch/data';
 
 import type { Operation } from '../connection/Operation';
 import {
-  encodeConfiguration,
+  encodePayload,
   validateConfiguration,
 } from '../payloads/characteristics';
 import { CONFIG_UUID } from '../protocol';
@@ -19,7 +19,7 @@ export async function configure(
   sink: ReadOutSink | null,
 ): Promise<TagInfo> {
   const configuration = validateConfiguration(requestedConfiguration);
-  const payload = encodeConfiguration(configuration);
+  const payload = encodePayload(configuration);
   const info = sink
     ? await readOut(operation, sink)
     : await operation.runStep(readInfo);

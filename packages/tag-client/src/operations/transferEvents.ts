@@ -3,23 +3,20 @@ import type { NotificationQueue } from '../connection/NotificationQueue';
 import { EventStreamParser } from '../payloads/EventStreamParser';
 import { EVENTS_UUID } from '../protocol';
 import { TagError } from '../TagError';
-import type { ReadOutSink, StoredLog } from '../types';
-import { EventBatcher } from './EventBatcher';
-import { NewEventFilter } from './NewEventFilter';
+import type { EventBatcher } from './EventBatcher';
+import type { NewEventFilter } from './NewEventFilter';
 
 /**
- * Streams the tag's log once, and saves the events that `storedLog` lacks.
- * On a counter reset it stops early and saves nothing.
+ * Streams the tag's log once, and saves the events that `filter` accepts,
+ * however the stream ends. Stops early once `filter` has a `restartReason`.
  */
 export async function transferEvents(
   connection: Connection,
-  sink: ReadOutSink,
-  storedLog: StoredLog,
+  filter: NewEventFilter,
+  batcher: EventBatcher,
   reportCount: (receivedCount: number) => void,
-): Promise<{ isCounterReset: boolean }> {
+): Promise<void> {
   const parser = new EventStreamParser();
-  const filter = new NewEventFilter(storedLog);
-  const batcher = new EventBatcher(sink, storedLog.sequenceEpoch);
   let receivedCount = 0;
 
   function* parseChunks(chunks: Uint8Array[]) {
@@ -29,18 +26,17 @@ export async function transferEvents(
   async function consumeQueue(queue: NotificationQueue): Promise<void> {
     while (!parser.hasEnded) {
       reportCount(receivedCount);
+      if (batcher.isOverdue(queue.elapsedMs)) await batcher.saveBatch();
       for (const event of parseChunks(await queue.takeChunks())) {
         receivedCount++;
-        for (const newEvent of filter.acceptEvent(event)) {
-          batcher.addEvent(newEvent);
-          if (batcher.isFull) await batcher.saveBatch();
-        }
-        if (filter.isCounterReset) return;
+        if (filter.acceptEvent(event)) batcher.addEvent(event, queue.elapsedMs);
+        if (filter.restartReason) return;
+        if (batcher.isFull) await batcher.saveBatch();
       }
     }
     const isDamaged = parser.errorCount > 0;
     filter.acceptEndMarker({ isDamaged });
-    if (isDamaged && !filter.isCounterReset) {
+    if (isDamaged && !filter.restartReason) {
       throw new TagError(
         'invalidData',
         `the event stream is damaged: errorCount ${parser.errorCount}, receivedCount ${receivedCount}`,
@@ -53,5 +49,4 @@ export async function transferEvents(
   } finally {
     await batcher.saveBatch();
   }
-  return { isCounterReset: filter.isCounterReset };
 }

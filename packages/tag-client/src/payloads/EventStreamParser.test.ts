@@ -1,6 +1,7 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { timestampSchema } from '@haulfinch/data';
+import { SENSORS, timestampSchema } from '@haulfinch/data';
 
 import { EventStreamParser } from './EventStreamParser';
 
@@ -46,6 +47,63 @@ test('parses several objects in one notification', () => {
     hasEnded: true,
     errorCount: 0,
   });
+});
+
+const eventTexts = fc
+  .array(
+    fc.record({
+      sensor: fc.constantFrom(...SENSORS),
+      value: fc.integer().map(value => value / 10),
+      ts: fc.nat(),
+      note: fc.string({ unit: fc.constantFrom('{', '}', '"', '\\', '°', 'a') }),
+    }),
+  )
+  .map(events => events.map((event, seq) => JSON.stringify({ seq, ...event })));
+const chunkLengths = fc.array(fc.integer({ min: 1, max: 244 }), {
+  minLength: 1,
+});
+
+/** Cycles through `lengths`, and can split a multi-byte character. */
+function splitStream(text, lengths) {
+  const bytes = Buffer.from(text);
+  const chunks = [];
+  for (let offset = 0; offset < bytes.length; offset += chunks.at(-1).length) {
+    const length = lengths[chunks.length % lengths.length];
+    chunks.push(bytes.subarray(offset, offset + length));
+  }
+  return chunks;
+}
+
+test('parses any split of a stream to the same events', () => {
+  const property = fc.property(eventTexts, chunkLengths, (texts, lengths) => {
+    const chunks = splitStream(`${texts.join('')}{"end":true}`, lengths);
+
+    expect(parseChunks(...chunks)).toEqual({
+      events: parseChunks(...texts).events,
+      seqs: [...texts.keys()],
+      hasEnded: true,
+      errorCount: 0,
+    });
+  });
+  fc.assert(property, { seed: 1, numRuns: 1000 });
+});
+
+test('parses any split of a stream that lost bytes to the same result', () => {
+  const property = fc.property(
+    eventTexts,
+    chunkLengths,
+    fc.nat(),
+    (texts, lengths, lossIndex) => {
+      const text = `${texts.join('')}{"end":true}`;
+      const offset = lossIndex % text.length;
+      const damagedText = text.slice(0, offset) + text.slice(offset + 20);
+
+      expect(parseChunks(...splitStream(damagedText, lengths))).toEqual(
+        parseChunks(damagedText),
+      );
+    },
+  );
+  fc.assert(property, { seed: 1, numRuns: 1000 });
 });
 
 test('ignores unknown fields that contain braces', () => {

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import {
   decodeConfiguration,
   decodeInfo,
-  encodeConfiguration,
+  encodePayload,
 } from './characteristics';
 
 test('decodes Info and ignores unknown fields', () => {
@@ -52,7 +52,7 @@ test.each(['', '{}', '{"thresholds":{},"loggingIntervalS":0}'])(
 );
 
 test('encodes Config without null thresholds', () => {
-  const bytes = encodeConfiguration({
+  const bytes = encodePayload({
     thresholds: { tempC: { enabled: true, min: -25, max: null } },
     loggingIntervalS: 300,
   });

@@ -1,7 +1,11 @@
 import { Buffer } from 'buffer';
 import { z } from 'zod';
 
-import { type TagConfiguration, tagConfigurationSchema } from '@haulfinch/data';
+import {
+  type Acceleration,
+  type TagConfiguration,
+  tagConfigurationSchema,
+} from '@haulfinch/data';
 
 import { TagError } from '../TagError';
 import type { TagInfo } from '../types';
@@ -27,10 +31,10 @@ export function validateConfiguration(
 }
 
 /** Rounding keeps every valid configuration within an attribute's 512 bytes. */
-export function encodeConfiguration(
-  configuration: TagConfiguration,
+export function encodePayload(
+  payload: TagConfiguration | Acceleration,
 ): Uint8Array {
-  return Buffer.from(JSON.stringify(configuration, normalizeField));
+  return Buffer.from(JSON.stringify(payload, normalizeField));
 }
 
 function decodeJson(bytes: Uint8Array): unknown {

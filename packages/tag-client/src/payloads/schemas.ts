@@ -24,7 +24,7 @@ export const infoPayloadSchema = z
   }));
 
 /** A clamped `ts` keeps its event, which is then marked as an invalid clock. */
-export const eventPayloadSchema = z
+const eventPayloadSchema = z
   .object({
     seq: tagSeqSchema,
     sensor: sensorSchema,
@@ -40,7 +40,12 @@ export const eventPayloadSchema = z
     ),
   }));
 
-export const endMarkerSchema = z.object({ end: z.literal(true) });
+const endMarkerSchema = z.object({ end: z.literal(true) });
+
+export const eventStreamPayloadSchema = z.union([
+  eventPayloadSchema,
+  endMarkerSchema,
+]);
 
 function clampValue(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max);
