@@ -45,7 +45,7 @@ export function createAppRuntime(
       os: device.os,
       logger,
     }),
-    operationControllers: new Map(),
+    runningOperations: new Map(),
     pushService:
       pushService ?? new WebSocketPushService({ network, logger, getSession }),
   });

@@ -79,6 +79,7 @@ function createFont(
 const fonts = {
   ...configureFonts({ config: FONTS.regular }),
   default: { ...FONTS.regular, letterSpacing: 0 },
+  displayLarge: createFont(FONTS.heavy, 72, 80),
   headlineLarge: createFont(FONTS.heavy, 32, 40),
   headlineSmall: createFont(FONTS.bold, 22, 28),
   titleLarge: createFont(FONTS.bold, 19, 26),

@@ -3,6 +3,7 @@ import type { OperatingSystem } from '@haulfinch/tag-client';
 import type { AppServices } from '@app/services/types';
 
 import { fakeBase64, FakeBleCentral, type FakeTag } from './bluetooth';
+import { FakeHaptics } from './FakeHaptics';
 import { FakeKeepAwake } from './FakeKeepAwake';
 import { FakeKeystore } from './FakeKeystore';
 import { FakeLifecycle } from './FakeLifecycle';
@@ -40,6 +41,7 @@ export interface FakeServices extends AppServices {
   permissions: FakePermissions;
   systemSettings: FakeSystemSettings;
   keepAwake: FakeKeepAwake;
+  haptics: FakeHaptics;
   keystore: FakeKeystore;
   storage: FakeStorage;
 }
@@ -77,6 +79,7 @@ export function createFakeServices({
     permissions,
     systemSettings: new FakeSystemSettings(),
     keepAwake: new FakeKeepAwake(),
+    haptics: new FakeHaptics(),
     keystore: new FakeKeystore(persistence),
     storage: new FakeStorage(persistence),
   };

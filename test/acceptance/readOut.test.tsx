@@ -1,29 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { createScenario } from '../support/app/createScenario';
-import { renderApp } from '../support/app/renderApp';
+import { openTagDetail } from '../support/app/openTagDetail';
 import { startPhone } from '../support/app/startPhone';
-import { pressButton, pressText } from '../support/app/userActions';
+import { denyPermission, pressButton } from '../support/app/userActions';
 import { waitUntil } from '../support/waitUntil';
-
-async function openTagDetail({ serverUrl, driver, registerTag }) {
-  const { tag, fakeTag } = await registerTag('Vaccines pallet 7');
-  const phone = await renderApp({
-    serverUrl,
-    session: driver,
-    tags: [fakeTag],
-  });
-  await pressText('Vaccines pallet 7');
-  await screen.findByText('Read out');
-
-  return {
-    phone,
-    logTemperatures: values =>
-      values.forEach(value => fakeTag.logEvent({ sensor: 'tempC', value })),
-    getStoredEvents: async () =>
-      (await driver.get(`/tags/${tag.id}/events`)).items,
-  };
-}
 
 test('check 6: of 5 events with 3 already stored, exactly 2 new ones appear on the timeline', async () => {
   const { logTemperatures } = await openTagDetail(await createScenario());
@@ -56,4 +37,22 @@ test("check 7: 9.2 °C with max 8 is a violation, and reaches a manager's phone 
   });
   expect(await getStoredEvents()).toMatchObject([{ isViolation: true }]);
   expect(await screen.findByText('Violation')).toBeVisible();
+});
+
+test('check 12: with location denied, events are saved and the timeline shows "position unknown"', async () => {
+  const { phone, logTemperatures, getStoredEvents } = await openTagDetail(
+    await createScenario(),
+  );
+  phone.services.lifecycle.setForeground(false);
+  denyPermission(phone.services, 'location');
+  phone.services.lifecycle.setForeground(true);
+  logTemperatures([5]);
+
+  await pressButton('Read out');
+
+  expect(await screen.findByText(/position unknown/)).toBeVisible();
+  await phone.waitForUploads();
+  expect(await getStoredEvents()).toMatchObject([
+    { value: 5, lat: null, lng: null },
+  ]);
 });

@@ -11,7 +11,7 @@ async function openSetup({ serverUrl, driver }, fakeTag = createFakeTag()) {
     session: driver,
     tags: [fakeTag],
   });
-  await pressText('New');
+  await pressText(fakeTag.state.deviceId);
   return { phone, fakeTag };
 }
 
@@ -106,4 +106,37 @@ test("writes nothing to another organisation's tag", async () => {
     await screen.findByText('This tag belongs to another organisation.'),
   ).toBeVisible();
   expect(fakeTag.state.configuration.loggingIntervalS).toBe(60);
+});
+
+test("stores a reused tag's earlier events without thresholds", async () => {
+  const scenario = await createScenario();
+  const fakeTag = createFakeTag({ configuration: buildConfiguration() });
+  fakeTag.logEvent({ sensor: 'tempC', value: 30 });
+  const { phone } = await openSetup(scenario, fakeTag);
+
+  await saveSetup('Vaccines pallet 7');
+  await screen.findByText('Temperature 30 °C');
+  await phone.waitForUploads();
+
+  expect((await scenario.driver.get('/alerts')).items).toEqual([]);
+});
+
+test('preselects the template of the last set-up', async () => {
+  const { server, serverUrl, orgId, driver } = await createScenario();
+  await server.createTemplate(orgId, {
+    name: 'Chilled',
+    ...buildConfiguration(),
+  });
+  const tags = [createFakeTag(), createFakeTag()];
+  const phone = await renderApp({ serverUrl, session: driver, tags });
+  await pressText(tags[0].state.deviceId);
+  await fillField('Name', 'Pallet 1');
+  await pressText('Chilled');
+  await pressButton('Save');
+  await screen.findByText('Read out');
+  await phone.restart();
+
+  await pressText(tags[1].state.deviceId);
+
+  expect(await screen.findByRole('radio', { name: /Chilled/ })).toBeChecked();
 });

@@ -6,6 +6,7 @@ jest.mock('react-native-ble-plx', () => ({ BleManager: jest.fn() }));
 jest.mock('./base64', () => ({}));
 jest.mock('./buildSettings', () => ({ getBuildSettings: jest.fn() }));
 jest.mock('./device', () => ({ getDeviceDetails: jest.fn() }));
+jest.mock('./haptics', () => ({}));
 jest.mock('./keepAwake', () => ({ createKeepAwake: jest.fn() }));
 jest.mock('./keystore', () => ({}));
 jest.mock('./location', () => ({ createLocation: jest.fn() }));

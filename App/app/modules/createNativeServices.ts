@@ -4,6 +4,7 @@ import { base64 } from './base64';
 import { createBleCentral } from './bleCentral';
 import { getBuildSettings } from './buildSettings';
 import { getDeviceDetails } from './device';
+import { haptics } from './haptics';
 import { createKeepAwake } from './keepAwake';
 import { keystore } from './keystore';
 import { lifecycle } from './lifecycle';
@@ -27,6 +28,7 @@ export function createNativeServices(): AppServices {
     permissions,
     systemSettings,
     keepAwake: createKeepAwake(),
+    haptics,
     keystore,
     storage: createStorage(),
   };

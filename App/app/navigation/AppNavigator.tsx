@@ -6,10 +6,13 @@ import {
   selectIsSessionRestored,
   selectSession,
 } from '@app/features/auth/slice';
+import { CalibrateScreen } from '@app/features/calibration/screens/CalibrateScreen';
+import { ConfigureScreen } from '@app/features/configuration/screens/ConfigureScreen';
 import { SetupScreen } from '@app/features/configuration/screens/SetupScreen';
 import { NearbyFilterScreen } from '@app/features/nearby/screens/NearbyFilterScreen';
 import { PermissionsScreen } from '@app/features/permissions/screens/PermissionsScreen';
 import { selectIsGatePassed } from '@app/features/permissions/slice';
+import { BulkReadOutScreen } from '@app/features/read-out/screens/BulkReadOutScreen';
 import { useAppNavigation } from '@app/hooks/useAppNavigation';
 import { useAppSelector } from '@app/redux/hooks';
 import { TagDetailScreen } from '@app/screens/TagDetailScreen';
@@ -65,6 +68,11 @@ function renderSignedInScreens() {
         component={TagDetailScreen}
         options={{ title: 'Tag' }}
       />
+      <Stack.Screen
+        name="BulkReadOut"
+        component={BulkReadOutScreen}
+        options={{ title: 'Read out all' }}
+      />
       <Stack.Group
         screenOptions={{
           presentation: 'modal',
@@ -81,6 +89,8 @@ function renderSignedInScreens() {
           component={NearbyFilterScreen}
           options={{ title: 'Filters' }}
         />
+        <Stack.Screen name="Configure" component={ConfigureScreen} />
+        <Stack.Screen name="Calibrate" component={CalibrateScreen} />
       </Stack.Group>
     </>
   );

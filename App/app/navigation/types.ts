@@ -13,6 +13,9 @@ export type AppStackParamList = {
   Main: NavigatorScreenParams<MainTabParamList> | undefined;
   TagDetail: { tagId: string };
   Setup: { deviceId: string };
+  Configure: { tagId: string };
+  Calibrate: { tagId: string };
+  BulkReadOut: undefined;
   NearbyFilter: undefined;
 };
 

@@ -14,11 +14,14 @@ import { addNearbyListeners } from '@app/features/nearby/listeners';
 import { nearbySlice } from '@app/features/nearby/slice';
 import { addPermissionListeners } from '@app/features/permissions/listeners';
 import { permissionsSlice } from '@app/features/permissions/slice';
+import { bulkReadOutSlice } from '@app/features/read-out/bulkSlice';
+import { addReadOutListeners } from '@app/features/read-out/listeners';
 import { readOutSlice } from '@app/features/read-out/slice';
 import { addScanningListeners } from '@app/features/scanning/listeners';
 import { scanningSlice } from '@app/features/scanning/slice';
 import { addSightingListeners } from '@app/features/sightings/listeners';
 import { sightingsSlice } from '@app/features/sightings/slice';
+import { addTagOperationListeners } from '@app/features/tag-operations/listeners';
 import { tagOperationsSlice } from '@app/features/tag-operations/slice';
 import { addTagListeners } from '@app/features/tags/listeners';
 import { tagsSlice } from '@app/features/tags/slice';
@@ -52,6 +55,7 @@ export function createSliceReducers(storage: KeyValueStorage) {
   return {
     alerts: persistSlice(alertsSlice, ['pushToken', 'displayedDeliveryIds']),
     auth: authSlice.reducer,
+    bulkReadOut: bulkReadOutSlice.reducer,
     device: deviceSlice.reducer,
     nearby: nearbySlice.reducer,
     permissions: persistSlice(permissionsSlice, ['hasRequestedBefore']),
@@ -66,13 +70,17 @@ export function createSliceReducers(storage: KeyValueStorage) {
       'periodicRoundAtMs',
       'lastRoundAtMs',
     ]),
-    tagOperations: tagOperationsSlice.reducer,
+    tagOperations: persistSlice(tagOperationsSlice, ['unconfirmedDeviceIds']),
     tags: persistSlice(
       tagsSlice,
       ['accountId', 'pendingSightingBatches'],
       readStoredTagsState,
     ),
-    templates: persistSlice(templatesSlice, ['accountId', 'templates']),
+    templates: persistSlice(templatesSlice, [
+      'accountId',
+      'templates',
+      'lastUsedTemplateId',
+    ]),
     uploads: persistSlice(uploadsSlice, ['pendingUploads', 'rejectedUploads']),
   };
 }
@@ -91,9 +99,11 @@ export function createAppStore(dependencies: AppDependencies) {
   addAuthListeners(listeners.startListening);
   addNearbyListeners(listeners.startListening);
   addPermissionListeners(listeners.startListening);
+  addReadOutListeners(listeners.startListening);
   addScanningListeners(listeners.startListening);
   addSightingListeners(listeners.startListening);
   addTagListeners(listeners.startListening);
+  addTagOperationListeners(listeners.startListening);
   addTemplateListeners(listeners.startListening);
   addUploadListeners(listeners.startListening);
 

@@ -10,6 +10,7 @@ import type { TagClient } from '@haulfinch/tag-client';
 
 import type { ApiClient } from '@app/api/createApiClient';
 import type { PushService } from '@app/features/alerts/PushService';
+import type { RunningOperation } from '@app/features/tag-operations/types';
 import type { Logger } from '@app/logger/createLogger';
 import type { AppServices } from '@app/services/types';
 
@@ -25,8 +26,8 @@ export interface AppDependencies {
   services: AppServices;
   apiClient: ApiClient;
   tagClient: TagClient;
-  /** Aborts the running Bluetooth operation of each tag, by `deviceId`. */
-  operationControllers: Map<string, AbortController>;
+  /** The running or waiting Bluetooth operation of each tag, by `deviceId`. */
+  runningOperations: Map<string, RunningOperation>;
   pushService: PushService;
   logger: Logger;
 }

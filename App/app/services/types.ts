@@ -95,6 +95,10 @@ export interface KeepAwake {
   acquireLock(): () => void;
 }
 
+export interface Haptics {
+  playFeedback(outcome: 'success' | 'failure'): void;
+}
+
 /** One secret in the Keychain or the Android Keystore. */
 export interface Keystore {
   read(): Promise<string | null>;
@@ -123,6 +127,7 @@ export interface AppServices {
   permissions: Permissions;
   systemSettings: SystemSettings;
   keepAwake: KeepAwake;
+  haptics: Haptics;
   keystore: Keystore;
   storage: KeyValueStorage;
 }

@@ -7,15 +7,23 @@ export const MAX_POSITION_AGE_MS = 60 * SECOND_MS;
 
 const EVENT_POSITION_WINDOW_MS = 10 * MINUTE_MS;
 
+export function isWithinPositionWindow(
+  occurredAt: Timestamp,
+  readAtMs: number,
+): boolean {
+  return (
+    Math.abs(readAtMs - Date.parse(occurredAt)) <= EVENT_POSITION_WINDOW_MS
+  );
+}
+
 /** An event takes the phone's position only if it occurred near `readAtMs`. */
 export function getEventPosition(
   occurredAt: Timestamp,
   phonePosition: Position | null,
   readAtMs: number,
 ): Position | null {
-  if (!phonePosition) return null;
-  const distanceMs = Math.abs(readAtMs - Date.parse(occurredAt));
-  if (distanceMs > EVENT_POSITION_WINDOW_MS) return null;
+  if (!phonePosition || !isWithinPositionWindow(occurredAt, readAtMs))
+    return null;
   return { lat: phonePosition.lat, lng: phonePosition.lng };
 }
 

@@ -71,3 +71,13 @@ export function toConfigurationFormValues({
     loggingIntervalS: String(loggingIntervalS),
   };
 }
+
+/** An error of the pair stands at min, so each change validates both fields. */
+export function getThresholdRules(sensor: Sensor) {
+  return {
+    deps: [
+      `thresholds.${sensor}.min` as const,
+      `thresholds.${sensor}.max` as const,
+    ],
+  };
+}

@@ -6,7 +6,7 @@ import { AppText } from '@app/components/AppText';
 import { Icon, type IconName } from '@app/components/Icon';
 import { CORNER_RADIUS, type Tone, useAppTheme } from '@app/theme';
 
-const DEFAULT_ICONS: Record<Tone, IconName> = {
+export const TONE_ICONS: Record<Tone, IconName> = {
   primary: 'information-outline',
   ok: 'check-circle',
   warning: 'alert',
@@ -31,7 +31,7 @@ export function Notice({ tone, message, detail, icon, action }: Props) {
 
   return (
     <View style={[styles.notice, { backgroundColor: tones[tone].container }]}>
-      <Icon name={icon ?? DEFAULT_ICONS[tone]} tone={tone} />
+      <Icon name={icon ?? TONE_ICONS[tone]} tone={tone} />
       <View style={styles.text}>
         <AppText variant="labelLarge" tone={tone}>
           {message}

@@ -1,4 +1,4 @@
-import { type Ref, useState } from 'react';
+import { type ReactNode, type Ref, useState } from 'react';
 import {
   StyleSheet,
   TextInput,
@@ -25,6 +25,8 @@ export interface TextFieldProps extends TextInputProps {
   label: string;
   unit?: string;
   errorMessage?: string;
+  /** Shown beside the input. */
+  accessory?: ReactNode;
   ref?: Ref<TextInput>;
 }
 
@@ -32,6 +34,7 @@ export function TextField({
   label,
   unit,
   errorMessage,
+  accessory,
   onBlur,
   style,
   ...inputProps
@@ -49,23 +52,26 @@ export function TextField({
       <AppText aria-hidden variant="labelMedium" tone="muted">
         {label}
       </AppText>
-      <View style={[styles.box, boxStyle]}>
-        <TextInput
-          aria-label={label}
-          placeholderTextColor={colors.onSurfaceVariant}
-          {...inputProps}
-          onFocus={() => setIsFocused(true)}
-          onBlur={event => {
-            setIsFocused(false);
-            onBlur?.(event);
-          }}
-          style={[INPUT_STYLE, { color: colors.onSurface }, style]}
-        />
-        {unit !== undefined && (
-          <AppText tone="muted" style={styles.unit}>
-            {unit}
-          </AppText>
-        )}
+      <View style={styles.line}>
+        <View style={[styles.box, boxStyle]}>
+          <TextInput
+            aria-label={label}
+            placeholderTextColor={colors.onSurfaceVariant}
+            {...inputProps}
+            onFocus={() => setIsFocused(true)}
+            onBlur={event => {
+              setIsFocused(false);
+              onBlur?.(event);
+            }}
+            style={[INPUT_STYLE, { color: colors.onSurface }, style]}
+          />
+          {unit !== undefined && (
+            <AppText tone="muted" style={styles.unit}>
+              {unit}
+            </AppText>
+          )}
+        </View>
+        {accessory}
       </View>
       {errorMessage ? (
         <AppText
@@ -83,7 +89,9 @@ export function TextField({
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   box: {
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     borderWidth: 1,

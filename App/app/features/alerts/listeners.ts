@@ -9,8 +9,10 @@ import type { AppStartListening, AppThunk, RootState } from '@app/redux/types';
 
 import { displayDeliveries } from './displayDeliveries';
 import { pushConnectionChanged, pushTokenCreated } from './slice';
+import { addUnreadableTagListener } from './unreadableTagListener';
 
 export function addAlertListeners(startListening: AppStartListening): void {
+  addUnreadableTagListener(startListening);
   addStateEffect(
     startListening,
     state => selectShouldReceiveAlerts(state) && selectSession(state)?.token,

@@ -8,11 +8,10 @@ import {
 import type { Advertisement } from '@haulfinch/tag-client';
 
 import { saveEventBatch } from '@app/features/read-out/saveEventBatch';
-import {
-  type OperationResult,
-  runTagOperation,
-} from '@app/features/tag-operations/runTagOperation';
+import { runTagOperation } from '@app/features/tag-operations/runTagOperation';
+import type { OperationResult } from '@app/features/tag-operations/types';
 import { selectTag } from '@app/features/tags/selectors';
+import { templateUsed } from '@app/features/templates/slice';
 import {
   enqueueUpload,
   toUploadTarget,
@@ -37,7 +36,7 @@ export function setUpTag(
 
   return (dispatch, getState, { tagClient }) =>
     dispatch(
-      runTagOperation(deviceId, async options => {
+      runTagOperation({ deviceId }, async options => {
         const { sink, batches } = createSetupSink();
         const info = await tagClient.configure(
           deviceId,
@@ -69,6 +68,7 @@ export function setUpTag(
           const tag = selectTag(getState(), body.id);
           if (tag) await dispatch(saveEventBatch(tag, batch, null));
         }
+        dispatch(templateUsed(profileId));
         return body.id;
       }),
     );

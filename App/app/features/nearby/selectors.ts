@@ -63,6 +63,11 @@ function getRegisteredStatus(
   nowMs: number,
 ): Status {
   const status = getDisplayedCondition(tag, sighting);
+  if (sighting.isUnconfigured)
+    return {
+      status: status === 'violation' ? status : 'warning',
+      statusDetail: 'lost its settings',
+    };
   const isUnread = status !== tag.condition;
   return {
     status,

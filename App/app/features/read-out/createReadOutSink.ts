@@ -1,12 +1,13 @@
 import {
   getCurrentTimestamp,
   isSameConfiguration,
+  isWithinPositionWindow,
   type Tag,
 } from '@haulfinch/data';
 import type { ReadOutSink, TagInfo } from '@haulfinch/tag-client';
 
-import { requestPosition } from '@app/features/scanning/requestPosition';
 import { selectSighting } from '@app/features/scanning/selectors';
+import { configurationConfirmed } from '@app/features/tag-operations/slice';
 import {
   saveConfigurationChange,
   saveTagMetadata,
@@ -14,6 +15,7 @@ import {
 import { selectTag } from '@app/features/tags/selectors';
 import type { AppThunk } from '@app/redux/types';
 
+import { createPositionSource } from './createPositionSource';
 import { saveEventBatch } from './saveEventBatch';
 import type { ReadOutTotals } from './slice';
 
@@ -26,13 +28,14 @@ export function createReadOutSink(
       newEventCount: 0,
       violationCount: 0,
       hasConfigurationChanged: false,
+      hasCounterReset: false,
+      hasInvalidClock: false,
+      isComplete: false,
     };
-    // Requested now, so that the position is ready when the first batch is.
-    const positionRequest = dispatch(requestPosition());
-    let info: TagInfo | undefined;
-
+    const getPosition = dispatch(createPositionSource());
     const getTag = () => selectTag(getState(), initialTag.id) ?? initialTag;
     const getSighting = () => selectSighting(getState(), initialTag.deviceId);
+    let info: TagInfo | undefined;
 
     const sink: ReadOutSink = {
       getStoredLog: getTag,
@@ -42,20 +45,28 @@ export function createReadOutSink(
         const { configuration } = snapshot;
         // A tag that has lost its settings is not the source of truth.
         if (!configuration || getSighting()?.isUnconfigured) return;
-        if (isSameConfiguration(configuration, getTag())) return;
-        await dispatch(saveConfigurationChange(getTag(), configuration, null));
-        totals.hasConfigurationChanged = true;
+        if (!isSameConfiguration(configuration, getTag())) {
+          await dispatch(
+            saveConfigurationChange(getTag(), configuration, null),
+          );
+          totals.hasConfigurationChanged = true;
+        }
+        dispatch(configurationConfirmed(initialTag.deviceId));
       },
 
       async saveEvents(batch) {
-        const position = await positionRequest;
-        const events = await dispatch(
-          saveEventBatch(getTag(), batch, position),
+        const needsPosition = batch.events.some(event =>
+          isWithinPositionWindow(event.occurredAt, Date.now()),
         );
+        const position = needsPosition ? await getPosition() : null;
+        const tag = getTag();
+        const events = await dispatch(saveEventBatch(tag, batch, position));
         totals.newEventCount += events.length;
         totals.violationCount += events.filter(
           event => event.isViolation,
         ).length;
+        totals.hasCounterReset ||= batch.sequenceEpoch > tag.sequenceEpoch;
+        totals.hasInvalidClock ||= events.some(event => event.hasInvalidClock);
       },
 
       async saveCompletion() {
@@ -68,6 +79,7 @@ export function createReadOutSink(
             lastReadAt: now,
           }),
         );
+        totals.isComplete = true;
       },
     };
     return { sink, totals };

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 
 import { selectTag } from '@app/features/tags/selectors';
 
+import { buildEvents } from '../../../../dev/fakes/bluetooth/createTestClient';
 import { createFakeScenario } from '../../../../test/support/app/createFakeScenario';
 import {
   advanceSeconds,
@@ -17,10 +18,10 @@ import { readOutTag } from './readOutTag';
 
 installSimulatedTime();
 
-async function startWithTag(state = {}) {
+async function startWithTag(state = {}, phoneOverrides = {}) {
   const { api, registerTag, phoneOptions } = createFakeScenario();
   const { tag, fakeTag } = registerTag('Vaccines', state);
-  const phone = await startPhone(phoneOptions);
+  const phone = await startPhone({ ...phoneOptions, ...phoneOverrides });
   await advanceSeconds(1);
 
   return {
@@ -107,4 +108,85 @@ test('evaluates events against a configuration that another phone wrote', async 
   expect(getServerEvents()).toMatchObject([
     { thresholdMax: 4, isViolation: true },
   ]);
+});
+
+test('stores the log under the next epoch after a counter reset', async () => {
+  const { fakeTag, readOut, getServerEvents } = await startWithTag({
+    events: buildEvents(2),
+  });
+  await readOut();
+  fakeTag.update({ events: buildEvents(1, 1_719_000_000) });
+
+  expect(await readOut()).toMatchObject({
+    newEventCount: 1,
+    hasCounterReset: true,
+  });
+  expect(getServerEvents().map(event => event.sequenceEpoch)).toEqual([
+    1, 0, 0,
+  ]);
+});
+
+test('evaluates an event with an invalid clock', async () => {
+  const { fakeTag, readOut } = await startWithTag();
+  fakeTag.logEvent({ sensor: 'tempC', value: 9.2, ts: 60 });
+
+  expect(await readOut()).toMatchObject({
+    violationCount: 1,
+    hasInvalidClock: true,
+  });
+});
+
+test('requests a new position when the transfer has taken over 60 s', async () => {
+  const { phone, fakeTag, readOut, getServerEvents } = await startWithTag(
+    { events: buildEvents(11_000) },
+    { os: 'ios', isInstantLink: false },
+  );
+  fakeTag.logEvent({ sensor: 'tempC', value: 5 });
+  setTimeout(
+    () => phone.services.location.setPosition({ lat: 1, lng: 2 }),
+    30_000,
+  );
+
+  await readOut();
+
+  expect(getServerEvents()[0]).toMatchObject({ lat: 1, lng: 2 });
+});
+
+test('saves the received events, but no read time, when the app goes to the background', async () => {
+  const { phone, readOut, getServerEvents, getServerTag } = await startWithTag(
+    { events: buildEvents(5000) },
+    { isInstantLink: false },
+  );
+  setTimeout(() => phone.services.lifecycle.setForeground(false), 4000);
+
+  const { failure, newEventCount } = await readOut();
+
+  expect(failure).toBe('interrupted');
+  expect(newEventCount).toBeGreaterThan(0);
+  expect(getServerEvents()).toHaveLength(newEventCount);
+  expect(getServerTag().lastReadAt).toBeNull();
+});
+
+test('keeps the screen on only during the read-out', async () => {
+  const { phone, readOut } = await startWithTag();
+
+  const result = readOut();
+  const wasScreenKeptOn = phone.services.keepAwake.isScreenKeptOn;
+  await result;
+
+  expect([wasScreenKeptOn, phone.services.keepAwake.isScreenKeptOn]).toEqual([
+    true,
+    false,
+  ]);
+});
+
+test.each([
+  [3, 'success'],
+  [500, 'failure'],
+])('at %d m, ends with %s feedback', async (distanceM, expectedOutcome) => {
+  const { phone, readOut } = await startWithTag({ distanceM });
+
+  await readOut();
+
+  expect(phone.services.haptics.playedOutcomes).toEqual([expectedOutcome]);
 });

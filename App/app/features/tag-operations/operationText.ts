@@ -2,7 +2,7 @@ import type { OperationProgress } from '@haulfinch/tag-client';
 
 import { formatCount } from '@app/utils/formatCount';
 
-import type { OperationFailure } from './runTagOperation';
+import type { OperationFailure } from './types';
 
 export const FAILURE_MESSAGES: Record<OperationFailure, string> = {
   tagLost: 'Tag lost, move closer',
@@ -11,6 +11,12 @@ export const FAILURE_MESSAGES: Record<OperationFailure, string> = {
   bluetoothDenied: 'Allow Haulfinch to use Bluetooth and try again.',
   invalidData: 'The tag sent damaged data. Move closer and try again.',
   configurationMismatch: "The tag didn't accept the new settings. Try again.",
+  calibrationUnsupported: "This tag's firmware doesn't support calibration.",
+  movementDetected: 'movement detected, retry',
+  tooFewSamples: 'Too few measurements arrived. Move closer and retry.',
+  implausibleSample:
+    "The tag's motion sensor gives impossible values. Use another tag.",
+  interrupted: 'Stopped because you left the app.',
   saveFailed: "Couldn't save on this phone. Free up some space and try again.",
 };
 
@@ -22,8 +28,10 @@ export function describeProgress(progress: OperationProgress): string {
       return 'Connecting…';
     case 'reading':
       return `Reading… ${formatCount(progress.receivedCount, 'reading')}`;
+    case 'sampling':
+      return 'Measuring…';
     case 'writing':
-      return 'Writing the settings…';
+      return 'Writing to the tag…';
     case 'confirming':
       return 'Confirming…';
   }

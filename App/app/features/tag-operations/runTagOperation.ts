@@ -2,51 +2,79 @@ import {
   type OperationOptions,
   type OperationProgress,
   TagError,
-  type TagErrorCode,
 } from '@haulfinch/tag-client';
 
-import type { AppThunk } from '@app/redux/types';
+import { selectIsForeground } from '@app/redux/deviceSlice';
+import type { AppThunk, RootState } from '@app/redux/types';
 
 import { operationEnded, operationProgressed } from './slice';
+import type {
+  OperationFailure,
+  OperationRequest,
+  OperationResult,
+} from './types';
 
-export type OperationFailure = TagErrorCode | 'saveFailed';
-
-export type OperationResult<Value> =
-  | { value: Value; failure?: undefined }
-  | { value?: undefined; failure: OperationFailure };
+type Operation<Value> = (options: OperationOptions) => Promise<Value>;
 
 /**
  * Runs a Bluetooth operation with its progress in the store, so that it goes on
  * without a screen and any screen can cancel it. Never rejects.
  */
 export function runTagOperation<Value>(
-  deviceId: string,
-  operation: (options: OperationOptions) => Promise<Value>,
+  request: OperationRequest,
+  operation: Operation<Value>,
 ): AppThunk<Promise<OperationResult<Value>>> {
-  return async (dispatch, _getState, { logger, operationControllers }) => {
+  return async (dispatch, _getState, { runningOperations }) => {
+    const { deviceId } = request;
+    for (const { isAutomatic, controller } of runningOperations.values()) {
+      if (isAutomatic && !request.isAutomatic) controller.abort();
+    }
+    while (runningOperations.has(deviceId)) {
+      await runningOperations.get(deviceId)?.completion;
+    }
+
     const controller = new AbortController();
-    operationControllers.set(deviceId, controller);
+    const completion = dispatch(
+      executeOperation(deviceId, operation, controller.signal),
+    ).then(result => {
+      runningOperations.delete(deviceId);
+      dispatch(operationEnded({ ...request, failure: result.failure }));
+      return result;
+    });
+    runningOperations.set(deviceId, { ...request, controller, completion });
+    return completion;
+  };
+}
+
+export function cancelTagOperation(deviceId: string): AppThunk {
+  return (_dispatch, _getState, { runningOperations }) => {
+    runningOperations.get(deviceId)?.controller.abort();
+  };
+}
+
+function executeOperation<Value>(
+  deviceId: string,
+  operation: Operation<Value>,
+  signal: AbortSignal,
+): AppThunk<Promise<OperationResult<Value>>> {
+  return async (dispatch, getState, { logger }) => {
     function onProgress(progress: OperationProgress) {
       dispatch(operationProgressed({ deviceId, progress }));
     }
 
     onProgress({ step: 'connecting' });
     try {
-      return {
-        value: await operation({ signal: controller.signal, onProgress }),
-      };
+      return { value: await operation({ signal, onProgress }) };
     } catch (error) {
       logger.warn(`Operation on tag ${deviceId} failed: ${String(error)}`);
-      return { failure: error instanceof TagError ? error.code : 'saveFailed' };
-    } finally {
-      operationControllers.delete(deviceId);
-      dispatch(operationEnded({ deviceId }));
+      return { failure: getFailure(error, getState()) };
     }
   };
 }
 
-export function cancelTagOperation(deviceId: string): AppThunk {
-  return (_dispatch, _getState, { operationControllers }) => {
-    operationControllers.get(deviceId)?.abort();
-  };
+function getFailure(error: unknown, state: RootState): OperationFailure {
+  if (!(error instanceof TagError)) return 'saveFailed';
+  const isInterrupted =
+    error.code === 'cancelled' && !selectIsForeground(state);
+  return isInterrupted ? 'interrupted' : error.code;
 }

@@ -9,14 +9,23 @@ import {
 
 interface TemplatesState extends AccountState {
   templates: ProfileTemplate[];
+  /** Of the last set-up. Null after one with custom thresholds. */
+  lastUsedTemplateId: string | null;
 }
 
-const initialState: TemplatesState = { accountId: null, templates: [] };
+const initialState: TemplatesState = {
+  accountId: null,
+  templates: [],
+  lastUsedTemplateId: null,
+};
 
 export const templatesSlice = createSlice({
   name: 'templates',
   initialState,
   reducers: {
+    templateUsed(state, { payload }: PayloadAction<string | null>) {
+      state.lastUsedTemplateId = payload;
+    },
     templatesLoaded(state, { payload }: PayloadAction<ProfileTemplate[]>) {
       state.templates = [...payload].sort((left, right) =>
         left.name.localeCompare(right.name),
@@ -24,8 +33,13 @@ export const templatesSlice = createSlice({
     },
   },
   extraReducers: builder => resetOnAccountChange(builder, initialState),
-  selectors: { selectTemplates: state => state.templates },
+  selectors: {
+    selectTemplates: state => state.templates,
+    selectLastUsedTemplate: state =>
+      state.templates.find(({ id }) => id === state.lastUsedTemplateId),
+  },
 });
 
-export const { templatesLoaded } = templatesSlice.actions;
-export const { selectTemplates } = templatesSlice.selectors;
+export const { templatesLoaded, templateUsed } = templatesSlice.actions;
+export const { selectTemplates, selectLastUsedTemplate } =
+  templatesSlice.selectors;

@@ -16,9 +16,10 @@ import { FormTextField } from '@app/components/FormTextField';
 import { ListSection } from '@app/components/ListSection';
 import { Notice } from '@app/components/Notice';
 import { selectSighting } from '@app/features/scanning/selectors';
-import { OperationProgressBar } from '@app/features/tag-operations/components/OperationProgressBar';
+import { OperationControls } from '@app/features/tag-operations/components/OperationControls';
+import { useCancelOnClose } from '@app/features/tag-operations/hooks/useCancelOnClose';
 import { FAILURE_MESSAGES } from '@app/features/tag-operations/operationText';
-import { selectOperationProgress } from '@app/features/tag-operations/slice';
+import { selectLastUsedTemplate } from '@app/features/templates/slice';
 import type { AppScreenProps } from '@app/navigation/types';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 
@@ -43,19 +44,18 @@ export function SetupScreen({ route, navigation }: AppScreenProps<'Setup'>) {
     selectSighting(state, deviceId),
   );
   const dispatch = useAppDispatch();
-  const progress = useAppSelector(state =>
-    selectOperationProgress(state, deviceId),
-  );
+  const template = useAppSelector(selectLastUsedTemplate);
   const form = useForm({
     resolver: zodResolver(setupFormSchema),
     mode: 'onTouched',
     defaultValues: {
-      ...toConfigurationFormValues(DEFAULT_CONFIGURATION),
+      ...toConfigurationFormValues(template ?? DEFAULT_CONFIGURATION),
       name: '',
-      profileId: null,
+      profileId: template?.id ?? null,
     },
   });
   const { errors, isDirty, isSubmitting } = form.formState;
+  useCancelOnClose(deviceId, isSubmitting);
 
   // Navigating from an effect lets the unsaved-changes guard turn off first.
   const [tagId, setTagId] = useState<string>();
@@ -88,15 +88,13 @@ export function SetupScreen({ route, navigation }: AppScreenProps<'Setup'>) {
     setTagId(value);
   });
 
-  const footer = progress ? (
-    <OperationProgressBar deviceId={deviceId} progress={progress} />
-  ) : (
-    <>
+  const footer = (
+    <OperationControls deviceId={deviceId}>
       {errors.root?.message && (
         <Notice tone="warning" message={errors.root.message} />
       )}
       <ActionButton label="Save" isBusy={isSubmitting} onPress={submitForm} />
-    </>
+    </OperationControls>
   );
 
   return (

@@ -131,3 +131,15 @@ test('offers to turn scanning on after it was turned off in Settings', async () 
 
   expect(await screen.findByText('2 tags')).toBeVisible();
 });
+
+test('reads out all registered tags that the filter shows', async () => {
+  await renderTwoTags();
+  await fillField('Search by name or device ID', 'tulips');
+
+  await pressButton('Read out all (1)');
+
+  expect(await screen.findByText('1 of 1 tag read')).toBeVisible();
+  expect(screen.getByRole('button', { name: /Tulips/ })).toHaveTextContent(
+    /No new readings/,
+  );
+});

@@ -1,6 +1,7 @@
 import { EmptyState } from '@app/components/EmptyState';
 import { ScreenLayout } from '@app/components/ScreenLayout';
 import { ScreenList } from '@app/components/ScreenList';
+import { BulkReadOutButton } from '@app/features/read-out/components/BulkReadOutButton';
 import { selectScanBlocker } from '@app/features/scanning/selectors';
 import { selectIsSearching } from '@app/features/scanning/slice';
 import { describeMatchCount } from '@app/features/tags/list/describeMatchCount';
@@ -51,8 +52,13 @@ export function NearbyScreen() {
     </>
   );
 
+  const registeredIds = rows.filter(row => row.tagId).map(row => row.deviceId);
+  const footer = !blocker && registeredIds.length > 0 && (
+    <BulkReadOutButton deviceIds={registeredIds} />
+  );
+
   return (
-    <ScreenLayout>
+    <ScreenLayout footer={footer}>
       <ScreenList
         items={blocker ? [] : rows}
         getKey={row => row.deviceId}

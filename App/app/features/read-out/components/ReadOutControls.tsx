@@ -1,35 +1,35 @@
+import { useEffect } from 'react';
+
 import type { Tag } from '@haulfinch/data';
 
 import { ActionButton } from '@app/components/ActionButton';
 import { Notice } from '@app/components/Notice';
-import { OperationProgressBar } from '@app/features/tag-operations/components/OperationProgressBar';
-import { selectOperationProgress } from '@app/features/tag-operations/slice';
+import { OperationControls } from '@app/features/tag-operations/components/OperationControls';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 
 import { describeReadOutResult } from '../describeReadOutResult';
 import { readOutTag } from '../readOutTag';
-import { selectReadOutResult } from '../slice';
+import { selectReadOutResult, tagClosed, tagOpened } from '../slice';
 
-/** The Read out button with the last result, or the running read-out. */
+/** The Read out button and the last result. It suspends automatic read-outs. */
 export function ReadOutControls({ tag }: { tag: Tag }) {
   const { deviceId } = tag;
   const dispatch = useAppDispatch();
-  const result = useAppSelector(state => selectReadOutResult(state, deviceId));
-  const progress = useAppSelector(state =>
-    selectOperationProgress(state, deviceId),
-  );
+  const result = useAppSelector(state => selectReadOutResult(state, tag));
 
-  if (progress) {
-    return <OperationProgressBar deviceId={deviceId} progress={progress} />;
-  }
+  useEffect(() => {
+    dispatch(tagOpened(deviceId));
+    return () => void dispatch(tagClosed(deviceId));
+  }, [dispatch, deviceId]);
+
   return (
-    <>
+    <OperationControls deviceId={deviceId}>
       {result && <Notice {...describeReadOutResult(result)} />}
       <ActionButton
-        label="Read out"
+        label={result?.failure ? 'Read out again' : 'Read out'}
         icon="download"
         onPress={() => dispatch(readOutTag(tag))}
       />
-    </>
+    </OperationControls>
   );
 }

@@ -15,7 +15,6 @@ interface Props {
   progress: OperationProgress;
 }
 
-/** Takes the main button's place while a Bluetooth operation runs. */
 export function OperationProgressBar({ deviceId, progress }: Props) {
   const dispatch = useAppDispatch();
   const { color, container } = useAppTheme().tones.primary;

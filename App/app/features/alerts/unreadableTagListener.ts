@@ -1,0 +1,39 @@
+import { readOutEnded } from '@app/features/read-out/slice';
+import { selectTagsByDeviceId } from '@app/features/tags/selectors';
+import type { AppStartListening } from '@app/redux/types';
+
+/** Tells the user once to move closer when an automatic read-out fails. */
+export function addUnreadableTagListener(
+  startListening: AppStartListening,
+): void {
+  const reportedDeviceIds = new Set<string>();
+
+  startListening({
+    actionCreator: readOutEnded,
+    effect: async ({ payload: result }, { getState, extra }) => {
+      const { deviceId, failure } = result;
+      if (!failure) reportedDeviceIds.delete(deviceId);
+      const isLinkFailure = failure === 'tagLost' || failure === 'invalidData';
+      const tag = selectTagsByDeviceId(getState()).get(deviceId);
+      if (
+        !tag ||
+        !result.isAutomatic ||
+        !isLinkFailure ||
+        reportedDeviceIds.has(deviceId)
+      )
+        return;
+
+      reportedDeviceIds.add(deviceId);
+      const problem = result.wasViolationAdvertised
+        ? 'reports a violation'
+        : 'has lost its settings';
+      await extra.services.notifications.display({
+        id: `unreadable:${deviceId}`,
+        title: `${tag.name} ${problem}`,
+        body: 'Move closer, so that Haulfinch can read the tag.',
+        isUpdate: false,
+        isAudible: true,
+      });
+    },
+  });
+}
