@@ -8,6 +8,7 @@ import {
 } from 'react-native-paper';
 
 export const SCREEN_MARGIN = 16;
+export const SECTION_GAP = 20;
 export const CORNER_RADIUS = 14;
 export const ROW_HEIGHT = 56;
 export const MIN_TARGET_SIZE = 48;

@@ -8,7 +8,7 @@ async function openConfigure() {
   const scenario = await createScenario();
   const context = await openTagDetail(scenario);
   await pressButton('Configure');
-  await screen.findByText('On the tag now');
+  await screen.findByText('Current settings');
   return { ...scenario, ...context };
 }
 

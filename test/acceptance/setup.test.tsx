@@ -140,3 +140,16 @@ test('preselects the template of the last set-up', async () => {
 
   expect(await screen.findByRole('radio', { name: /Chilled/ })).toBeChecked();
 });
+
+test('sets up a reused tag whose log has a damaged record', async () => {
+  const fakeTag = createFakeTag({
+    configuration: buildConfiguration({ loggingIntervalS: 60 }),
+  });
+  fakeTag.logEvent({ sensor: 'tempC', value: null });
+  await openSetup(await createScenario(), fakeTag);
+
+  await saveSetup('Vaccines pallet 7');
+  await screen.findByText('Read out');
+
+  expect(fakeTag.state.configuration.loggingIntervalS).toBe(300);
+});

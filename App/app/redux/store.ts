@@ -70,7 +70,7 @@ export function createSliceReducers(storage: KeyValueStorage) {
       'periodicRoundAtMs',
       'lastRoundAtMs',
     ]),
-    tagOperations: persistSlice(tagOperationsSlice, ['unconfirmedDeviceIds']),
+    tagOperations: persistSlice(tagOperationsSlice, ['writesByDeviceId']),
     tags: persistSlice(
       tagsSlice,
       ['accountId', 'pendingSightingBatches'],

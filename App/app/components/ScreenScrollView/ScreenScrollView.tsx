@@ -3,11 +3,12 @@ import { ScrollView } from 'react-native';
 
 import { Stack } from '@app/components/Stack';
 import { useScreenScrollProps } from '@app/hooks/useScreenScrollProps';
+import { SECTION_GAP } from '@app/theme';
 
 export function ScreenScrollView({ children }: { children: ReactNode }) {
   return (
     <ScrollView {...useScreenScrollProps()}>
-      <Stack gap={20}>{children}</Stack>
+      <Stack gap={SECTION_GAP}>{children}</Stack>
     </ScrollView>
   );
 }

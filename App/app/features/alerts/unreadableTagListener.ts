@@ -14,22 +14,21 @@ export function addUnreadableTagListener(
       const { deviceId, failure } = result;
       if (!failure) reportedDeviceIds.delete(deviceId);
       const isLinkFailure = failure === 'tagLost' || failure === 'invalidData';
+      const isUrgent = result.isAutomatic && result.wasViolationAdvertised;
       const tag = selectTagsByDeviceId(getState()).get(deviceId);
       if (
         !tag ||
-        !result.isAutomatic ||
+        !isUrgent ||
         !isLinkFailure ||
         reportedDeviceIds.has(deviceId)
       )
         return;
 
       reportedDeviceIds.add(deviceId);
-      const problem = result.wasViolationAdvertised
-        ? 'reports a violation'
-        : 'has lost its settings';
+
       await extra.services.notifications.display({
         id: `unreadable:${deviceId}`,
-        title: `${tag.name} ${problem}`,
+        title: `${tag.name} reports a violation`,
         body: 'Move closer, so that Haulfinch can read the tag.',
         isUpdate: false,
         isAudible: true,

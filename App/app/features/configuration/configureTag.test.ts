@@ -4,6 +4,7 @@ import { readOutTag } from '@app/features/read-out/readOutTag';
 import { selectIsConfigurationUnconfirmed } from '@app/features/tag-operations/slice';
 import { selectTag } from '@app/features/tags/selectors';
 
+import { buildEvents } from '../../../../dev/fakes/bluetooth/createTestClient';
 import { createFakeScenario } from '../../../../test/support/app/createFakeScenario';
 import {
   advanceSeconds,
@@ -17,7 +18,7 @@ import { configureTag } from './configureTag';
 installSimulatedTime();
 
 async function startWithTag() {
-  const { registerTag, phoneOptions } = createFakeScenario();
+  const { api, registerTag, phoneOptions } = createFakeScenario();
   const { tag, fakeTag } = registerTag('Vaccines');
   const { services, dispatch, getState } = await startPhone({
     ...phoneOptions,
@@ -38,7 +39,12 @@ async function startWithTag() {
         fakeTag.update({ distanceM: 500 });
         services.bleCentral.dropConnections();
       }),
-    configure: () => runUntilSettled(dispatch(configureTag(tag, request))),
+    configure: (overrides = {}) =>
+      runUntilSettled(
+        dispatch(configureTag(tag, { ...request, ...overrides })),
+      ),
+    getServerValues: () =>
+      api.organisation.listEvents(tag.id).map(event => event.value),
     readOut: () => runUntilSettled(dispatch(readOutTag(tag))),
     getDisplayedState: () => ({
       loggingIntervalS: selectTag(getState(), tag.id).loggingIntervalS,
@@ -87,4 +93,27 @@ test('adopts an unconfirmed write at the next read-out', async () => {
     loggingIntervalS: 60,
     isUnconfirmed: false,
   });
+});
+
+test('reads a violation that was logged between the read-out and the write', async () => {
+  const { fakeTag, configure, getServerValues } = await startWithTag();
+  fakeTag.update({ events: buildEvents(3000) });
+  setTimeout(() => fakeTag.logEvent({ sensor: 'tempC', value: 9.2 }), 4000);
+
+  await configure();
+  await advanceSeconds(30);
+
+  expect(getServerValues()).toContain(9.2);
+});
+
+test('reads a new violation at once after the same configuration was saved', async () => {
+  const { fakeTag, configure, getServerValues } = await startWithTag();
+  fakeTag.logEvent({ sensor: 'tempC', value: 9.2 });
+  await configure({ configuration: buildConfiguration() });
+  await advanceSeconds(40);
+
+  fakeTag.logEvent({ sensor: 'tempC', value: 25 });
+  await advanceSeconds(10);
+
+  expect(getServerValues()).toEqual([25, 9.2]);
 });

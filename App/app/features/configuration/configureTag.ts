@@ -3,11 +3,9 @@ import type { Tag, TagConfiguration } from '@haulfinch/data';
 import { createReadOutSink } from '@app/features/read-out/createReadOutSink';
 import type { ReadOutTotals } from '@app/features/read-out/slice';
 import { runTagOperation } from '@app/features/tag-operations/runTagOperation';
-import {
-  configurationConfirmed,
-  configurationWriteStarted,
-} from '@app/features/tag-operations/slice';
+import { configurationConfirmed } from '@app/features/tag-operations/slice';
 import type { OperationFailure } from '@app/features/tag-operations/types';
+import { writeConfiguration } from '@app/features/tag-operations/writeConfiguration';
 import { saveConfigurationChange } from '@app/features/tags/saveTagUpdate';
 import { selectTag } from '@app/features/tags/selectors';
 import type { AppThunk } from '@app/redux/types';
@@ -31,26 +29,26 @@ export function configureTag(
   tag: Tag,
   { configuration, profileId, skipsReadOut }: ConfigureRequest,
 ): AppThunk<Promise<ConfigureResult>> {
-  return async (dispatch, getState, { tagClient }) => {
+  return async (dispatch, getState) => {
     const { deviceId } = tag;
     const { sink, totals } = dispatch(createReadOutSink(tag));
     const startedSteps = new Set<string>();
 
     const { failure = null } = await dispatch(
       runTagOperation({ deviceId }, async ({ signal, onProgress }) => {
-        await tagClient.configure(
-          deviceId,
-          configuration,
-          skipsReadOut ? null : sink,
-          {
-            signal,
-            onProgress(progress) {
-              startedSteps.add(progress.step);
-              if (progress.step === 'writing')
-                dispatch(configurationWriteStarted(deviceId));
-              onProgress(progress);
+        await dispatch(
+          writeConfiguration(
+            deviceId,
+            configuration,
+            skipsReadOut ? null : sink,
+            {
+              signal,
+              onProgress(progress) {
+                startedSteps.add(progress.step);
+                onProgress(progress);
+              },
             },
-          },
+          ),
         );
         const currentTag = selectTag(getState(), tag.id) ?? tag;
         await dispatch(

@@ -8,8 +8,11 @@ import {
 import type { Advertisement } from '@haulfinch/tag-client';
 
 import { saveEventBatch } from '@app/features/read-out/saveEventBatch';
+import { isDamagedDataError } from '@app/features/tag-operations/isDamagedDataError';
 import { runTagOperation } from '@app/features/tag-operations/runTagOperation';
+import { writeRecordCleared } from '@app/features/tag-operations/slice';
 import type { OperationResult } from '@app/features/tag-operations/types';
+import { writeConfiguration } from '@app/features/tag-operations/writeConfiguration';
 import { selectTag } from '@app/features/tags/selectors';
 import { templateUsed } from '@app/features/templates/slice';
 import {
@@ -38,12 +41,22 @@ export function setUpTag(
     dispatch(
       runTagOperation({ deviceId }, async options => {
         const { sink, batches } = createSetupSink();
-        const info = await tagClient.configure(
-          deviceId,
-          configuration,
-          isUnconfigured ? null : sink,
-          options,
-        );
+        const info = isUnconfigured
+          ? await dispatch(
+              writeConfiguration(deviceId, configuration, null, options),
+            )
+          : await tagClient
+              .configure(deviceId, configuration, sink, options)
+              .catch(error => {
+                // A damaged record of an earlier trip must not make the tag unusable.
+                if (!isDamagedDataError(error)) throw error;
+                return tagClient.configure(
+                  deviceId,
+                  configuration,
+                  null,
+                  options,
+                );
+              });
 
         const body = {
           ...info,
@@ -68,6 +81,7 @@ export function setUpTag(
           const tag = selectTag(getState(), body.id);
           if (tag) await dispatch(saveEventBatch(tag, batch, null));
         }
+        dispatch(writeRecordCleared(deviceId));
         dispatch(templateUsed(profileId));
         return body.id;
       }),

@@ -7,7 +7,10 @@ import {
 import type { ReadOutSink, TagInfo } from '@haulfinch/tag-client';
 
 import { selectSighting } from '@app/features/scanning/selectors';
-import { configurationConfirmed } from '@app/features/tag-operations/slice';
+import {
+  configurationConfirmed,
+  writeRecordCleared,
+} from '@app/features/tag-operations/slice';
 import {
   saveConfigurationChange,
   saveTagMetadata,
@@ -28,6 +31,7 @@ export function createReadOutSink(
       newEventCount: 0,
       violationCount: 0,
       hasConfigurationChanged: false,
+      wasUnconfigured: false,
       hasCounterReset: false,
       hasInvalidClock: false,
       isComplete: false,
@@ -43,8 +47,8 @@ export function createReadOutSink(
       async saveSnapshot(snapshot) {
         info = snapshot.info;
         const { configuration } = snapshot;
-        // A tag that has lost its settings is not the source of truth.
-        if (!configuration || getSighting()?.isUnconfigured) return;
+        totals.wasUnconfigured = configuration === null;
+        if (!configuration) return;
         if (!isSameConfiguration(configuration, getTag())) {
           await dispatch(
             saveConfigurationChange(getTag(), configuration, null),
@@ -80,6 +84,7 @@ export function createReadOutSink(
           }),
         );
         totals.isComplete = true;
+        dispatch(writeRecordCleared(initialTag.deviceId));
       },
     };
     return { sink, totals };

@@ -190,3 +190,23 @@ test.each([
 
   expect(phone.services.haptics.playedOutcomes).toEqual([expectedOutcome]);
 });
+
+test('restores lost settings although the log has a damaged record', async () => {
+  const { fakeTag, readOut } = await startWithTag();
+  fakeTag.update({ configuration: null });
+  fakeTag.logEvent({ sensor: 'tempC', value: null });
+
+  await readOut();
+
+  expect(fakeTag.state.configuration).toMatchObject(buildConfiguration());
+});
+
+test('reports the result of the read-out that it had to wait for', async () => {
+  const { phone, getPhoneTag, readOut } = await startWithTag(
+    { events: buildEvents(3) },
+    { isInstantLink: false },
+  );
+  phone.dispatch(readOutTag(getPhoneTag()));
+
+  expect(await readOut()).toMatchObject({ newEventCount: 3 });
+});

@@ -3,6 +3,7 @@ import type { Sighting } from '@haulfinch/tag-client';
 
 import { isSightingStale } from '@app/features/scanning/isSightingStale';
 import { selectSightings } from '@app/features/scanning/slice';
+import { selectIsWrittenSinceReadOut } from '@app/features/tag-operations/slice';
 import { selectTagsByDeviceId } from '@app/features/tags/selectors';
 import type { RootState } from '@app/redux/types';
 
@@ -29,13 +30,23 @@ export function selectNextAutomaticTag(
   const tags = selectTagsByDeviceId(state);
   const candidates: Candidate[] = [];
   for (const sighting of selectSightings(state)) {
-    if (!sighting.hasViolation && !sighting.isUnconfigured) continue;
-    const tag = tags.get(sighting.deviceId);
-    if (!tag || isSightingStale(sighting, nowMs)) continue;
-    if (selectIsTagOpen(state, tag.deviceId)) continue;
+    const { deviceId, hasViolation, isUnconfigured } = sighting;
+    // A write clears the flag of a violation that was logged moments before it.
+    const mayHideViolation = selectIsWrittenSinceReadOut(state, deviceId);
+    if (!hasViolation && !isUnconfigured && !mayHideViolation) continue;
+    const tag = tags.get(deviceId);
+    if (
+      !tag ||
+      isSightingStale(sighting, nowMs) ||
+      selectIsTagOpen(state, deviceId)
+    )
+      continue;
 
-    const lastResult = selectReadOutResult(state, tag);
-    candidates.push({ tag, sighting, lastResult });
+    candidates.push({
+      tag,
+      sighting,
+      lastResult: selectReadOutResult(state, tag),
+    });
   }
   return candidates
     .filter(candidate => isReadOutDue(candidate, nowMs))
@@ -44,39 +55,43 @@ export function selectNextAutomaticTag(
 
 function isReadOutDue(candidate: Candidate, nowMs: number): boolean {
   const { tag, sighting, lastResult } = candidate;
-  const hasElapsed = (sinceMs: number, intervalMs: number) =>
-    Math.abs(nowMs - sinceMs) >= intervalMs;
-
-  if (lastResult?.failure || sighting.isUnconfigured) {
-    return hasElapsed(lastResult?.endedAtMs ?? 0, RETRY_INTERVAL_MS);
-  }
   if (hasUnreadViolation(candidate)) return true;
-  // A colleague's read-out counts too.
-  const lastReadAtMs = tag.lastReadAt ? Date.parse(tag.lastReadAt) : 0;
-  return (
-    hasElapsed(lastReadAtMs, REPEAT_INTERVAL_MS) &&
-    hasElapsed(lastResult?.endedAtMs ?? 0, REPEAT_INTERVAL_MS)
-  );
+  if (lastResult) {
+    return (
+      Math.abs(nowMs - lastResult.endedAtMs) >=
+      getIntervalMs(candidate, lastResult)
+    );
+  }
+  if (!sighting.hasViolation || !tag.lastReadAt) return true;
+  return Math.abs(nowMs - Date.parse(tag.lastReadAt)) >= REPEAT_INTERVAL_MS;
 }
 
-/** The flag can outlive its event, so one complete read-out is enough. */
+function getIntervalMs(
+  { tag, sighting }: Candidate,
+  result: ReadOutResult,
+): number {
+  // The violation is stored, and a retry would meet the same damaged record.
+  const isLogDamaged =
+    result.failure === 'invalidData' &&
+    result.newEventCount === 0 &&
+    tag.condition === 'violation';
+  const needsRetry =
+    (result.failure && !isLogDamaged) || sighting.isUnconfigured;
+  return needsRetry ? RETRY_INTERVAL_MS : REPEAT_INTERVAL_MS;
+}
+
+/** True until this phone has tried once since the flag was raised. */
 function hasUnreadViolation({ tag, sighting, lastResult }: Candidate): boolean {
-  const isFlagRead =
-    lastResult?.wasViolationAdvertised && lastResult.isComplete;
-  return sighting.hasViolation && tag.condition !== 'violation' && !isFlagRead;
+  if (!sighting.hasViolation) return false;
+  return lastResult
+    ? !lastResult.wasViolationAdvertised
+    : tag.condition !== 'violation';
 }
 
-/** Unread violations first; then the tag whose last attempt is the oldest. */
+/** Unread violations first. Then the oldest attempt, so that no tag starves. */
 function compareCandidates(left: Candidate, right: Candidate): number {
   return (
-    Number(isUrgent(right)) - Number(isUrgent(left)) ||
+    Number(hasUnreadViolation(right)) - Number(hasUnreadViolation(left)) ||
     (left.lastResult?.endedAtMs ?? 0) - (right.lastResult?.endedAtMs ?? 0)
-  );
-}
-
-/** Tags that keep failing lose their priority, or they would starve the rest. */
-function isUrgent(candidate: Candidate): boolean {
-  return (
-    hasUnreadViolation(candidate) && candidate.lastResult?.failure !== 'tagLost'
   );
 }

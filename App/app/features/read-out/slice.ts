@@ -3,6 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Tag, Timestamp } from '@haulfinch/data';
 
 import { sessionEnded } from '@app/features/auth/slice';
+import { configurationWriteStarted } from '@app/features/tag-operations/slice';
 import type { OperationFailure } from '@app/features/tag-operations/types';
 
 export interface ReadOutTotals {
@@ -10,6 +11,8 @@ export interface ReadOutTotals {
   violationCount: number;
   /** The tag held another configuration than the stored one. */
   hasConfigurationChanged: boolean;
+  /** The tag held no valid configuration. */
+  wasUnconfigured: boolean;
   hasCounterReset: boolean;
   hasInvalidClock: boolean;
   isComplete: boolean;
@@ -21,7 +24,6 @@ export interface ReadOutResult extends ReadOutTotals {
   isAutomatic: boolean;
   /** What the tag advertised when the read-out began. */
   wasViolationAdvertised: boolean;
-  wasUnconfigured: boolean;
   /** The tag's `configuredAt` when the read-out ended. */
   configuredAt: Timestamp;
   endedAtMs: number;
@@ -50,6 +52,9 @@ export const readOutSlice = createSlice({
     },
   },
   extraReducers: builder => {
+    builder.addCase(configurationWriteStarted, (state, { payload }) => {
+      delete state.resultsByDeviceId[payload];
+    });
     builder.addCase(sessionEnded, state => {
       state.resultsByDeviceId = {};
     });

@@ -7,13 +7,13 @@ import type { OperationFailure, OperationRequest } from './types';
 interface TagOperationsState {
   /** The running or waiting Bluetooth operation of each tag. */
   progressByDeviceId: Record<string, OperationProgress>;
-  /** Tags whose last configuration write has not been read back and saved. */
-  unconfirmedDeviceIds: string[];
+  /** Configuration writes that no complete read-out has followed yet. */
+  writesByDeviceId: Record<string, 'unconfirmed' | 'confirmed'>;
 }
 
 const initialState: TagOperationsState = {
   progressByDeviceId: {},
-  unconfirmedDeviceIds: [],
+  writesByDeviceId: {},
 };
 
 export const tagOperationsSlice = createSlice({
@@ -37,19 +37,24 @@ export const tagOperationsSlice = createSlice({
       delete state.progressByDeviceId[payload.deviceId];
     },
     configurationWriteStarted(state, { payload }: PayloadAction<string>) {
-      state.unconfirmedDeviceIds.push(payload);
+      state.writesByDeviceId[payload] = 'unconfirmed';
     },
     configurationConfirmed(state, { payload }: PayloadAction<string>) {
-      state.unconfirmedDeviceIds = state.unconfirmedDeviceIds.filter(
-        deviceId => deviceId !== payload,
-      );
+      if (payload in state.writesByDeviceId) {
+        state.writesByDeviceId[payload] = 'confirmed';
+      }
+    },
+    writeRecordCleared(state, { payload }: PayloadAction<string>) {
+      delete state.writesByDeviceId[payload];
     },
   },
   selectors: {
     selectIsAnyOperationRunning: state =>
       Object.keys(state.progressByDeviceId).length > 0,
     selectIsConfigurationUnconfirmed: (state, deviceId: string) =>
-      state.unconfirmedDeviceIds.includes(deviceId),
+      state.writesByDeviceId[deviceId] === 'unconfirmed',
+    selectIsWrittenSinceReadOut: (state, deviceId: string) =>
+      deviceId in state.writesByDeviceId,
     selectOperationProgress: (state, deviceId: string) =>
       state.progressByDeviceId[deviceId],
   },
@@ -60,9 +65,11 @@ export const {
   operationEnded,
   configurationWriteStarted,
   configurationConfirmed,
+  writeRecordCleared,
 } = tagOperationsSlice.actions;
 export const {
   selectIsAnyOperationRunning,
   selectIsConfigurationUnconfirmed,
   selectOperationProgress,
+  selectIsWrittenSinceReadOut,
 } = tagOperationsSlice.selectors;

@@ -157,6 +157,15 @@ test('counts a descending seq as an error', () => {
   });
 });
 
+test('keeps the events that follow a seq that is too high', () => {
+  const damagedEvent = EVENT_57.replace('57', '9000');
+
+  expect(parseChunks(damagedEvent, EVENT_57, EVENT_58)).toMatchObject({
+    seqs: [9000, 57, 58],
+    errorCount: 1,
+  });
+});
+
 test('throws after 1 kB without a complete object', () => {
   expect(() => parseChunks('x'.repeat(1025))).toThrow(
     'no complete object in 1024 bytes',

@@ -3,11 +3,12 @@ import type { EventInput } from '@haulfinch/data';
 import { JsonStreamParser } from './JsonStreamParser';
 import { eventStreamPayloadSchema } from './schemas';
 
-/** Parses the Events stream into events with ascending `tagSeq`. */
+/** Parses the Events stream into events, skipping the damaged ones. */
 export class EventStreamParser {
   hasEnded = false;
   private readonly parser = new JsonStreamParser(eventStreamPayloadSchema);
   private outOfOrderCount = 0;
+  private outOfOrderEvent: EventInput | null = null;
   private previousEvent: EventInput | null = null;
 
   /** How many parts of the stream were skipped as damaged. */
@@ -23,19 +24,27 @@ export class EventStreamParser {
         this.hasEnded = true;
         return;
       }
-      if (this.acceptEvent(payload)) yield payload;
+      yield* this.acceptEvent(payload);
     }
   }
 
-  /** The log is sent oldest first, so `seq` ascends unless it lost digits. */
-  private acceptEvent(event: EventInput): boolean {
-    const previous = this.previousEvent;
-    if (previous && event.tagSeq <= previous.tagSeq) {
-      const isRepetition = JSON.stringify(event) === JSON.stringify(previous);
-      if (!isRepetition) this.outOfOrderCount++;
-      return false;
+  /** The log is sent oldest first, so `seq` ascends unless it is damaged. */
+  private acceptEvent(event: EventInput): EventInput[] {
+    const { previousEvent, outOfOrderEvent } = this;
+    this.outOfOrderEvent = null;
+    if (!previousEvent || event.tagSeq > previousEvent.tagSeq) {
+      this.previousEvent = event;
+      return [event];
     }
-    this.previousEvent = event;
-    return true;
+    // Two in sequence show that the damaged `seq` was the high one before them.
+    if (outOfOrderEvent?.tagSeq === event.tagSeq - 1) {
+      this.previousEvent = event;
+      return [outOfOrderEvent, event];
+    }
+    if (JSON.stringify(event) !== JSON.stringify(previousEvent)) {
+      this.outOfOrderCount++;
+      this.outOfOrderEvent = event;
+    }
+    return [];
   }
 }

@@ -36,7 +36,7 @@ export function ConfigureFailureNotice({
         message={FAILURE_MESSAGES[result.failure]}
         detail={
           isUnconfirmed
-            ? 'The tag may have the new settings. Save again to be sure.'
+            ? "The tag's settings may have changed. Save again to be sure."
             : 'The tag still has its old settings.'
         }
         action={result.isBlockedByReadOut ? skipAction : undefined}

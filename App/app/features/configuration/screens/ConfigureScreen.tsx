@@ -24,6 +24,7 @@ import { selectTemplates } from '@app/features/templates/slice';
 import type { AppScreenProps } from '@app/navigation/types';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 
+import { ConfigurationNotice } from '../components/ConfigurationNotice';
 import { ConfigureFailureNotice } from '../components/ConfigureFailureNotice';
 import { ProfileFields } from '../components/ProfileFields';
 import { type ConfigureResult, configureTag } from '../configureTag';
@@ -102,8 +103,13 @@ function ConfigureForm({ tag }: { tag: Tag }) {
 
   return (
     <FormProvider {...form}>
-      <FormModal hasUnsavedChanges={isDirty} footer={footer}>
-        <ListSection header="On the tag now">
+      <FormModal
+        isSaving={isSubmitting}
+        hasUnsavedChanges={isDirty}
+        footer={footer}
+      >
+        <ConfigurationNotice tag={tag} />
+        <ListSection header="Current settings">
           <ListRow
             title={tag.name}
             subtitle={describeThresholds(tag.thresholds)}

@@ -19,6 +19,7 @@ import { selectSighting } from '@app/features/scanning/selectors';
 import { OperationControls } from '@app/features/tag-operations/components/OperationControls';
 import { useCancelOnClose } from '@app/features/tag-operations/hooks/useCancelOnClose';
 import { FAILURE_MESSAGES } from '@app/features/tag-operations/operationText';
+import { selectIsConfigurationUnconfirmed } from '@app/features/tag-operations/slice';
 import { selectLastUsedTemplate } from '@app/features/templates/slice';
 import type { AppScreenProps } from '@app/navigation/types';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
@@ -40,10 +41,11 @@ const CONFLICT_MESSAGES: Record<SetupConflict, string> = {
 
 export function SetupScreen({ route, navigation }: AppScreenProps<'Setup'>) {
   const { deviceId } = route.params;
-  const advertisement = useAppSelector(state =>
-    selectSighting(state, deviceId),
-  );
+  const sighting = useAppSelector(state => selectSighting(state, deviceId));
   const dispatch = useAppDispatch();
+  const isWriteUnconfirmed = useAppSelector(state =>
+    selectIsConfigurationUnconfirmed(state, deviceId),
+  );
   const template = useAppSelector(selectLastUsedTemplate);
   const form = useForm({
     resolver: zodResolver(setupFormSchema),
@@ -65,10 +67,14 @@ export function SetupScreen({ route, navigation }: AppScreenProps<'Setup'>) {
 
   const submitForm = form.handleSubmit(async values => {
     const { name, profileId, ...configuration } = values;
-    if (!advertisement) {
+    if (!sighting) {
       form.setError('root', { message: FAILURE_MESSAGES.tagLost });
       return;
     }
+    // This phone's own interrupted set-up does not make the tag a reused one.
+    const advertisement = isWriteUnconfirmed
+      ? { ...sighting, isUnconfigured: true }
+      : sighting;
     const conflict = await dispatch(findSetupConflict(advertisement, name));
     if (conflict) {
       form.setError(
@@ -99,7 +105,11 @@ export function SetupScreen({ route, navigation }: AppScreenProps<'Setup'>) {
 
   return (
     <FormProvider {...form}>
-      <FormModal hasUnsavedChanges={isDirty && !tagId} footer={footer}>
+      <FormModal
+        isSaving={isSubmitting}
+        hasUnsavedChanges={isDirty && !tagId}
+        footer={footer}
+      >
         <ListSection header={`Tag ${deviceId}`}>
           <FieldRow>
             <FormTextField
