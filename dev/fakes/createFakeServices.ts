@@ -3,6 +3,7 @@ import type { OperatingSystem } from '@haulfinch/tag-client';
 import type { AppServices } from '@app/services/types';
 
 import { fakeBase64, FakeBleCentral, type FakeTag } from './bluetooth';
+import { FakeBackgroundTasks } from './FakeBackgroundTasks';
 import { FakeHaptics } from './FakeHaptics';
 import { FakeKeepAwake } from './FakeKeepAwake';
 import { FakeKeystore } from './FakeKeystore';
@@ -37,6 +38,7 @@ export interface FakeServices extends AppServices {
   lifecycle: FakeLifecycle;
   network: FakeNetwork;
   notifications: FakeNotifications;
+  backgroundTasks: FakeBackgroundTasks;
   location: FakeLocation;
   permissions: FakePermissions;
   systemSettings: FakeSystemSettings;
@@ -65,16 +67,18 @@ export function createFakeServices({
     isInstant: isInstantLink,
   });
   const permissions = new FakePermissions(device, persistence);
+  const lifecycle = new FakeLifecycle();
 
   return {
     buildSettings: { serverUrl },
     device,
-    lifecycle: new FakeLifecycle(),
+    lifecycle,
     bleCentral,
     createBleCentral: () => bleCentral,
     base64: fakeBase64,
     network: new FakeNetwork(transports),
     notifications: new FakeNotifications(device, persistence),
+    backgroundTasks: new FakeBackgroundTasks(device, lifecycle, persistence),
     location: new FakeLocation(permissions),
     permissions,
     systemSettings: new FakeSystemSettings(),

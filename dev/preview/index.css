@@ -43,19 +43,38 @@ strong {
   gap: 6px;
 }
 
-#notifications button {
-  display: grid;
-  gap: 2px;
-  padding: 12px 16px;
+.banner {
+  display: flex;
+  align-items: start;
   border: 1px solid var(--border);
   border-radius: 18px;
   background: var(--surface);
   box-shadow: 0 6px 24px rgb(0 0 0 / 25%);
+  font-size: 15px;
+}
+
+.banner button {
+  border: 0;
+  background: none;
   color: inherit;
   font: inherit;
-  font-size: 15px;
-  text-align: left;
   cursor: pointer;
+}
+
+.banner .content {
+  display: grid;
+  flex: 1;
+  gap: 2px;
+  padding: 12px 0 12px 16px;
+  text-align: left;
+  overflow-wrap: anywhere;
+}
+
+.banner .dismiss {
+  width: 48px;
+  height: 48px;
+  color: var(--secondary-text);
+  font-size: 22px;
 }
 
 #notifications small {

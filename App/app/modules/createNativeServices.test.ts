@@ -3,6 +3,7 @@ import { BleManager } from 'react-native-ble-plx';
 import { createNativeServices } from './createNativeServices';
 
 jest.mock('react-native-ble-plx', () => ({ BleManager: jest.fn() }));
+jest.mock('./backgroundTasks', () => ({ createBackgroundTasks: jest.fn() }));
 jest.mock('./base64', () => ({}));
 jest.mock('./buildSettings', () => ({ getBuildSettings: jest.fn() }));
 jest.mock('./device', () => ({ getDeviceDetails: jest.fn() }));
@@ -11,7 +12,7 @@ jest.mock('./keepAwake', () => ({ createKeepAwake: jest.fn() }));
 jest.mock('./keystore', () => ({}));
 jest.mock('./location', () => ({ createLocation: jest.fn() }));
 jest.mock('./network', () => ({ createNetwork: jest.fn() }));
-jest.mock('./notifications', () => ({}));
+jest.mock('./notifications', () => ({ createNotifications: jest.fn() }));
 jest.mock('./permissions', () => ({}));
 jest.mock('./storage', () => ({ createStorage: jest.fn() }));
 

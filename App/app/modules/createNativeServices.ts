@@ -1,5 +1,6 @@
 import type { AppServices } from '@app/services/types';
 
+import { createBackgroundTasks } from './backgroundTasks';
 import { base64 } from './base64';
 import { createBleCentral } from './bleCentral';
 import { getBuildSettings } from './buildSettings';
@@ -10,7 +11,7 @@ import { keystore } from './keystore';
 import { lifecycle } from './lifecycle';
 import { createLocation } from './location';
 import { createNetwork } from './network';
-import { notifications } from './notifications';
+import { createNotifications } from './notifications';
 import { permissions } from './permissions';
 import { createStorage } from './storage';
 import { systemSettings } from './systemSettings';
@@ -23,7 +24,8 @@ export function createNativeServices(): AppServices {
     createBleCentral,
     base64,
     network: createNetwork(),
-    notifications,
+    notifications: createNotifications(),
+    backgroundTasks: createBackgroundTasks(),
     location: createLocation(),
     permissions,
     systemSettings,

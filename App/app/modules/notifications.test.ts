@@ -5,12 +5,21 @@ import notifee, {
   AuthorizationStatus,
 } from 'react-native-notify-kit';
 
-import { notifications } from './notifications';
+import { createNotifications } from './notifications';
 
 jest.mock('react-native-notify-kit', () =>
   jest.requireActual('react-native-notify-kit/jest-mock'),
 );
 
+const notifications = createNotifications();
+
+function setAuthorizationStatus(status) {
+  notifee.getNotificationSettings.mockResolvedValue({
+    authorizationStatus: AuthorizationStatus[status],
+  });
+}
+
+beforeEach(() => setAuthorizationStatus('AUTHORIZED'));
 afterEach(() => jest.clearAllMocks());
 
 /** Returns the notification that the adapter passed to the library. */
@@ -33,24 +42,48 @@ test('requests the permission from the system', async () => {
 });
 
 test.each([
-  { status: 'AUTHORIZED', isBlocked: false, expected: true },
-  { status: 'PROVISIONAL', isBlocked: false, expected: true },
-  { status: 'AUTHORIZED', isBlocked: true, expected: false },
-  { status: 'DENIED', isBlocked: false, expected: false },
-  { status: 'NOT_DETERMINED', isBlocked: false, expected: false },
+  { status: 'AUTHORIZED', isBlocked: false, expected: 'enabled' },
+  { status: 'PROVISIONAL', isBlocked: false, expected: 'enabled' },
+  { status: 'AUTHORIZED', isBlocked: true, expected: 'channelBlocked' },
+  { status: 'DENIED', isBlocked: false, expected: 'permissionDenied' },
+  { status: 'NOT_DETERMINED', isBlocked: false, expected: 'permissionDenied' },
 ])(
-  'canDisplay is $expected for status $status and channel blocked $isBlocked',
+  'reports $expected for status $status and channel blocked $isBlocked',
   async ({ status, isBlocked, expected }) => {
-    notifee.getNotificationSettings.mockResolvedValue({
-      authorizationStatus: AuthorizationStatus[status],
-    });
+    setAuthorizationStatus(status);
     notifee.isChannelBlocked.mockResolvedValue(isBlocked);
 
-    expect(await notifications.canDisplay()).toBe(expected);
+    expect(await notifications.getStatus()).toBe(expected);
   },
 );
 
+test('skips the display without the permission', async () => {
+  setAuthorizationStatus('DENIED');
+
+  await notifications.display({ id: 'tag-1', title: 'Pallet 7', body: '' });
+
+  expect(notifee.displayNotification).not.toHaveBeenCalled();
+});
+
+test('cancels a notification by id', async () => {
+  await notifications.cancel('tag-1');
+
+  expect(notifee.cancelDisplayedNotification).toHaveBeenCalledWith('tag-1');
+});
+
+test('cancels all displayed notifications', async () => {
+  await notifications.cancelAll();
+
+  expect(notifee.cancelDisplayedNotifications).toHaveBeenCalledWith();
+});
+
 describe('on Android', () => {
+  test('uses the monochrome icon', async () => {
+    const { android } = await displayNotification('android');
+
+    expect(android.smallIcon).toBe('ic_notification');
+  });
+
   test('creates an alert channel with high importance and a sound', async () => {
     await displayNotification('android');
 
@@ -98,10 +131,19 @@ describe('on Android', () => {
 });
 
 describe('on iOS', () => {
-  test('plays the default sound for an audible notification', async () => {
+  test('makes an audible notification time-sensitive, with a sound', async () => {
     const { ios } = await displayNotification('ios');
 
-    expect(ios).toEqual({ sound: 'default' });
+    expect(ios).toEqual({
+      sound: 'default',
+      interruptionLevel: 'timeSensitive',
+    });
+  });
+
+  test('keeps an audible update time-sensitive', async () => {
+    const { ios } = await displayNotification('ios', { isUpdate: true });
+
+    expect(ios.interruptionLevel).toBe('timeSensitive');
   });
 
   test('lists a silent update without a sound or a banner', async () => {

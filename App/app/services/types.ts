@@ -52,17 +52,44 @@ export interface NotificationContent {
   /** Plain text, like `body`. */
   title: string;
   body: string;
-  /** An update of something already reported shows no banner. */
+  /** An update of something already reported shows no banner, unless audible. */
   isUpdate: boolean;
   isAudible: boolean;
+  /** Passed to the `onPress` listeners. Without it a press only opens the app. */
+  payload?: string;
 }
+
+export type NotificationStatus =
+  'enabled' | 'permissionDenied' | 'channelBlocked';
 
 export interface Notifications {
   requestPermission(): Promise<void>;
-  /** False when the permission is missing or the alert channel is blocked. */
-  canDisplay(): Promise<boolean>;
+  getStatus(): Promise<NotificationStatus>;
   /** Resolves even when the system does not show the notification. */
   display(content: NotificationContent): Promise<void>;
+  cancel(id: string): Promise<void>;
+  /** Leaves the foreground service's notification. */
+  cancelAll(): Promise<void>;
+  /**
+   * Reports each press once. The press that launched the app is reported
+   * asynchronously after the first subscription.
+   */
+  onPress(listener: (payload: string) => void): Unsubscribe;
+}
+
+export interface BackgroundTasks {
+  /**
+   * Call once, synchronously at start-up. The system runs `task` at most every
+   * 15 min, for about 30 s, possibly with no screen mounted.
+   */
+  setPeriodicTask(task: () => Promise<void>): void;
+  /**
+   * Keeps the process running on Android; has no effect on iOS. Enabling again
+   * restarts a service that is not running. Rejects if Android refuses.
+   */
+  setForegroundServiceEnabled(isEnabled: boolean): Promise<void>;
+  /** Always false on iOS. */
+  isBatteryOptimized(): Promise<boolean>;
 }
 
 export interface PositionRequest {
@@ -84,7 +111,13 @@ export interface Permissions {
   request(permissions: Permission[]): Promise<PermissionStatus[]>;
 }
 
-export type SettingsPage = 'app' | 'bluetooth' | 'location';
+export type SettingsPage =
+  | 'app'
+  | 'bluetooth'
+  | 'location'
+  | 'notifications'
+  | 'alertChannel'
+  | 'batteryOptimization';
 
 export interface SystemSettings {
   openPage(page: SettingsPage): Promise<void>;
@@ -123,6 +156,7 @@ export interface AppServices {
   base64: Base64Codec;
   network: Network;
   notifications: Notifications;
+  backgroundTasks: BackgroundTasks;
   location: Location;
   permissions: Permissions;
   systemSettings: SystemSettings;

@@ -4,6 +4,8 @@ import { usePolledValue } from './usePolledValue';
 
 export function InboxSection({ controlApi }: { controlApi: ControlApi }) {
   const { value: entries, hasFailed } = usePolledValue(controlApi.getInbox);
+  const codeEntries = entries?.filter(entry => entry.signInCode) ?? [];
+  const alertEntries = entries?.filter(entry => !entry.signInCode) ?? [];
 
   return (
     <section>
@@ -15,23 +17,28 @@ export function InboxSection({ controlApi }: { controlApi: ControlApi }) {
         {hasFailed && (
           <li role="alert">The development server is not running.</li>
         )}
-        {entries?.length === 0 && <li>Sign-in codes arrive here.</li>}
-        {entries?.map(entry => (
-          <li key={entry.index}>
-            {entry.signInCode ? (
-              <>
-                {entry.recipient} <strong>{entry.signInCode}</strong>
-              </>
-            ) : (
-              <details>
-                <summary>{entry.subject}</summary>
-                <p>To {entry.recipient}</p>
-                <p>{entry.text}</p>
-              </details>
-            )}
+        {entries && codeEntries.length === 0 && (
+          <li>Sign-in codes arrive here.</li>
+        )}
+        {codeEntries.map(({ index, recipient, signInCode }) => (
+          <li key={index}>
+            {recipient} <strong>{signInCode}</strong>
           </li>
         ))}
       </ul>
+      {alertEntries.length > 0 && (
+        <ul className="alert-mail" aria-label="Alert e-mails">
+          {alertEntries.map(({ index, recipient, subject, text }) => (
+            <li key={index}>
+              <details>
+                <summary>{subject}</summary>
+                <p>To {recipient}</p>
+                <p>{text.trim()}</p>
+              </details>
+            </li>
+          ))}
+        </ul>
+      )}
     </section>
   );
 }

@@ -91,8 +91,8 @@
     gap: 4px;
   }
 
-  .inbox {
-    height: 104px;
+  .inbox,
+  .alert-mail {
     padding: 0 10px;
     overflow-y: auto;
     border: 1px solid var(--border);
@@ -100,17 +100,40 @@
     background: var(--surface);
   }
 
+  .inbox {
+    height: 70px;
+  }
+
   .inbox li {
     display: flex;
     align-items: center;
     justify-content: space-between;
     padding: 6px 0;
-    white-space: pre-line;
   }
 
   .inbox strong {
     font-size: 16px;
     font-variant-numeric: tabular-nums;
+  }
+
+  .alert-mail {
+    max-height: 240px;
+    list-style: none;
+    overflow-wrap: anywhere;
+  }
+
+  .alert-mail li + li {
+    border-top: 1px solid var(--border);
+  }
+
+  .alert-mail summary {
+    padding: 6px 0;
+    cursor: pointer;
+  }
+
+  .alert-mail p {
+    padding-bottom: 8px;
+    white-space: pre-line;
   }
 
   @media (pointer: coarse) {
