@@ -33,6 +33,22 @@ export const PERMISSION_SETTINGS: PhoneSetting[] = [
       simulateReturnFromSettings(services);
     },
   },
+  {
+    label: 'Allow alert channel',
+    isOnByDefault: true,
+    applyValue(services, isOn) {
+      services.notifications.setChannelBlocked(!isOn);
+      simulateReturnFromSettings(services);
+    },
+  },
+  {
+    label: 'Battery optimisation',
+    isOnByDefault: true,
+    applyValue(services, isOn) {
+      services.backgroundTasks.setBatteryOptimized(isOn);
+      simulateReturnFromSettings(services);
+    },
+  },
 ];
 
 export function readSetting({ label, isOnByDefault }: PhoneSetting): boolean {
