@@ -11,7 +11,7 @@ const FEATURE_LAYERS = [
 
 /** The code that composes the features. */
 const TOP_LAYER =
-  '^App/(index\\.js|app/(App\\.tsx|createAppRuntime\\.ts|navigation/|screens/|redux/store\\.ts))';
+  '^App/(index\\.js|app/(App\\.tsx|(createAppRuntime|runBackgroundTask)\\.ts|navigation/|screens/|redux/store\\.ts))';
 
 const DEVICE_LIBRARIES = [
   '@dr.pogodin/react-native-fs',

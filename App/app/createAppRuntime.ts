@@ -5,6 +5,7 @@ import { createTagClient } from '@haulfinch/tag-client';
 
 import { baseApi } from '@app/api/baseApi';
 import { createApiClient } from '@app/api/createApiClient';
+import { handleNotificationPress } from '@app/features/alerts/handleNotificationPress';
 import type { PushService } from '@app/features/alerts/PushService';
 import { WebSocketPushService } from '@app/features/alerts/WebSocketPushService';
 import { restoreSession } from '@app/features/auth/session';
@@ -14,6 +15,7 @@ import { restoreQueue } from '@app/features/uploads/restoreQueue';
 import { createLogger, type Logger } from '@app/logger/createLogger';
 import { connectionChanged, foregroundChanged } from '@app/redux/deviceSlice';
 import { type AppStore, createAppStore } from '@app/redux/store';
+import { runBackgroundTask } from '@app/runBackgroundTask';
 import type { AppServices } from '@app/services/types';
 
 export interface AppRuntime {
@@ -47,11 +49,21 @@ export function createAppRuntime(
     }),
     runningOperations: new Map(),
     pushService:
-      pushService ?? new WebSocketPushService({ network, logger, getSession }),
+      pushService ??
+      new WebSocketPushService({
+        network,
+        logger,
+        getSession,
+        onSessionRefused,
+      }),
   });
 
   function getSession(): ReturnType<typeof selectSession> {
     return selectSession(store.getState());
+  }
+
+  function onSessionRefused(): void {
+    store.dispatch(baseApi.util.invalidateTags(['CurrentUser']));
   }
 
   const stopDeviceEvents = forwardDeviceEvents(store, services);
@@ -60,13 +72,24 @@ export function createAppRuntime(
   const stopFlushing = services.lifecycle.onForegroundChange(
     () => void persistor.flush(),
   );
+  const stopPressEvents = services.notifications.onPress(payload =>
+    store.dispatch(handleNotificationPress(payload)),
+  );
+  const ready = loadStoredState(store, persistor);
+  services.backgroundTasks.setPeriodicTask(async () => {
+    await ready;
+    await runBackgroundTask(store);
+    await persistor.flush();
+  });
+
   return {
     store,
     services,
     logger,
-    ready: loadStoredState(store, persistor),
+    ready,
     flushState: persistor.flush,
     stop() {
+      stopPressEvents();
       stopFlushing();
       stopDeviceEvents();
       stopListeners();

@@ -48,6 +48,8 @@ export class FakeApiServer {
       orgId: organisation.id,
       email: `${role}@haulfinch.example`,
       role,
+      hasNotificationsEnabled: true,
+      timeZone: 'UTC',
       createdAt: getCurrentTimestamp(),
     };
     const token = createUuid();

@@ -28,6 +28,11 @@ export interface FakeRequest {
 
 /** The routes that need a session. */
 export const FAKE_ROUTES: Record<string, (request: FakeRequest) => unknown> = {
+  'GET /me': ({ user, organisation: { id } }) => ({
+    ...user,
+    organisation: { id, name: 'Test organisation' },
+  }),
+
   'GET /tags': ({ organisation: { tags }, query }) => {
     const { ids = [...tags.keys()] } = tagPageQuerySchema.parse(query);
     return getPage(ids.flatMap(id => tags.get(id) ?? []).reverse(), query);

@@ -15,7 +15,7 @@ const dispatchRequest: BaseQueryFn<
 /** Each feature injects its endpoints. */
 export const baseApi = createApi({
   baseQuery: dispatchRequest,
-  tagTypes: ['Incidents', 'TagHistory', 'Tags'],
+  tagTypes: ['CurrentUser', 'Incidents', 'TagHistory', 'Tags'],
   refetchOnFocus: true,
   refetchOnReconnect: true,
   refetchOnMountOrArgChange: true,
@@ -28,3 +28,12 @@ export const CURSOR_PAGINATION = {
   getNextPageParam: (lastPage: { nextCursor: string | null }) =>
     lastPage.nextCursor,
 };
+
+/** The `providesTags` of a query that each upload for its tag outdates. */
+export function provideTagHistory(
+  _result: unknown,
+  _error: unknown,
+  { tagId }: { tagId: string },
+) {
+  return [{ type: 'TagHistory' as const, id: tagId }];
+}

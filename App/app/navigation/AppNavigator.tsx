@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { IconButton } from '@app/components/IconButton';
+import { AcknowledgeScreen } from '@app/features/alerts/screens/AcknowledgeScreen';
 import { SignInScreen } from '@app/features/auth/screens/SignInScreen';
 import {
   selectIsSessionRestored,
@@ -15,6 +16,7 @@ import { selectIsGatePassed } from '@app/features/permissions/slice';
 import { BulkReadOutScreen } from '@app/features/read-out/screens/BulkReadOutScreen';
 import { useAppNavigation } from '@app/hooks/useAppNavigation';
 import { useAppSelector } from '@app/redux/hooks';
+import { EventDetailScreen } from '@app/screens/EventDetailScreen';
 import { TagDetailScreen } from '@app/screens/TagDetailScreen';
 import { FONTS } from '@app/theme';
 
@@ -73,6 +75,11 @@ function renderSignedInScreens() {
         component={BulkReadOutScreen}
         options={{ title: 'Read out all' }}
       />
+      <Stack.Screen
+        name="EventDetail"
+        component={EventDetailScreen}
+        options={{ title: 'Reading' }}
+      />
       <Stack.Group
         screenOptions={{
           presentation: 'modal',
@@ -91,6 +98,7 @@ function renderSignedInScreens() {
         />
         <Stack.Screen name="Configure" component={ConfigureScreen} />
         <Stack.Screen name="Calibrate" component={CalibrateScreen} />
+        <Stack.Screen name="Acknowledge" component={AcknowledgeScreen} />
       </Stack.Group>
     </>
   );

@@ -5,8 +5,11 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '@app/components/Icon';
+import { useOpenPressedNotification } from '@app/features/alerts/hooks/useOpenPressedNotification';
+import { selectOpenIncidentCount } from '@app/features/alerts/incidentsSlice';
 import { AlertsScreen } from '@app/features/alerts/screens/AlertsScreen';
 import { NearbyScreen } from '@app/features/nearby/screens/NearbyScreen';
+import { useAppSelector } from '@app/redux/hooks';
 import { SettingsScreen } from '@app/screens/SettingsScreen';
 import { ROW_HEIGHT, useAppTheme } from '@app/theme';
 
@@ -22,6 +25,9 @@ const SettingsTab = createTabScreen('Settings', SettingsScreen);
 export function MainTabs() {
   const { tones } = useAppTheme();
   const insets = useSafeAreaInsets();
+  const openIncidentCount = useAppSelector(selectOpenIncidentCount);
+  useOpenPressedNotification();
+
   return (
     <Tabs.Navigator
       screenOptions={{
@@ -39,7 +45,7 @@ export function MainTabs() {
       <Tabs.Screen
         name="AlertsTab"
         component={AlertsTab}
-        options={getTabOptions('Alerts', 'bell-outline')}
+        options={getTabOptions('Alerts', 'bell-outline', openIncidentCount)}
       />
       <Tabs.Screen
         name="SettingsTab"
@@ -53,10 +59,15 @@ export function MainTabs() {
 function getTabOptions(
   title: string,
   icon: IconName,
+  badgeCount = 0,
 ): BottomTabNavigationOptions {
   return {
     title,
-    tabBarAccessibilityLabel: `${title} tab`,
+    tabBarAccessibilityLabel:
+      badgeCount > 0
+        ? `${title} tab, ${badgeCount} unacknowledged`
+        : `${title} tab`,
+    tabBarBadge: badgeCount || undefined,
     tabBarIcon: ({ color }) => <Icon name={icon} color={color} size={24} />,
   };
 }

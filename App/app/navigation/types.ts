@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { EventTarget } from '@app/features/events/eventTarget';
+
 export type MainTabParamList = {
   NearbyTab: undefined;
   AlertsTab: undefined;
@@ -15,6 +17,8 @@ export type AppStackParamList = {
   Setup: { deviceId: string };
   Configure: { tagId: string };
   Calibrate: { tagId: string };
+  EventDetail: EventTarget;
+  Acknowledge: { tagId: string; tagName: string };
   BulkReadOut: undefined;
   NearbyFilter: undefined;
 };

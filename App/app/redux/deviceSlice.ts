@@ -1,4 +1,5 @@
 import {
+  createAction,
   createSlice,
   isAnyOf,
   type PayloadAction,
@@ -25,8 +26,13 @@ export const deviceSlice = createSlice({
 export const { foregroundChanged, connectionChanged } = deviceSlice.actions;
 export const { selectIsForeground, selectIsConnected } = deviceSlice.selectors;
 
+export const backgroundTaskStarted = createAction(
+  'device/backgroundTaskStarted',
+);
+
 /** Whether `action` reports that the network or the app has returned. */
 export function isResumeAction(action: UnknownAction): boolean {
+  if (backgroundTaskStarted.match(action)) return true;
   return (
     isAnyOf(foregroundChanged, connectionChanged)(action) && action.payload
   );

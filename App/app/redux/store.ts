@@ -6,6 +6,7 @@ import {
 import { type PersistConfig, persistReducer } from 'redux-persist';
 
 import { baseApi } from '@app/api/baseApi';
+import { incidentsSlice } from '@app/features/alerts/incidentsSlice';
 import { addAlertListeners } from '@app/features/alerts/listeners';
 import { alertsSlice } from '@app/features/alerts/slice';
 import { addAuthListeners } from '@app/features/auth/listeners';
@@ -57,6 +58,11 @@ export function createSliceReducers(storage: KeyValueStorage) {
     auth: authSlice.reducer,
     bulkReadOut: bulkReadOutSlice.reducer,
     device: deviceSlice.reducer,
+    incidents: persistSlice(incidentsSlice, [
+      'accountId',
+      'cachedPage',
+      'localIncidents',
+    ]),
     nearby: nearbySlice.reducer,
     permissions: persistSlice(permissionsSlice, ['hasRequestedBefore']),
     readOut: readOutSlice.reducer,

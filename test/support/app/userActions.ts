@@ -26,3 +26,9 @@ export function denyPermission(
   permissions.setUserChoice(group, 'deny');
   permissions.setGranted(group, false);
 }
+
+export async function openTab(title: string) {
+  fireEvent.press(
+    await screen.findByLabelText(`${title} tab`, { exact: false }),
+  );
+}

@@ -68,3 +68,9 @@ export function PagedList<Item>({ query, header, ...listProps }: Props<Item>) {
     />
   );
 }
+
+export function getLoadedItems<Item>(query: {
+  currentData?: { pages: { items: Item[] }[] };
+}): Item[] {
+  return query.currentData?.pages.flatMap(page => page.items) ?? [];
+}

@@ -1,8 +1,9 @@
-import type { AlertDelivery } from '@haulfinch/data';
+import type { PushServerMessage } from '@haulfinch/data';
 
-export interface PushMessage {
-  deliveries: AlertDelivery[];
-}
+export type PushMessage = Extract<
+  PushServerMessage,
+  { type: 'deliveries' | 'acknowledged' }
+>;
 
 /** Resolves to true once the user can see the message. Only then is it confirmed. */
 export type PushMessageHandler = (message: PushMessage) => Promise<boolean>;
@@ -12,7 +13,7 @@ export interface PushService {
   register(token: string): void;
   /** Sets the one handler. Messages are handled one at a time. */
   onMessage(handler: PushMessageHandler): void;
-  /** Sets the one listener. Connected means that alerts arrive at once. */
+  /** Sets the one listener. Connected also means that no delivery is pending. */
   onConnectionChange(listener: (isConnected: boolean) => void): void;
   unregister(): void;
 }

@@ -30,6 +30,8 @@ interface Dependencies {
   network: Network;
   logger: Logger;
   getSession(): Session | null;
+  /** The session has ended, or its user no longer receives alerts. */
+  onSessionRefused(): void;
 }
 
 export class WebSocketPushService implements PushService {
@@ -76,14 +78,18 @@ export class WebSocketPushService implements PushService {
         }),
       onMessage: text => {
         this.restartIdleTimer(pushToken);
-        this.receiveMessage(socket, text).catch(error =>
-          logger.error(`Handling a push message failed: ${String(error)}`),
-        );
+        this.handlerMutex
+          .runExclusive(() => this.receiveMessage(socket, text))
+          .catch(error =>
+            logger.error(`Handling a push message failed: ${String(error)}`),
+          );
       },
       onClose: code => {
         logger.info(`Push socket closed with code ${code}`);
-        if (FINAL_CLOSE_CODES.includes(code)) this.disconnect();
-        else this.scheduleReconnect(pushToken);
+        if (!FINAL_CLOSE_CODES.includes(code))
+          return this.scheduleReconnect(pushToken);
+        this.disconnect();
+        this.dependencies.onSessionRefused();
       },
     });
     this.socket = socket;
@@ -91,16 +97,19 @@ export class WebSocketPushService implements PushService {
   }
 
   private async receiveMessage(socket: Socket, text: string): Promise<void> {
-    const message = pushServerMessageSchema.parse(JSON.parse(text));
-    this.failureCount = 0;
-    if (message.type === 'registered') this.connectionListener?.(true);
-    if (message.type !== 'deliveries') return;
-
-    const isDisplayed = await this.handlerMutex.runExclusive(
-      () => this.handler?.(message) ?? false,
-    );
     // After a reconnect, the server sends unconfirmed deliveries again.
-    if (!isDisplayed || socket !== this.socket) return;
+    if (socket !== this.socket) return;
+    const message = pushServerMessageSchema.parse(JSON.parse(text));
+    if (message.type === 'registered' || message.type === 'heartbeat') return;
+    if (message.type === 'synchronized') {
+      this.failureCount = 0;
+      this.connectionListener?.(true);
+      return;
+    }
+
+    const isDisplayed = await this.handler?.(message);
+    if (message.type !== 'deliveries' || !isDisplayed || socket !== this.socket)
+      return;
     const deliveryIds = message.deliveries.map(delivery => delivery.id);
     sendMessage(socket, { type: 'receipt', deliveryIds });
   }

@@ -16,7 +16,7 @@ function buildDelivery(value, overrides = {}) {
     tagId: 'tag-1',
     deviceId: 'A4C138000001',
     tagName: 'Vaccines',
-    isAudible: true,
+    kind: 'opened',
     event: buildMeasurement({ value }),
     incidentViolationCount: 1,
     ...overrides,
@@ -28,7 +28,8 @@ async function startManagerPhone() {
   const { services } = await startPhone({ ...phoneOptions, session: manager });
   return {
     notifications: services.notifications,
-    emitDeliveries: (...deliveries) => pushService.emitMessage({ deliveries }),
+    emitDeliveries: (...deliveries) =>
+      pushService.emitMessage({ type: 'deliveries', deliveries }),
   };
 }
 

@@ -1,66 +1,91 @@
 import {
   type AlertDelivery,
-  describeMeasurement,
-  MINUTE_MS,
   pickConditionEvent,
+  type PushDelivery,
 } from '@haulfinch/data';
 
-import type { AppThunk } from '@app/redux/types';
-import { formatCount } from '@app/utils/formatCount';
-import { describeEventTime } from '@app/utils/timeText';
+import { selectNotificationStatus } from '@app/features/permissions/slice';
+import { checkPermissions } from '@app/features/permissions/thunks';
+import type { AppThunk, RootState } from '@app/redux/types';
 
-import { deliveriesDisplayed, soundPlayed } from './slice';
+import { displayViolation } from './displayNotification';
+import { selectLocalIncident } from './incidentsSlice';
+import { deliveriesDisplayed, testReceived } from './slice';
 
-const MIN_SOUND_INTERVAL_MS = MINUTE_MS;
+const STATUS_TEXTS: Record<AlertDelivery['kind'], string> = {
+  opened: 'Outside the limits',
+  updated: 'Outside the limits',
+  reopened: 'Worse than acknowledged. Outside the limits',
+  reminder: 'Not acknowledged yet. Outside the limits',
+};
+
+const TEST_NOTIFICATION = {
+  id: 'test',
+  title: 'Test notification',
+  body: 'Alerts reach this phone.',
+  isUpdate: false,
+  isAudible: true,
+};
 
 /** Shows one notification per tag. Resolves to false if the system hides them. */
 export function displayDeliveries(
-  deliveries: AlertDelivery[],
+  deliveries: PushDelivery[],
 ): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { services }) => {
-    if (!(await services.notifications.canDisplay())) return false;
+    await dispatch(checkPermissions());
+    if (selectNotificationStatus(getState()) !== 'enabled') return false;
 
     const displayedIds = new Set(getState().alerts.displayedDeliveryIds);
     const newDeliveries = deliveries.filter(({ id }) => !displayedIds.has(id));
-    for (const delivery of mergeDeliveriesByTag(newDeliveries)) {
-      await dispatch(displayDelivery(delivery));
+    const alertDeliveries = newDeliveries.filter(
+      delivery => delivery.kind !== 'test',
+    );
+    for (const delivery of pickDeliveryPerTag(getState(), alertDeliveries)) {
+      await dispatch(
+        displayViolation({
+          ...delivery,
+          statusText: STATUS_TEXTS[delivery.kind],
+          startedAt: delivery.incidentStartedAt,
+          isUpdate: isKnownToUser(getState(), delivery),
+        }),
+      );
+    }
+    if (newDeliveries.some(({ kind }) => kind === 'test')) {
+      await services.notifications.display(TEST_NOTIFICATION);
+      dispatch(testReceived(Date.now()));
     }
     dispatch(deliveriesDisplayed(newDeliveries.map(({ id }) => id)));
     return true;
   };
 }
 
-/** Keeps each tag's worst delivery, made audible if any of the tag's is. */
-function mergeDeliveriesByTag(deliveries: AlertDelivery[]): AlertDelivery[] {
+/** Prefers what the user does not know yet, and then the worse event. */
+function pickDeliveryPerTag(state: RootState, deliveries: AlertDelivery[]) {
+  function hasPrecedence(delivery: AlertDelivery, other: AlertDelivery) {
+    const isKnown = isKnownToUser(state, delivery);
+    if (isKnown !== isKnownToUser(state, other)) return !isKnown;
+    return pickConditionEvent(other.event, delivery.event) === delivery.event;
+  }
+
   const deliveriesByTagId = new Map<string, AlertDelivery>();
   for (const delivery of deliveries) {
-    const previous = deliveriesByTagId.get(delivery.tagId);
-    const isAudible = delivery.isAudible || previous?.isAudible === true;
-    const isPreviousWorse =
-      previous &&
-      pickConditionEvent(delivery.event, previous.event) === previous.event;
-    deliveriesByTagId.set(delivery.tagId, {
-      ...(isPreviousWorse ? previous : delivery),
-      isAudible,
-    });
+    const other = deliveriesByTagId.get(delivery.tagId);
+    if (!other || hasPrecedence(delivery, other))
+      deliveriesByTagId.set(delivery.tagId, delivery);
   }
-  return [...deliveriesByTagId.values()];
+  return deliveriesByTagId.values();
 }
 
-function displayDelivery(delivery: AlertDelivery): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { services }) => {
-    const nowMs = Date.now();
-    const sinceLastSoundMs = Math.abs(nowMs - getState().alerts.lastSoundAtMs);
-    const isAudible =
-      delivery.isAudible && sinceLastSoundMs >= MIN_SOUND_INTERVAL_MS;
-
-    await services.notifications.display({
-      id: delivery.deviceId,
-      title: `${delivery.tagName} — ${describeMeasurement(delivery.event)}`,
-      body: `${describeEventTime(delivery.event)} · ${formatCount(delivery.incidentViolationCount, 'reading')} outside the limits`,
-      isUpdate: !delivery.isAudible,
-      isAudible,
-    });
-    if (isAudible) dispatch(soundPlayed({ playedAtMs: nowMs }));
-  };
+/** True for an update, and for a violation that this phone itself reported. */
+function isKnownToUser(
+  state: RootState,
+  { kind, deviceId, event }: AlertDelivery,
+): boolean {
+  if (kind !== 'opened') return kind === 'updated';
+  const incident = selectLocalIncident(state, deviceId, event.sensor);
+  if (!incident) return false;
+  return (
+    incident.startedAt <= event.occurredAt &&
+    event.occurredAt <= incident.endedAt
+  );
 }

@@ -1,54 +1,60 @@
-import { v4 as createUuid } from 'uuid';
+import { MINUTE_MS } from '@haulfinch/data';
 
-import { baseApi } from '@app/api/baseApi';
-import { selectIsManager, selectSession } from '@app/features/auth/slice';
-import { selectCanDisplayNotifications } from '@app/features/permissions/slice';
-import { addStateEffect, type AppListenerApi } from '@app/redux/addStateEffect';
-import { isResumeAction } from '@app/redux/deviceSlice';
-import type { AppStartListening, AppThunk, RootState } from '@app/redux/types';
+import { selectAccountId, sessionEnded } from '@app/features/auth/slice';
+import { violationsSaved } from '@app/features/read-out/saveEventBatch';
+import { uploadSent } from '@app/features/uploads/slice';
+import { addStateEffect } from '@app/redux/addStateEffect';
+import { selectIsForeground } from '@app/redux/deviceSlice';
+import type { AppStartListening } from '@app/redux/types';
 
-import { displayDeliveries } from './displayDeliveries';
-import { pushConnectionChanged, pushTokenCreated } from './slice';
+import { alertsApi } from './endpoints';
+import { notifyOfOwnReadOut } from './notifyOfOwnReadOut';
+import { addPushListeners } from './pushListeners';
 import { addUnreadableTagListener } from './unreadableTagListener';
 
+/** A driver's phone has no push socket to announce a change. */
+const INCIDENT_REFRESH_INTERVAL_MS = MINUTE_MS;
+
 export function addAlertListeners(startListening: AppStartListening): void {
+  addPushListeners(startListening);
   addUnreadableTagListener(startListening);
+
+  startListening({
+    actionCreator: violationsSaved,
+    effect: ({ payload }, { dispatch }) =>
+      dispatch(notifyOfOwnReadOut(payload.tag, payload.violations)),
+  });
+
+  startListening({
+    actionCreator: uploadSent,
+    effect: ({ payload: { upload } }, { dispatch }) => {
+      if (
+        upload.kind === 'events' &&
+        upload.summary.conditionEvent?.isViolation
+      ) {
+        dispatch(alertsApi.util.invalidateTags(['Incidents']));
+      }
+    },
+  });
+
+  startListening({
+    actionCreator: sessionEnded,
+    effect: (_action, { extra }) => extra.services.notifications.cancelAll(),
+  });
+
   addStateEffect(
     startListening,
-    state => selectShouldReceiveAlerts(state) && selectSession(state)?.token,
-    startReceivingAlerts,
+    state => selectIsForeground(state) && selectAccountId(state),
+    ({ dispatch }) =>
+      dispatch(
+        alertsApi.endpoints.getIncidents.initiate(
+          {},
+          {
+            subscriptionOptions: {
+              pollingInterval: INCIDENT_REFRESH_INTERVAL_MS,
+            },
+          },
+        ),
+      ).unsubscribe,
   );
-
-  // A socket that was idle in the background, or on another network, can be
-  // half open. A new one also gets every unconfirmed delivery again.
-  startListening({
-    predicate: (action, state) =>
-      isResumeAction(action) && selectShouldReceiveAlerts(state),
-    effect: (_action, { dispatch }) => dispatch(registerPushDevice()),
-  });
-}
-
-function selectShouldReceiveAlerts(state: RootState): boolean {
-  return selectIsManager(state) && selectCanDisplayNotifications(state);
-}
-
-function startReceivingAlerts({ dispatch, extra }: AppListenerApi): () => void {
-  extra.pushService.onMessage(({ deliveries }) => {
-    dispatch(baseApi.util.invalidateTags(['Incidents', 'TagHistory', 'Tags']));
-    return dispatch(displayDeliveries(deliveries));
-  });
-  extra.pushService.onConnectionChange(isConnected =>
-    dispatch(pushConnectionChanged(isConnected)),
-  );
-  dispatch(registerPushDevice());
-  return () => extra.pushService.unregister();
-}
-
-function registerPushDevice(): AppThunk {
-  return (dispatch, getState, { pushService }) => {
-    const pushToken =
-      getState().alerts.pushToken ??
-      dispatch(pushTokenCreated(createUuid())).payload;
-    pushService.register(pushToken);
-  };
 }

@@ -1,5 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { EventTarget } from '@app/features/events/eventTarget';
+
 const MAX_DISPLAYED_DELIVERY_COUNT = 2000;
 
 interface AlertsState {
@@ -8,6 +10,9 @@ interface AlertsState {
   /** The most recent ones. The server resends a delivery whose receipt is lost. */
   displayedDeliveryIds: string[];
   lastSoundAtMs: number;
+  lastTestReceivedAtMs: number;
+  /** The event of a tapped notification, until the navigator has opened it. */
+  pressedTarget: EventTarget | null;
 }
 
 const initialState: AlertsState = {
@@ -15,6 +20,8 @@ const initialState: AlertsState = {
   isPushConnected: false,
   displayedDeliveryIds: [],
   lastSoundAtMs: 0,
+  lastTestReceivedAtMs: 0,
+  pressedTarget: null,
 };
 
 export const alertsSlice = createSlice({
@@ -33,11 +40,25 @@ export const alertsSlice = createSlice({
         ...payload,
       ].slice(-MAX_DISPLAYED_DELIVERY_COUNT);
     },
-    soundPlayed(state, { payload }: PayloadAction<{ playedAtMs: number }>) {
-      state.lastSoundAtMs = payload.playedAtMs;
+    soundPlayed(state, { payload: nowMs }: PayloadAction<number>) {
+      state.lastSoundAtMs = nowMs;
+    },
+    testReceived(state, { payload: nowMs }: PayloadAction<number>) {
+      state.lastTestReceivedAtMs = nowMs;
+    },
+    pressedTargetChanged(
+      state,
+      { payload }: PayloadAction<EventTarget | null>,
+    ) {
+      state.pressedTarget = payload;
     },
   },
-  selectors: { selectIsPushConnected: state => state.isPushConnected },
+  selectors: {
+    selectPushToken: state => state.pushToken,
+    selectIsPushConnected: state => state.isPushConnected,
+    selectLastTestReceivedAtMs: state => state.lastTestReceivedAtMs,
+    selectPressedTarget: state => state.pressedTarget,
+  },
 });
 
 export const {
@@ -45,5 +66,12 @@ export const {
   pushConnectionChanged,
   deliveriesDisplayed,
   soundPlayed,
+  testReceived,
+  pressedTargetChanged,
 } = alertsSlice.actions;
-export const { selectIsPushConnected } = alertsSlice.selectors;
+export const {
+  selectPushToken,
+  selectIsPushConnected,
+  selectLastTestReceivedAtMs,
+  selectPressedTarget,
+} = alertsSlice.selectors;

@@ -2,6 +2,8 @@ import { readOutEnded } from '@app/features/read-out/slice';
 import { selectTagsByDeviceId } from '@app/features/tags/selectors';
 import type { AppStartListening } from '@app/redux/types';
 
+import { displayNotification } from './displayNotification';
+
 /** Tells the user once to move closer when an automatic read-out fails. */
 export function addUnreadableTagListener(
   startListening: AppStartListening,
@@ -10,7 +12,7 @@ export function addUnreadableTagListener(
 
   startListening({
     actionCreator: readOutEnded,
-    effect: async ({ payload: result }, { getState, extra }) => {
+    effect: async ({ payload: result }, { dispatch, getState }) => {
       const { deviceId, failure } = result;
       if (!failure) reportedDeviceIds.delete(deviceId);
       const isLinkFailure = failure === 'tagLost' || failure === 'invalidData';
@@ -26,13 +28,14 @@ export function addUnreadableTagListener(
 
       reportedDeviceIds.add(deviceId);
 
-      await extra.services.notifications.display({
-        id: `unreadable:${deviceId}`,
-        title: `${tag.name} reports a violation`,
-        body: 'Move closer, so that Haulfinch can read the tag.',
-        isUpdate: false,
-        isAudible: true,
-      });
+      await dispatch(
+        displayNotification({
+          id: `unreadable:${deviceId}`,
+          title: `${tag.name} reports a violation`,
+          body: 'Move closer, so that Haulfinch can read the tag.',
+          isUpdate: false,
+        }),
+      );
     },
   });
 }

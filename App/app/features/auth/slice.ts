@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
-import { verifyCodeResponseSchema } from '@haulfinch/data';
+import { type User, verifyCodeResponseSchema } from '@haulfinch/data';
 
 export const sessionSchema = verifyCodeResponseSchema.extend({
   serverUrl: z.string(),
@@ -31,6 +31,9 @@ export const authSlice = createSlice({
     }),
     /** Unlike `sessionEnded` it keeps the caches: the keystore can fail once. */
     sessionNotFound: () => ({ isRestored: true, session: null }),
+    userUpdated(state, { payload }: PayloadAction<User>) {
+      if (state.session) state.session.user = payload;
+    },
     sessionEnded: () => ({ isRestored: true, session: null }),
   },
   selectors: {
@@ -41,7 +44,7 @@ export const authSlice = createSlice({
   },
 });
 
-export const { sessionStarted, sessionNotFound, sessionEnded } =
+export const { sessionStarted, sessionNotFound, userUpdated, sessionEnded } =
   authSlice.actions;
 export const {
   selectIsSessionRestored,

@@ -12,13 +12,19 @@ export async function readGrants(
   services: AppServices,
 ): Promise<PermissionGrants> {
   const { device, permissions } = services;
-  const [bluetooth, location, isLocationEnabled, canDisplayNotifications] =
-    await Promise.all([
-      permissions.check(getBluetoothPermissions(device)),
-      permissions.check(getLocationPermissions(device)),
-      services.location.isEnabled(),
-      services.notifications.canDisplay(),
-    ]);
+  const [
+    bluetooth,
+    location,
+    isLocationEnabled,
+    notificationStatus,
+    isBatteryOptimized,
+  ] = await Promise.all([
+    permissions.check(getBluetoothPermissions(device)),
+    permissions.check(getLocationPermissions(device)),
+    services.location.isEnabled(),
+    services.notifications.getStatus(),
+    services.backgroundTasks.isBatteryOptimized(),
+  ]);
   const hasBluetooth = bluetooth.every(status => status === 'granted');
   const hasPreciseLocation = location[0] === 'granted';
 
@@ -36,7 +42,8 @@ export async function readGrants(
     hasLocation: location.includes('granted'),
     hasPreciseLocation,
     isLocationEnabled,
-    canDisplayNotifications,
+    notificationStatus,
+    isBatteryOptimized,
     scanBlocker: getScanBlocker(),
   };
 }

@@ -1,5 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { NotificationStatus } from '@app/services/types';
+
 /** What keeps this phone from scanning, as far as permissions tell. */
 export type PermissionBlocker =
   'bluetoothUnsupported' | 'bluetoothDenied' | 'locationDenied' | 'locationOff';
@@ -10,7 +12,8 @@ export interface PermissionGrants {
   hasPreciseLocation: boolean;
   /** The phone's own location switch. */
   isLocationEnabled: boolean;
-  canDisplayNotifications: boolean;
+  notificationStatus: NotificationStatus;
+  isBatteryOptimized: boolean;
   scanBlocker: PermissionBlocker | null;
 }
 
@@ -46,8 +49,7 @@ export const permissionsSlice = createSlice({
     selectPermissionGrants: state => state.grants,
     selectIsGatePassed: state => state.isGatePassed,
     selectHasRequestedBefore: state => state.hasRequestedBefore,
-    selectCanDisplayNotifications: state =>
-      state.grants?.canDisplayNotifications === true,
+    selectNotificationStatus: state => state.grants?.notificationStatus,
   },
 });
 
@@ -56,5 +58,5 @@ export const {
   selectPermissionGrants,
   selectIsGatePassed,
   selectHasRequestedBefore,
-  selectCanDisplayNotifications,
+  selectNotificationStatus,
 } = permissionsSlice.selectors;

@@ -5,7 +5,11 @@ import {
   getLocationPermissions,
 } from './platformPermissions';
 import { readGrants } from './readGrants';
-import { gatePassed, permissionsChecked } from './slice';
+import {
+  gatePassed,
+  permissionsChecked,
+  selectNotificationStatus,
+} from './slice';
 
 export function checkPermissions(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services, logger }) => {
@@ -32,5 +36,16 @@ export function requestPermissions(): AppThunk<Promise<void>> {
       logger.error(`Requesting permissions failed: ${String(error)}`);
     }
     dispatch(gatePassed());
+  };
+}
+
+/** Prompts, or opens the system settings where the system no longer prompts. */
+export function enableNotifications(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { services }) => {
+    await services.notifications.requestPermission();
+    await dispatch(checkPermissions());
+    if (selectNotificationStatus(getState()) === 'permissionDenied') {
+      await services.systemSettings.openPage('notifications');
+    }
   };
 }

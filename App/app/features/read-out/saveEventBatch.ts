@@ -1,3 +1,5 @@
+import { createAction } from '@reduxjs/toolkit';
+
 import {
   type EvaluatedEvent,
   evaluateEvent,
@@ -14,6 +16,12 @@ import {
   toUploadTarget,
 } from '@app/features/uploads/enqueueUpload';
 import type { AppThunk } from '@app/redux/types';
+
+/** `tag` is the tag as it was before these events. */
+export const violationsSaved = createAction<{
+  tag: Tag;
+  violations: EvaluatedEvent[];
+}>('readOut/violationsSaved');
 
 /** Positions, evaluates and queues a batch. Resolves once it is on disk. */
 export function saveEventBatch(
@@ -42,6 +50,8 @@ export function saveEventBatch(
         { events, anchorEvent: getAnchorEvent(tag, batch) },
       ),
     );
+    const violations = events.filter(event => event.isViolation);
+    if (violations.length > 0) dispatch(violationsSaved({ tag, violations }));
     return events;
   };
 }

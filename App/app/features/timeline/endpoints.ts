@@ -5,7 +5,11 @@ import {
   timelineEntrySchema,
 } from '@haulfinch/data';
 
-import { baseApi, CURSOR_PAGINATION } from '@app/api/baseApi';
+import {
+  baseApi,
+  CURSOR_PAGINATION,
+  provideTagHistory,
+} from '@app/api/baseApi';
 import { sendApiRequest } from '@app/api/sendApiRequest';
 
 const timelinePageSchema = createPageSchema(timelineEntrySchema);
@@ -24,9 +28,7 @@ const timelineApi = baseApi.injectEndpoints({
           query: { cursor: pageParam },
           responseSchema: timelinePageSchema,
         }),
-      providesTags: (_result, _error, { tagId }) => [
-        { type: 'TagHistory', id: tagId },
-      ],
+      providesTags: provideTagHistory,
     }),
   }),
 });

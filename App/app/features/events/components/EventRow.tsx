@@ -1,16 +1,15 @@
-import {
-  describeMeasurement,
-  describePosition,
-  type EvaluatedEvent,
-  isWithinWarningMargin,
-} from '@haulfinch/data';
+import { describeMeasurement, describePosition } from '@haulfinch/data';
 
 import { ListRow } from '@app/components/ListRow';
 import { SENSOR_ICONS } from '@app/consts/sensorIcons';
-import type { Tone } from '@app/theme';
+import { useAppNavigation } from '@app/hooks/useAppNavigation';
 import { formatTime } from '@app/utils/timeText';
 
-export function EventRow({ event }: { event: EvaluatedEvent }) {
+import type { EventTarget } from '../eventTarget';
+import { getEventTone } from '../getEventTone';
+
+export function EventRow({ tagId, event }: EventTarget) {
+  const navigation = useAppNavigation();
   const details = [formatTime(event.occurredAt), describePosition(event)];
   if (event.hasInvalidClock) details.push('tag clock wrong');
 
@@ -20,12 +19,8 @@ export function EventRow({ event }: { event: EvaluatedEvent }) {
       iconTone={getEventTone(event)}
       title={describeMeasurement(event)}
       titleTone={event.isViolation ? 'violation' : undefined}
+      onPress={() => navigation.navigate('EventDetail', { tagId, event })}
       subtitle={details.join(' · ')}
     />
   );
-}
-
-function getEventTone(event: EvaluatedEvent): Tone {
-  if (event.isViolation) return 'violation';
-  return isWithinWarningMargin(event) ? 'warning' : 'muted';
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   scanCycleCompleted,
@@ -10,6 +10,7 @@ import { createFakeScenario } from '../../../../../test/support/app/createFakeSc
 import { renderApp } from '../../../../../test/support/app/renderApp';
 import {
   fillField,
+  openTab,
   pressButton,
   pressText,
 } from '../../../../../test/support/app/userActions';
@@ -82,8 +83,8 @@ test('keeps updating after being left and reopened ten times', async () => {
   const { phoneOptions, addFakeTag } = createFakeScenario();
   await renderApp(phoneOptions);
   for (let visitCount = 0; visitCount < 10; visitCount++) {
-    fireEvent.press(await screen.findByLabelText('Settings tab'));
-    fireEvent.press(await screen.findByLabelText('Nearby tab'));
+    await openTab('Settings');
+    await openTab('Nearby');
   }
 
   addFakeTag();
@@ -123,9 +124,9 @@ test('leads to the location settings when location is off on Android 10', async 
 
 test('offers to turn scanning on after it was turned off in Settings', async () => {
   await renderTwoTags();
-  fireEvent.press(screen.getByLabelText('Settings tab'));
+  await openTab('Settings');
   await pressText('Scan for tags');
-  fireEvent.press(screen.getByLabelText('Nearby tab'));
+  await openTab('Nearby');
 
   await pressButton('Turn on scanning');
 

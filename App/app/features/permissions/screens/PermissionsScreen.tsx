@@ -70,7 +70,7 @@ export function PermissionsScreen() {
           icon="bell"
           title="Notifications"
           subtitle="Tells you at once when a load is outside its limits."
-          accessory={grants?.canDisplayNotifications && ALLOWED_BADGE}
+          accessory={grants?.notificationStatus === 'enabled' && ALLOWED_BADGE}
         />
       </ListSection>
     </IntroLayout>

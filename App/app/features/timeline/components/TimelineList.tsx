@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { Tag } from '@haulfinch/data';
 
 import { EmptyState } from '@app/components/EmptyState';
-import { PagedList } from '@app/components/PagedList';
+import { getLoadedItems, PagedList } from '@app/components/PagedList';
 import { selectIsRegistrationPending } from '@app/features/uploads/selectors';
 import { useAppSelector } from '@app/redux/hooks';
 import { formatDate } from '@app/utils/timeText';
@@ -28,7 +28,7 @@ export function TimelineList({ tag, header }: Props) {
   return (
     <PagedList
       query={query}
-      items={query.currentData?.pages.flatMap(page => page.items) ?? []}
+      items={getLoadedItems(query)}
       getKey={entry => entry.id}
       getSectionTitle={entry => formatDate(entry.occurredAt)}
       renderRow={entry => <TimelineRow entry={entry} />}

@@ -18,7 +18,7 @@ export const TimelineRow = memo(function TimelineRow({
   const time = formatTime(entry.occurredAt);
   switch (entry.kind) {
     case 'event':
-      return <EventRow event={entry.event} />;
+      return <EventRow tagId={entry.event.tagId} event={entry.event} />;
     case 'fix':
       return (
         <ListRow
