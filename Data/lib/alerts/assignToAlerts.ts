@@ -3,7 +3,7 @@ import { MINUTE_MS } from '../time';
 import type { AlertRecord, Violation, ViolationSummary } from './types';
 import { mergeSummaries, summarizeViolation } from './violationSummary';
 
-export const ALERT_WINDOW_MS = 15 * MINUTE_MS;
+const ALERT_WINDOW_MS = 15 * MINUTE_MS;
 
 /** An alert's first violation, on which its window is centred. */
 interface AlertWindow {
@@ -21,6 +21,7 @@ type WindowIndex = Map<string, AlertWindow>;
 
 /** The violations of one batch that belong to one alert. */
 interface AlertAssignment extends AlertWindow {
+  violations: Violation[];
   summary: ViolationSummary;
 }
 
@@ -34,31 +35,34 @@ export function assignToAlerts(
   const sortedViolations = violations
     .map(violation => {
       const summary = summarizeViolation(violation, nowMs);
-      return {
-        id: violation.id,
-        timeMs: Date.parse(summary.startedAt),
-        summary,
-      };
+      return { violation, timeMs: Date.parse(summary.startedAt), summary };
     })
     .sort((left, right) => left.timeMs - right.timeMs);
 
-  const summaries = new Map<AlertWindow, ViolationSummary>();
-  for (const { id, timeMs, summary } of sortedViolations) {
+  const assignments = new Map<AlertWindow, AlertAssignment>();
+  for (const { violation, timeMs, summary } of sortedViolations) {
     let alertWindow = findEarliestWindow(windows, summary.sensor, timeMs);
     if (!alertWindow) {
-      alertWindow = { eventId: id, centreMs: timeMs, storedAlert: null };
+      alertWindow = {
+        eventId: violation.id,
+        centreMs: timeMs,
+        storedAlert: null,
+      };
       windows.set(getBucketKey(summary.sensor, timeMs), alertWindow);
     }
-    const current = summaries.get(alertWindow);
-    summaries.set(
-      alertWindow,
-      current ? mergeSummaries(current, summary) : summary,
-    );
+    const assignment = assignments.get(alertWindow);
+    if (assignment) {
+      assignment.violations.push(violation);
+      assignment.summary = mergeSummaries(assignment.summary, summary);
+    } else {
+      assignments.set(alertWindow, {
+        ...alertWindow,
+        violations: [violation],
+        summary,
+      });
+    }
   }
-  return Array.from(summaries, ([alertWindow, summary]) => ({
-    ...alertWindow,
-    summary,
-  }));
+  return Array.from(assignments.values());
 }
 
 function indexWindows(storedAlerts: readonly AlertRecord[]): WindowIndex {

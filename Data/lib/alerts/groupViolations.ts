@@ -1,5 +1,6 @@
-import { SECOND_MS, type Timestamp, toTimestamp } from '../time';
-import { ALERT_WINDOW_MS, assignToAlerts } from './assignToAlerts';
+import { type Timestamp, toTimestamp } from '../time';
+import { assignToAlerts } from './assignToAlerts';
+import { getIncidentGapMs } from './incidentRules';
 import type {
   AlertRecord,
   IncidentRecord,
@@ -11,8 +12,6 @@ import {
   mergeSummaries,
   pickWorstViolation,
 } from './violationSummary';
-
-const INCIDENT_GAP_INTERVAL_RATIO = 1.5;
 
 interface GroupingContext {
   /** Of the tag's current configuration, within `getGroupingRange`. */
@@ -30,12 +29,14 @@ export interface OpenedAlert {
   isAudible: boolean;
 }
 
-interface GroupingResult {
+export interface GroupingResult {
   /** The alerts that are new or changed. */
   alerts: AlertRecord[];
   /** The incidents that are new or changed. */
   incidents: IncidentRecord[];
   openedAlerts: OpenedAlert[];
+  /** The violations that each of `alerts` has gained. */
+  violationsByAlertId: Map<string, Violation[]>;
 }
 
 /** The period whose alerts and incidents non-empty `violations` can join. */
@@ -66,9 +67,11 @@ export function groupViolations(
   );
   const alerts: AlertRecord[] = [];
   const openedAlerts: OpenedAlert[] = [];
+  const violationsByAlertId = new Map<string, Violation[]>();
 
   // Stored alerts go first: they extend the incidents that new alerts can join.
-  for (const { storedAlert, summary } of assignments) {
+  for (const assignment of assignments) {
+    const { storedAlert, summary } = assignment;
     if (!storedAlert) continue;
     const incident = incidents.get(storedAlert.incidentId);
     if (!incident) {
@@ -85,9 +88,11 @@ export function groupViolations(
       ...pickWorstViolation(storedAlert, summary),
       violationCount: storedAlert.violationCount + summary.violationCount,
     });
+    violationsByAlertId.set(storedAlert.id, assignment.violations);
   }
 
-  for (const { storedAlert, eventId, summary } of assignments) {
+  for (const assignment of assignments) {
+    const { storedAlert, eventId, summary } = assignment;
     if (storedAlert) continue;
     const incident = joinOrOpenIncident(summary, incidents.values(), context);
     incidents.set(incident.id, incident);
@@ -102,6 +107,7 @@ export function groupViolations(
       worstEventId: summary.worstEventId,
       worstExcess: summary.worstExcess,
     });
+    violationsByAlertId.set(alertId, assignment.violations);
     openedAlerts.push({ alertId, isAudible: incident.alertCount === 1 });
   }
 
@@ -112,6 +118,7 @@ export function groupViolations(
       changedIncidentIds.has(id),
     ),
     openedAlerts,
+    violationsByAlertId,
   };
 }
 
@@ -152,9 +159,6 @@ function addIncidentGap(
   endMs: number,
   loggingIntervalS: number,
 ) {
-  const gapMs = Math.max(
-    ALERT_WINDOW_MS,
-    INCIDENT_GAP_INTERVAL_RATIO * loggingIntervalS * SECOND_MS,
-  );
+  const gapMs = getIncidentGapMs(loggingIntervalS);
   return { from: toTimestamp(startMs - gapMs), to: toTimestamp(endMs + gapMs) };
 }

@@ -34,3 +34,10 @@ export const currentUserSchema = userSchema.extend({
   organisation: organisationSchema,
 });
 export type CurrentUser = z.infer<typeof currentUserSchema>;
+
+/** `PATCH /me`. It answers like `GET /me`. */
+export const updateCurrentUserBodySchema = z.object({
+  hasNotificationsEnabled: z.boolean().nullish(),
+  timeZone: z.string().max(64).nullish(),
+});
+export type UpdateCurrentUserBody = z.infer<typeof updateCurrentUserBodySchema>;

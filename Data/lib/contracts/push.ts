@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { evaluatedEventSchema } from '../schemas/event';
-import { countSchema, idSchema } from '../schemas/primitives';
+import { countSchema, idSchema, timestampSchema } from '../schemas/primitives';
 import { SECOND_MS } from '../time';
 
 /** The WebSocket on which a manager's phone receives alerts, as JSON text. */
@@ -31,13 +31,23 @@ export const alertDeliverySchema = z.object({
   tagId: idSchema,
   deviceId: z.string(),
   tagName: z.string(),
-  /** True when the alert opens its incident; the others update silently. */
-  isAudible: z.boolean(),
-  /** The incident's violation with the largest excess over its threshold. */
+  /** Only `updated`, a further alert of a known incident, is silent. */
+  kind: z.enum(['opened', 'reopened', 'updated', 'reminder']),
+  /** The incident's worst violation; for `reopened`, the one that reopened it. */
   event: evaluatedEventSchema,
+  incidentStartedAt: timestampSchema,
   incidentViolationCount: countSchema,
 });
 export type AlertDelivery = z.infer<typeof alertDeliverySchema>;
+
+const pushDeliverySchema = z.discriminatedUnion('kind', [
+  alertDeliverySchema,
+  z.object({ id: idSchema, kind: z.literal('test') }),
+]);
+export type PushDelivery = z.infer<typeof pushDeliverySchema>;
+
+/** `POST /push/test`: sends a `test` delivery to the caller's own device. */
+export const pushTestBodySchema = z.object({ pushToken: pushTokenSchema });
 
 export const pushClientMessageSchema = z.discriminatedUnion('type', [
   // The first message. The session token is not in the URL, which proxies log.
@@ -58,7 +68,11 @@ export const pushServerMessageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('heartbeat') }),
   z.object({
     type: z.literal('deliveries'),
-    deliveries: z.array(alertDeliverySchema),
+    deliveries: z.array(pushDeliverySchema),
   }),
+  // Sent once, after the deliveries that were pending at registration.
+  z.object({ type: z.literal('synchronized') }),
+  // Best effort: a manager has acknowledged this tag's incidents.
+  z.object({ type: z.literal('acknowledged'), deviceId: z.string() }),
 ]);
 export type PushServerMessage = z.infer<typeof pushServerMessageSchema>;

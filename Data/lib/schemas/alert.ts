@@ -40,5 +40,15 @@ export const incidentSchema = z.object({
   worstEvent: sensorEventSchema,
   /** When its newest alert was created: the sort key of the incident list. */
   lastAlertAt: timestampSchema,
+  /** Not acknowledged yet, or reopened since. */
+  isOpen: z.boolean(),
+  /** The latest one. A reopened incident keeps it. */
+  acknowledgement: z
+    .object({
+      acknowledgedAt: timestampSchema,
+      acknowledgedByEmail: z.string(),
+      note: z.string(),
+    })
+    .nullable(),
 });
 export type Incident = z.infer<typeof incidentSchema>;

@@ -14,6 +14,10 @@ export const userSchema = z.object({
   orgId: idSchema,
   email: z.string(),
   role: roleSchema,
+  /** Applies to all of the user's phones, and to e-mail. */
+  hasNotificationsEnabled: z.boolean(),
+  /** The IANA zone in which e-mails state times. */
+  timeZone: z.string(),
   createdAt: timestampSchema,
 });
 export type User = z.infer<typeof userSchema>;

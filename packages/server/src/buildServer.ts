@@ -7,6 +7,7 @@ import {
 } from 'fastify-type-provider-zod';
 
 import type { Database } from './database/createDatabase';
+import { accountRoutes } from './features/accounts/routes';
 import { alertRoutes } from './features/alerts/routes';
 import { requireSession } from './features/auth/requireSession';
 import { sessionRoutes, signInRoutes } from './features/auth/routes';
@@ -15,7 +16,11 @@ import { eventRoutes } from './features/events/routes';
 import { fixRoutes } from './features/fixes/routes';
 import { healthRoutes } from './features/health/routes';
 import type { PushSender } from './features/push/PushSender';
-import { pushRoutes, websocketOptions } from './features/push/routes';
+import {
+  pushRoutes,
+  pushTestRoutes,
+  websocketOptions,
+} from './features/push/routes';
 import { tagRoutes } from './features/tags/routes';
 import { templateRoutes } from './features/templates/routes';
 import { timelineRoutes } from './features/timeline/routes';
@@ -56,12 +61,14 @@ export function buildServer({
   server.register(async authenticated => {
     requireSession(authenticated, database);
     authenticated.register(sessionRoutes, { database });
+    authenticated.register(accountRoutes, { database });
     authenticated.register(tagRoutes, { database });
     authenticated.register(eventRoutes, { database });
     authenticated.register(fixRoutes, { database });
     authenticated.register(timelineRoutes, { database });
     authenticated.register(templateRoutes, { database });
     authenticated.register(alertRoutes, { database });
+    authenticated.register(pushTestRoutes, { database });
   });
   return server;
 }

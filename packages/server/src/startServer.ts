@@ -3,6 +3,7 @@ import type { ServerConfig } from './config';
 import { createDatabase } from './database/createDatabase';
 import { migrateToLatest } from './database/migrateToLatest';
 import { webSocketPushSender } from './features/push/PushSender';
+import { startJobRunner } from './jobs/startJobRunner';
 import { createSmtpMailer } from './mail/Mailer';
 
 export interface RunningServer {
@@ -10,26 +11,33 @@ export interface RunningServer {
   close(): Promise<void>;
 }
 
-/** Migrates the database, then serves the API and the push socket. */
+/** Migrates the database, then runs jobs and serves the API and the push socket. */
 export async function startServer(
   config: ServerConfig,
 ): Promise<RunningServer> {
   const database = createDatabase(config.databaseUrl);
+  const mailer = createSmtpMailer(config.smtpUrl, config.mailFrom);
   const server = buildServer({
     database,
-    mailer: createSmtpMailer(config.smtpUrl, config.mailFrom),
+    mailer,
     pushSender: webSocketPushSender,
     logLevel: config.logLevel,
     signInLimits: config.signInLimits,
   });
+  let stopJobRunner: (() => Promise<void>) | undefined;
 
   async function close() {
-    await server.close();
+    await Promise.all([server.close(), stopJobRunner?.()]);
     await database.destroy();
   }
 
   try {
     await migrateToLatest(database);
+    stopJobRunner = await startJobRunner(
+      config.databaseUrl,
+      mailer,
+      server.log,
+    );
     const url = await server.listen({ host: config.host, port: config.port });
     return { url, close };
   } catch (error) {

@@ -39,7 +39,9 @@ export async function startControlServer(database: Database, inbox: SmtpInbox) {
       .getMessages()
       .find(
         candidate =>
-          candidate.to === body.email && !readMessages.has(candidate),
+          candidate.to === body.email &&
+          candidate.subject.endsWith('sign-in code') &&
+          !readMessages.has(candidate),
       );
     if (!message) return { code: null };
     readMessages.add(message);

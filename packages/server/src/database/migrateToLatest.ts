@@ -1,3 +1,4 @@
+import { Logger, runMigrations } from 'graphile-worker';
 import { Migrator } from 'kysely';
 
 import { describeError } from '../describeError';
@@ -12,6 +13,8 @@ const MIGRATIONS = {
   '003-alerts': alerts,
 };
 
+const SILENT_LOGGER = new Logger(() => () => {});
+
 /** Holds an advisory lock, so several processes can start together. */
 export async function migrateToLatest(database: Database): Promise<void> {
   const migrator = new Migrator({
@@ -23,4 +26,5 @@ export async function migrateToLatest(database: Database): Promise<void> {
     throw new Error(`Migrating the database failed: ${describeError(error)}`, {
       cause: error,
     });
+  await runMigrations({ pgPool: database.pool, logger: SILENT_LOGGER });
 }

@@ -4,10 +4,12 @@ import type {
   Alert,
   AlertRecord,
   Condition,
+  Incident,
   IncidentRecord,
   LocationFix,
   Organisation,
   ProfileTemplate,
+  PushDelivery,
   SensorEvent,
   SeqRange,
   Tag,
@@ -30,10 +32,31 @@ interface GroupingRow extends TagHistoryRow {
   configuredAt: Timestamp;
 }
 
+interface IncidentRow extends GroupingRow, IncidentRecord {
+  isOpen: Generated<boolean>;
+  /** With the extremes that the incident had when it was acknowledged. */
+  acknowledgement:
+    | (Incident['acknowledgement'] &
+        Pick<Incident, 'lowestValue' | 'highestValue'>)
+    | null;
+  /** Since the incident was last opened or reopened. */
+  reminderCount: Generated<number>;
+}
+
+interface OutboxRow {
+  id: Generated<string>;
+  orgId: string;
+  /** The violation that reopened the incident, if this row reports that. */
+  escalationEventId: string | null;
+}
+
 /** Names are camelCase here and snake_case in PostgreSQL. */
 export interface Tables {
   organisations: Organisation;
-  users: User;
+  users: Omit<User, 'hasNotificationsEnabled' | 'timeZone'> & {
+    hasNotificationsEnabled: Generated<boolean>;
+    timeZone: Generated<string>;
+  };
   signInCodes: {
     userId: string;
     orgId: string;
@@ -51,7 +74,7 @@ export interface Tables {
     nameKey: string;
     storedSeqRanges: JSONColumnType<SeqRange[]>;
   };
-  events: TagHistoryRow & SensorEvent;
+  events: GroupingRow & SensorEvent & { uploadedAt: Timestamp };
   fixes: TagHistoryRow & LocationFix;
   configurationChanges: TagHistoryRow & {
     previousConfiguration: TagConfiguration | null;
@@ -66,7 +89,7 @@ export interface Tables {
     condition: Condition;
     occurredAt: Timestamp;
   };
-  incidents: GroupingRow & IncidentRecord;
+  incidents: IncidentRow;
   alerts: GroupingRow & AlertRecord & Alert;
   pushDevices: TenantRow & {
     userId: string;
@@ -75,12 +98,17 @@ export interface Tables {
     /** The device's latest socket: the only one that gets deliveries. */
     connectionId: string;
   };
-  alertDeliveries: TenantRow & {
-    alertId: string;
+  alertDeliveries: OutboxRow & {
+    sequenceNumber: Generated<number>;
     pushDeviceId: string;
-    isAudible: boolean;
+    kind: PushDelivery['kind'];
+    /** Null for a `test` delivery. */
+    alertId: string | null;
     /** The socket that this delivery was last written to. */
     connectionId: string | null;
     receivedAt: Timestamp | null;
   };
+  /** What each manager's next e-mail has to report. */
+  alertEmailEntries: OutboxRow & { userId: string; alertId: string };
+  alertEmailCooldowns: TenantRow & { userId: string; expiresAt: Timestamp };
 }

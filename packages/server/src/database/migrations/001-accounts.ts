@@ -14,6 +14,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       org_id uuid NOT NULL REFERENCES organisations,
       email text NOT NULL UNIQUE,
       role user_role NOT NULL,
+      has_notifications_enabled boolean NOT NULL DEFAULT true,
+      time_zone text NOT NULL DEFAULT 'UTC',
       created_at timestamptz(3) NOT NULL
     );
     CREATE INDEX ON users (org_id);

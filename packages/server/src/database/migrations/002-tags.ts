@@ -64,6 +64,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       sequence_epoch integer NOT NULL,
       tag_seq bigint NOT NULL,
       occurred_at timestamptz(3) NOT NULL,
+      uploaded_at timestamptz(3) NOT NULL,
+      configured_at timestamptz(3) NOT NULL,
       value float8 NOT NULL,
       threshold_min float8,
       threshold_max float8,

@@ -1,40 +1,79 @@
-import type { Alert, Incident, Page, PageQuery } from '@haulfinch/data';
+import type {
+  Alert,
+  AlertPageQuery,
+  Incident,
+  IncidentPageQuery,
+  Page,
+} from '@haulfinch/data';
 
 import type { Queryable } from '../../database/createDatabase';
 import { applyKeyset, createPage } from '../../http/pagination';
-import { attachWorstEvents } from './attachWorstEvents';
+import { loadEventLookup } from '../events/loadEventLookup';
 
 export async function listAlerts(
   database: Queryable,
   orgId: string,
-  page: PageQuery,
+  { incidentId, ...page }: AlertPageQuery,
 ): Promise<Page<Alert>> {
   const query = database
     .selectFrom('alerts')
     .selectAll()
-    .where('orgId', '=', orgId);
+    .where(({ and }) => and({ orgId, incidentId }));
+  const timeColumn = incidentId ? 'occurredAt' : 'createdAt';
   const rows = await applyKeyset(query, page, {
-    timeColumn: 'createdAt',
+    timeColumn,
     idColumn: 'id',
   }).execute();
-  return createPage(rows, page, row => [row.createdAt, row.id]);
+  return createPage(rows, page, row => [row[timeColumn], row.id]);
 }
 
 export async function listIncidents(
   database: Queryable,
   orgId: string,
-  page: PageQuery,
+  { isOpen, ...page }: IncidentPageQuery,
 ): Promise<Page<Incident>> {
   const query = database
     .selectFrom('incidents')
     .innerJoin('tags', 'tags.id', 'incidents.tagId')
     .selectAll('incidents')
     .select('tags.name as tagName')
-    .where('incidents.orgId', '=', orgId);
+    .where(({ and }) => and({ 'incidents.orgId': orgId, isOpen }));
   const rows = await applyKeyset(query, page, {
     timeColumn: 'incidents.lastAlertAt',
     idColumn: 'incidents.id',
   }).execute();
-  const incidents = await attachWorstEvents(database, orgId, rows);
+  const eventIds = rows.map(row => row.worstEventId);
+  const getEvent = await loadEventLookup(database, orgId, eventIds);
+  const incidents = rows.map(row => ({
+    ...row,
+    worstEvent: getEvent(row.worstEventId),
+  }));
   return createPage(incidents, page, row => [row.lastAlertAt, row.id]);
+}
+
+export async function countOpenIncidents(
+  database: Queryable,
+  orgId: string,
+): Promise<number> {
+  const { openCount } = await selectOpenIncidents(database, orgId)
+    .select(({ fn }) => fn.countAll<number>().as('openCount'))
+    .executeTakeFirstOrThrow();
+  return openCount;
+}
+
+/** One row per tag with an open incident: the newest alert of those incidents. */
+export function selectNewestOpenAlerts(database: Queryable, orgId: string) {
+  return selectOpenIncidents(database, orgId)
+    .innerJoin('alerts', 'alerts.incidentId', 'incidents.id')
+    .distinctOn('incidents.tagId')
+    .select(['alerts.id as alertId', 'incidents.lastAlertAt'])
+    .orderBy('incidents.tagId')
+    .orderBy('alerts.occurredAt', 'desc');
+}
+
+function selectOpenIncidents(database: Queryable, orgId: string) {
+  return database
+    .selectFrom('incidents')
+    .where('incidents.orgId', '=', orgId)
+    .where('incidents.isOpen', '=', true);
 }

@@ -1,19 +1,25 @@
 import {
+  acknowledgeBodySchema,
+  acknowledgeResponseSchema,
+  alertPageQuerySchema,
   alertSchema,
   createPageSchema,
-  incidentSchema,
-  pageQuerySchema,
+  idParamsSchema,
+  incidentPageQuerySchema,
+  incidentPageSchema,
 } from '@haulfinch/data';
 
 import type { RoutePlugin } from '../../http/RoutePlugin';
-import { listAlerts, listIncidents } from './queries';
+import { requireManager } from '../auth/requireManager';
+import { acknowledgeIncidents } from './acknowledgeIncidents';
+import { countOpenIncidents, listAlerts, listIncidents } from './queries';
 
 export const alertRoutes: RoutePlugin = async (server, { database }) => {
   server.get(
     '/alerts',
     {
       schema: {
-        querystring: pageQuerySchema,
+        querystring: alertPageQuerySchema,
         response: { 200: createPageSchema(alertSchema) },
       },
     },
@@ -24,10 +30,27 @@ export const alertRoutes: RoutePlugin = async (server, { database }) => {
     '/incidents',
     {
       schema: {
-        querystring: pageQuerySchema,
-        response: { 200: createPageSchema(incidentSchema) },
+        querystring: incidentPageQuerySchema,
+        response: { 200: incidentPageSchema },
       },
     },
-    ({ session, query }) => listIncidents(database, session.user.orgId, query),
+    async ({ session: { user }, query }) => ({
+      ...(await listIncidents(database, user.orgId, query)),
+      openCount: await countOpenIncidents(database, user.orgId),
+    }),
+  );
+
+  server.post(
+    '/tags/:id/acknowledgements',
+    {
+      onRequest: requireManager,
+      schema: {
+        params: idParamsSchema,
+        body: acknowledgeBodySchema,
+        response: { 200: acknowledgeResponseSchema },
+      },
+    },
+    ({ session, params, body }) =>
+      acknowledgeIncidents(database, session.user, params.id, body.note ?? ''),
   );
 };

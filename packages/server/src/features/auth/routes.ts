@@ -1,5 +1,4 @@
 import {
-  currentUserSchema,
   formatDuration,
   MINUTE_MS,
   requestCodeBodySchema,
@@ -11,7 +10,6 @@ import {
 import { HttpError } from '../../http/errors';
 import type { RoutePlugin } from '../../http/RoutePlugin';
 import type { Mailer } from '../../mail/Mailer';
-import { getOrganisation } from '../accounts/queries';
 import { createSession, deleteSession } from './sessions';
 import {
   createSignInMail,
@@ -90,13 +88,4 @@ export const sessionRoutes: RoutePlugin = async (server, { database }) => {
     await deleteSession(database, session);
     return reply.code(204).send();
   });
-
-  server.get(
-    '/me',
-    { schema: { response: { 200: currentUserSchema } } },
-    async ({ session: { user } }) => ({
-      ...user,
-      organisation: await getOrganisation(database, user.orgId),
-    }),
-  );
 };

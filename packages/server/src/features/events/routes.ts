@@ -1,6 +1,10 @@
 import {
   batchResponseSchema,
+  chartQuerySchema,
+  chartSchema,
   createPageSchema,
+  eventDetailQuerySchema,
+  eventDetailSchema,
   eventInputSchema,
   eventPageQuerySchema,
   idParamsSchema,
@@ -11,6 +15,8 @@ import {
 
 import type { RoutePlugin } from '../../http/RoutePlugin';
 import { getTag } from '../tags/queries';
+import { getChartPoints } from './getChartPoints';
+import { getEventDetail } from './getEventDetail';
 import { ingestEvents } from './ingest/ingestEvents';
 import { listEvents } from './queries';
 
@@ -47,6 +53,36 @@ export const eventRoutes: RoutePlugin = async (server, { database }) => {
     async ({ session, params, query }) => {
       const tag = await getTag(database, session.user.orgId, params.id);
       return listEvents(database, tag, query);
+    },
+  );
+
+  server.get(
+    '/tags/:id/events/detail',
+    {
+      schema: {
+        params: idParamsSchema,
+        querystring: eventDetailQuerySchema,
+        response: { 200: eventDetailSchema },
+      },
+    },
+    async ({ session, params, query }) => {
+      const tag = await getTag(database, session.user.orgId, params.id);
+      return getEventDetail(database, tag, query);
+    },
+  );
+
+  server.get(
+    '/tags/:id/chart',
+    {
+      schema: {
+        params: idParamsSchema,
+        querystring: chartQuerySchema,
+        response: { 200: chartSchema },
+      },
+    },
+    async ({ session, params, query }) => {
+      const tag = await getTag(database, session.user.orgId, params.id);
+      return { points: await getChartPoints(database, tag, query) };
     },
   );
 };

@@ -1,12 +1,12 @@
 import type { FastifyBaseLogger } from 'fastify';
 
-import { PUSH_CLOSE_CODES } from '@haulfinch/data';
+import type { PushServerMessage } from '@haulfinch/data';
 
 import type { Database } from '../../database/createDatabase';
-import { getDeviceStates } from './devices';
+import { getDeviceStates, getUnregisteredCloseCode } from './devices';
 import type { PushConnection, PushSender } from './PushSender';
 import { sendPendingDeliveries } from './sendPendingDeliveries';
-import { STANDARD_CLOSE_CODES } from './socket';
+import { sendMessage, STANDARD_CLOSE_CODES } from './socket';
 
 /**
  * Keeps this process's connections synchronised with the database: sends their
@@ -33,7 +33,14 @@ export class OutboxDispatcher {
       connections.delete(connection);
       if (connections.size === 0) this.connectionsByOrgId.delete(orgId);
     });
-    this.enqueueSend(connection);
+    this.enqueueDeliveries(connection);
+    this.enqueueMessage(connection, { type: 'synchronized' });
+  }
+
+  broadcastMessage(orgId: string, message: PushServerMessage): void {
+    for (const connection of this.connectionsByOrgId.get(orgId) ?? []) {
+      this.enqueueMessage(connection, message);
+    }
   }
 
   dispatchToOrganisation(orgId: string): Promise<void> {
@@ -53,11 +60,13 @@ export class OutboxDispatcher {
       for (const connection of connections) {
         const state = deviceStates.get(connection.pushDeviceId);
         if (!state) {
-          connection.socket.close(PUSH_CLOSE_CODES.unauthenticated);
+          connection.socket.close(
+            await getUnregisteredCloseCode(this.database, connection),
+          );
         } else if (state.connectionId !== connection.id) {
           connection.socket.close(STANDARD_CLOSE_CODES.normal, 'Replaced');
         } else if (state.hasPendingDeliveries) {
-          this.enqueueSend(connection);
+          this.enqueueDeliveries(connection);
         }
       }
     } catch (error) {
@@ -65,18 +74,30 @@ export class OutboxDispatcher {
     }
   }
 
-  /** Sends run one at a time per connection, so deliveries arrive in order. */
-  private enqueueSend(connection: PushConnection): void {
+  private enqueueDeliveries(connection: PushConnection): void {
+    this.enqueueSend(connection, () =>
+      sendPendingDeliveries(this.database, this.pushSender, connection),
+    );
+  }
+
+  private enqueueMessage(
+    connection: PushConnection,
+    message: PushServerMessage,
+  ): void {
+    this.enqueueSend(connection, () => sendMessage(connection.socket, message));
+  }
+
+  /** Sends run one at a time per connection, so messages arrive in order. */
+  private enqueueSend(
+    connection: PushConnection,
+    runSend: () => Promise<void> | void,
+  ): void {
     const lastSend = this.lastSends.get(connection) ?? Promise.resolve();
-    const nextSend = lastSend
-      .then(() =>
-        sendPendingDeliveries(this.database, this.pushSender, connection),
-      )
-      .catch((error: unknown) => {
-        this.logger.warn(error, 'Sending deliveries failed');
-        // The phone reconnects, which makes the claimed deliveries pending again.
-        connection.socket.close(STANDARD_CLOSE_CODES.internalError);
-      });
+    const nextSend = lastSend.then(runSend).catch((error: unknown) => {
+      this.logger.warn(error, 'Sending deliveries failed');
+      // The phone reconnects, which makes the claimed deliveries pending again.
+      connection.socket.close(STANDARD_CLOSE_CODES.internalError);
+    });
     this.lastSends.set(connection, nextSend);
   }
 }

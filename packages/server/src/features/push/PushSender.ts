@@ -1,6 +1,6 @@
 import type { WebSocket } from 'ws';
 
-import type { AlertDelivery } from '@haulfinch/data';
+import type { PushDelivery } from '@haulfinch/data';
 
 import { sendMessage } from './socket';
 
@@ -9,6 +9,7 @@ export interface PushConnection {
   id: string;
   orgId: string;
   pushDeviceId: string;
+  sessionId: string;
   socket: WebSocket;
 }
 
@@ -16,7 +17,7 @@ export interface PushSender {
   /** Resolves once written. Only a receipt proves that a delivery arrived. */
   sendDeliveries(
     connection: PushConnection,
-    deliveries: AlertDelivery[],
+    deliveries: PushDelivery[],
   ): Promise<void>;
 }
 

@@ -1,37 +1,48 @@
 import { sql } from 'kysely';
-import { v7 as createId } from 'uuid';
+
+import { PUSH_CLOSE_CODES, isAlertRecipient, type User } from '@haulfinch/data';
 
 import type { Queryable } from '../../database/createDatabase';
-import type { Session } from '../auth/sessions';
+import { notifyOutbox } from './outboxChannel';
 import type { PushConnection } from './PushSender';
+import { STANDARD_CLOSE_CODES } from './socket';
 
-/**
- * Gives the device a new `connectionId`, which makes all its deliveries without
- * a receipt pending again.
- */
-export function registerPushDevice(
+/** Also closes the devices' sockets, on whichever process holds them. */
+export async function deletePushDevices(
   database: Queryable,
-  { id: sessionId, user }: Session,
-  pushToken: string,
-) {
-  const connectionId = createId();
-  return database
-    .insertInto('pushDevices')
-    .values({
-      id: createId(),
-      orgId: user.orgId,
-      userId: user.id,
-      sessionId,
-      pushToken,
-      connectionId,
-    })
-    .onConflict(conflict =>
-      conflict
-        .columns(['orgId', 'userId', 'pushToken'])
-        .doUpdateSet({ sessionId, connectionId }),
-    )
-    .returning(['id', 'orgId', 'connectionId'])
-    .executeTakeFirstOrThrow();
+  user: User,
+): Promise<void> {
+  const lockedIds = database
+    .selectFrom('pushDevices')
+    .select('id')
+    .where('orgId', '=', user.orgId)
+    .where('userId', '=', user.id)
+    // Ingest locks devices in the same order, which prevents a deadlock.
+    .orderBy('id')
+    .forUpdate();
+  await database
+    .deleteFrom('pushDevices')
+    .where('id', 'in', lockedIds)
+    .execute();
+  await notifyOutbox(database, user.orgId);
+}
+
+/** The close code that tells a phone why its device was deleted. */
+export async function getUnregisteredCloseCode(
+  database: Queryable,
+  { orgId, sessionId }: PushConnection,
+): Promise<number> {
+  const user = await database
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .selectAll('users')
+    .where('sessions.orgId', '=', orgId)
+    .where('sessions.id', '=', sessionId)
+    .executeTakeFirst();
+  if (!user) return PUSH_CLOSE_CODES.unauthenticated;
+  if (!isAlertRecipient(user)) return PUSH_CLOSE_CODES.forbidden;
+  // Notifications are already on again, so the phone has to register anew.
+  return STANDARD_CLOSE_CODES.normal;
 }
 
 /** Returns the state of each connection's device that still exists, by id. */

@@ -1,16 +1,34 @@
 import { sql } from 'kysely';
 
+import type { Tag } from '@haulfinch/data';
+
 import type { Queryable } from '../../database/createDatabase';
 
+/** Reaches every server process. In a transaction, PostgreSQL notifies on commit. */
 export const OUTBOX_CHANNEL = 'outbox';
 
-/**
- * Tells every server process that the organisation's deliveries or push devices
- * have changed. In a transaction, PostgreSQL notifies on commit.
- */
-export async function notifyOutbox(
+const PAYLOAD_SEPARATOR = ':';
+
+/** Announces that the organisation's deliveries or push devices have changed. */
+export function notifyOutbox(
   database: Queryable,
   orgId: string,
 ): Promise<void> {
-  await sql`SELECT pg_notify(${OUTBOX_CHANNEL}, ${orgId})`.execute(database);
+  return publishPayload(database, orgId);
+}
+
+export function notifyAcknowledgement(
+  database: Queryable,
+  { orgId, deviceId }: Tag,
+): Promise<void> {
+  return publishPayload(database, [orgId, deviceId].join(PAYLOAD_SEPARATOR));
+}
+
+export function parseOutboxPayload(payload: string) {
+  const [orgId = '', acknowledgedDeviceId] = payload.split(PAYLOAD_SEPARATOR);
+  return { orgId, acknowledgedDeviceId };
+}
+
+async function publishPayload(database: Queryable, payload: string) {
+  await sql`SELECT pg_notify(${OUTBOX_CHANNEL}, ${payload})`.execute(database);
 }

@@ -44,7 +44,10 @@ async function registerPhone(
 }
 
 async function readDeliveries(phone) {
-  return (await phone.readMessage()).deliveries;
+  const message = await phone.readMessage();
+  return message.type === 'synchronized'
+    ? readDeliveries(phone)
+    : message.deliveries;
 }
 
 async function disconnectPhone(phone) {
@@ -96,7 +99,8 @@ test("delivers an alert to each of a manager's phones", async () => {
       {
         tagName: tag.name,
         deviceId: tag.deviceId,
-        isAudible: true,
+        kind: 'opened',
+        incidentStartedAt: '2024-06-10T08:01:00.000Z',
         event: { value: 9.2, thresholdMax: 8 },
         incidentViolationCount: 1,
       },
@@ -253,6 +257,7 @@ test.each([
 test('sends a heartbeat after 25 s', async () => {
   installFakeIntervals();
   const phone = await registerPhone(manager);
+  await phone.readMessage();
 
   vi.advanceTimersByTime(25_000);
 

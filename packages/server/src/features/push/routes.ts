@@ -1,11 +1,16 @@
 import type { WebsocketPluginOptions } from '@fastify/websocket';
 import type { FastifyInstance } from 'fastify';
 
-import { PUSH_SOCKET_PATH, SECOND_MS } from '@haulfinch/data';
+import {
+  PUSH_SOCKET_PATH,
+  pushTestBodySchema,
+  SECOND_MS,
+} from '@haulfinch/data';
 
 import { listenToChannel } from '../../database/listenToChannel';
 import type { RoutePlugin } from '../../http/RoutePlugin';
-import { OUTBOX_CHANNEL } from './outboxChannel';
+import { enqueueTestDelivery } from './enqueueTestDelivery';
+import { OUTBOX_CHANNEL, parseOutboxPayload } from './outboxChannel';
 import { OutboxDispatcher } from './OutboxDispatcher';
 import type { PushSender } from './PushSender';
 import { serveSocket } from './serveSocket';
@@ -35,9 +40,19 @@ export const pushRoutes: RoutePlugin<{ pushSender: PushSender }> = async (
   let stopListening: (() => Promise<void>) | undefined;
   let pollTimer: NodeJS.Timeout | undefined;
 
+  function handleNotification(payload: string) {
+    const { orgId, acknowledgedDeviceId: deviceId } =
+      parseOutboxPayload(payload);
+    if (deviceId) {
+      dispatcher.broadcastMessage(orgId, { type: 'acknowledged', deviceId });
+    } else {
+      void dispatcher.dispatchToOrganisation(orgId);
+    }
+  }
+
   server.addHook('onReady', async () => {
     stopListening = await listenToChannel(database, OUTBOX_CHANNEL, {
-      onNotification: orgId => void dispatcher.dispatchToOrganisation(orgId),
+      onNotification: handleNotification,
       onListening: () => void dispatcher.dispatchToAll(),
       onError: error => server.log.warn(error, 'The LISTEN connection failed'),
     });
@@ -59,4 +74,15 @@ export const pushRoutes: RoutePlugin<{ pushSender: PushSender }> = async (
       socket.close(STANDARD_CLOSE_CODES.internalError);
     }
   });
+};
+
+export const pushTestRoutes: RoutePlugin = async (server, { database }) => {
+  server.post(
+    '/push/test',
+    { schema: { body: pushTestBodySchema } },
+    async ({ session, body }, reply) => {
+      await enqueueTestDelivery(database, session.user, body.pushToken);
+      return reply.code(204).send();
+    },
+  );
 };

@@ -2,7 +2,7 @@ import { MAX_DELIVERIES_PER_MESSAGE } from '@haulfinch/data';
 
 import type { Database } from '../../database/createDatabase';
 import { markAlertsFailed } from '../alerts/alertStatus';
-import { claimDeliveries } from './deliveries';
+import { claimDeliveries } from './claimDeliveries';
 import type { PushConnection, PushSender } from './PushSender';
 
 export async function sendPendingDeliveries(
@@ -17,7 +17,9 @@ export async function sendPendingDeliveries(
     try {
       await pushSender.sendDeliveries(connection, deliveries);
     } catch (error) {
-      const alertIds = deliveries.map(delivery => delivery.alertId);
+      const alertIds = deliveries
+        .filter(delivery => delivery.kind !== 'test')
+        .map(delivery => delivery.alertId);
       await markAlertsFailed(database, orgId, alertIds);
       throw error;
     }

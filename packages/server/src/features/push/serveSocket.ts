@@ -6,10 +6,10 @@ import { PUSH_CLOSE_CODES, SECOND_MS } from '@haulfinch/data';
 
 import type { Database } from '../../database/createDatabase';
 import { resumeSession } from '../auth/sessions';
-import { recordReceipts } from './deliveries';
-import { registerPushDevice } from './devices';
+import { recordReceipts } from './recordReceipts';
 import type { OutboxDispatcher } from './OutboxDispatcher';
 import type { PushConnection } from './PushSender';
+import { registerPushDevice } from './registerPushDevice';
 import {
   parseMessage,
   sendMessage,
@@ -56,24 +56,27 @@ export async function serveSocket(
   }
 }
 
-/** Closes `socket` and returns null unless the session is a manager's. */
+/** Closes `socket` and returns null unless the session's user receives alerts. */
 async function registerConnection(
   database: Database,
   socket: WebSocket,
   { sessionToken, pushToken }: { sessionToken: string; pushToken: string },
 ): Promise<PushConnection | null> {
   const session = await resumeSession(database, sessionToken);
-  if (session?.user.role !== 'manager') {
-    socket.close(
-      session ? PUSH_CLOSE_CODES.forbidden : PUSH_CLOSE_CODES.unauthenticated,
-    );
+  if (!session) {
+    socket.close(PUSH_CLOSE_CODES.unauthenticated);
     return null;
   }
   const device = await registerPushDevice(database, session, pushToken);
+  if (!device) {
+    socket.close(PUSH_CLOSE_CODES.forbidden);
+    return null;
+  }
   return {
     id: device.connectionId,
-    orgId: device.orgId,
+    orgId: session.user.orgId,
     pushDeviceId: device.id,
+    sessionId: session.id,
     socket,
   };
 }

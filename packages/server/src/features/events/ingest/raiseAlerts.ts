@@ -1,8 +1,14 @@
 import { v7 as createId } from 'uuid';
 
-import { getGroupingRange, groupViolations } from '@haulfinch/data';
+import {
+  findEscalations,
+  getGroupingRange,
+  groupViolations,
+  planNotifications,
+} from '@haulfinch/data';
 
-import { enqueueDeliveries } from './enqueueDeliveries';
+import { notifyManagers } from './notifyManagers';
+import { reopenIncidents } from './reopenIncidents';
 import type { BatchEvent, IngestContext } from './types';
 import { upsertAlerts } from './upsertAlerts';
 import { upsertIncidents } from './upsertIncidents';
@@ -41,14 +47,17 @@ export async function raiseAlerts(
     .where('startedAt', '<=', to)
     .execute();
 
-  const { incidents, alerts, openedAlerts } = groupViolations(violations, {
+  const grouping = groupViolations(violations, {
     storedAlerts,
     storedIncidents,
     loggingIntervalS,
     nowMs,
     createId,
   });
-  await upsertIncidents(context, incidents);
-  await upsertAlerts(context, alerts);
-  await enqueueDeliveries(context, openedAlerts);
+  await upsertIncidents(context, grouping.incidents);
+  await upsertAlerts(context, grouping.alerts);
+
+  const escalations = findEscalations(grouping, storedIncidents);
+  await reopenIncidents(context, [...escalations.keys()]);
+  await notifyManagers(context, planNotifications(grouping, escalations));
 }

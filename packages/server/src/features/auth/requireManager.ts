@@ -1,0 +1,14 @@
+import type { FastifyRequest } from 'fastify';
+
+import { HttpError } from '../../http/errors';
+
+/** An `onRequest` hook for a route in a scope that called `requireSession`. */
+export async function requireManager({
+  session,
+}: FastifyRequest): Promise<void> {
+  if (session.user.role === 'manager') return;
+  throw new HttpError(403, {
+    code: 'forbidden',
+    message: 'Only a manager can do this.',
+  });
+}
