@@ -1,7 +1,11 @@
 import { z } from 'zod';
 
 import { incidentSchema } from '../schemas/alert';
-import { eventKeySchema, sensorEventSchema } from '../schemas/event';
+import {
+  eventKeySchema,
+  sensorEventSchema,
+  tagSeqSchema,
+} from '../schemas/event';
 import { timestampSchema } from '../schemas/primitives';
 import { sensorSchema } from '../schemas/sensor';
 
@@ -12,6 +16,7 @@ export const MAX_CHART_POINT_COUNT = 400;
  * read the event knows it before the server has assigned one.
  */
 export const eventDetailQuerySchema = eventKeySchema.extend({
+  tagSeq: z.coerce.number().pipe(tagSeqSchema),
   sensor: sensorSchema,
 });
 export type EventDetailQuery = z.infer<typeof eventDetailQuerySchema>;

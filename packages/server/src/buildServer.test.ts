@@ -29,6 +29,11 @@ const TAG_ROUTES = [
   ['post', '/tags/:id/events', { events: [] }],
   ['post', '/tags/:id/fixes', { fixes: [] }],
   ['get', '/tags/:id/timeline'],
+  ['post', '/tags/:id/acknowledgements', {}],
+  [
+    'get',
+    '/tags/:id/chart?sensor=tempC&from=2024-06-10T08:00:00Z&to=2024-06-10T09:00:00Z',
+  ],
 ];
 const LIST_PATHS = ['/tags', '/templates', '/alerts', '/incidents'];
 

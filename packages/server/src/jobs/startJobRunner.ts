@@ -46,6 +46,7 @@ export async function startJobRunner(
     },
   });
   return async () => {
+    // A second call would reject in both the runner and the pool.
     if (database.pool.ending) return;
     await runner.stop();
     await database.pool.end();

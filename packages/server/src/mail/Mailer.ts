@@ -1,5 +1,11 @@
 import { createTransport } from 'nodemailer';
 
+import { MINUTE_MS, SECOND_MS } from '@haulfinch/data';
+
+// With the defaults, an unresponsive server would occupy a job worker for 10 min.
+const CONNECTION_TIMEOUT_MS = 15 * SECOND_MS;
+const IDLE_TIMEOUT_MS = MINUTE_MS;
+
 export interface Mail {
   to: string;
   subject: string;
@@ -11,7 +17,12 @@ export interface Mailer {
 }
 
 export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
-  const transport = createTransport(smtpUrl);
+  const transport = createTransport({
+    url: smtpUrl,
+    connectionTimeout: CONNECTION_TIMEOUT_MS,
+    greetingTimeout: CONNECTION_TIMEOUT_MS,
+    socketTimeout: IDLE_TIMEOUT_MS,
+  });
   return {
     async sendMail(mail) {
       await transport.sendMail({ ...mail, from });

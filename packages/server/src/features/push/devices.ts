@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import { PUSH_CLOSE_CODES, isAlertRecipient, type User } from '@haulfinch/data';
+import { isAlertRecipient, PUSH_CLOSE_CODES, type User } from '@haulfinch/data';
 
 import type { Queryable } from '../../database/createDatabase';
 import { notifyOutbox } from './outboxChannel';

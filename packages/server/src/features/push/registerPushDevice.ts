@@ -82,14 +82,12 @@ async function backfillDeliveries(
   await transaction
     .insertInto('alertDeliveries')
     .values(
-      alerts
-        .toReversed()
-        .map(({ alertId }) => ({
-          orgId,
-          pushDeviceId,
-          alertId,
-          kind: 'opened',
-        })),
+      alerts.toReversed().map(({ alertId }) => ({
+        orgId,
+        pushDeviceId,
+        alertId,
+        kind: 'opened',
+      })),
     )
     .execute();
 }

@@ -6,9 +6,9 @@ import { PUSH_CLOSE_CODES, SECOND_MS } from '@haulfinch/data';
 
 import type { Database } from '../../database/createDatabase';
 import { resumeSession } from '../auth/sessions';
-import { recordReceipts } from './recordReceipts';
 import type { OutboxDispatcher } from './OutboxDispatcher';
 import type { PushConnection } from './PushSender';
+import { recordReceipts } from './recordReceipts';
 import { registerPushDevice } from './registerPushDevice';
 import {
   parseMessage,
