@@ -16,6 +16,8 @@ export interface DemoShipment {
   baselineHumidityPct?: number;
   excursion?: { peakAgeHours: number; peakTempC: number };
   impact?: { ageHours: number; shockG: number };
+  /** The manager has acknowledged the tag's incident with this note. */
+  acknowledgementNote?: string;
 }
 
 export const DEMO_SHIPMENTS: DemoShipment[] = [
@@ -90,6 +92,8 @@ export const DEMO_SHIPMENTS: DemoShipment[] = [
     baselineTempC: 17.5,
     baselineHumidityPct: 46,
     impact: { ageHours: 27.4, shockG: 7.8 },
+    acknowledgementNote:
+      'Crate slipped off the forklift. No visible damage; the consignee will test the scanner before signing.',
   },
   {
     deviceId: 'C47A1ED85E29',

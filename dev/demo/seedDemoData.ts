@@ -1,11 +1,9 @@
-import axios from 'axios';
-
 import type { Database } from '@haulfinch/server';
 
 import { FakeTag } from '../fakes/bluetooth';
 import type { FakeTagStore } from '../server/FakeTagStore';
 import type { SmtpInbox } from '../server/SmtpInbox';
-import { DRIVER_EMAIL } from './demoAccounts';
+import { DRIVER_EMAIL, MANAGER_EMAIL } from './demoAccounts';
 import { DEMO_SHIPMENTS, UNCONFIGURED_DEMO_TAGS } from './demoShipments';
 import { seedAccounts } from './seedAccounts';
 import { seedShipment } from './seedShipment';
@@ -28,14 +26,14 @@ export async function seedDemoData({
   if (tagStore.getStates().length > 0) return;
 
   await seedAccounts(database);
-  const api = axios.create({ baseURL: apiUrl, proxy: false });
-  const { token, user } = await signInThroughInbox(api, inbox, DRIVER_EMAIL);
-  api.defaults.headers.common.Authorization = `Bearer ${token}`;
+  const driver = await signInThroughInbox(apiUrl, inbox, DRIVER_EMAIL);
+  const manager = await signInThroughInbox(apiUrl, inbox, MANAGER_EMAIL);
+  const clients = { driverApi: driver.api, managerApi: manager.api };
   // A stored time, so that the rerun of an interrupted run sends equal events.
-  const nowMs = Date.parse(user.createdAt);
+  const nowMs = Date.parse(driver.user.createdAt);
 
   const registeredTags = await Promise.all(
-    DEMO_SHIPMENTS.map(shipment => seedShipment(api, shipment, nowMs)),
+    DEMO_SHIPMENTS.map(shipment => seedShipment(clients, shipment, nowMs)),
   );
   await tagStore.saveTags([
     ...registeredTags,

@@ -25,11 +25,11 @@ const OPERATING_HOURS_PER_BATTERY_PCT = 58;
 
 /** Uploads the shipment's history, and returns the fake tag that holds its log. */
 export async function seedShipment(
-  api: AxiosInstance,
+  { driverApi, managerApi }: Record<'driverApi' | 'managerApi', AxiosInstance>,
   shipment: DemoShipment,
   nowMs: number,
 ): Promise<FakeTag> {
-  const tag = await registerTag(api, shipment, nowMs);
+  const tag = await registerTag(driverApi, shipment, nowMs);
   const events = generateEvents(shipment, nowMs);
 
   const lastReadAt = getTimestampAtAge(shipment.lastReadAgeHours, nowMs);
@@ -44,11 +44,19 @@ export async function seedShipment(
         Date.parse(lastReadAt),
       ),
     }));
-  await api.post(`/tags/${tag.id}/events`, { events: readEvents });
-  await api.post(`/tags/${tag.id}/fixes`, {
+  await driverApi.post(`/tags/${tag.id}/events`, { events: readEvents });
+  await driverApi.post(`/tags/${tag.id}/fixes`, {
     fixes: generateFixes(shipment, nowMs),
   });
-  await api.patch(`/tags/${tag.id}`, { lastReadAt, lastSeenAt: lastReadAt });
+  await driverApi.patch(`/tags/${tag.id}`, {
+    lastReadAt,
+    lastSeenAt: lastReadAt,
+  });
+  if (shipment.acknowledgementNote) {
+    await managerApi.post(`/tags/${tag.id}/acknowledgements`, {
+      note: shipment.acknowledgementNote,
+    });
+  }
 
   return createFakeTag(shipment, tag, events);
 }

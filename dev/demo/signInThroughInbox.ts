@@ -1,7 +1,7 @@
-import type { AxiosInstance } from 'axios';
+import axios, { type AxiosInstance } from 'axios';
 import { backOff } from 'exponential-backoff';
 
-import type { VerifyCodeResponse } from '@haulfinch/data';
+import type { User, VerifyCodeResponse } from '@haulfinch/data';
 
 import { getInboxEntries } from '../server/inboxEntries';
 import type { SmtpInbox } from '../server/SmtpInbox';
@@ -9,15 +9,16 @@ import type { SmtpInbox } from '../server/SmtpInbox';
 const FIRST_POLL_DELAY_MS = 25;
 
 export async function signInThroughInbox(
-  api: AxiosInstance,
+  apiUrl: string,
   inbox: SmtpInbox,
   email: string,
-): Promise<VerifyCodeResponse> {
+): Promise<{ api: AxiosInstance; user: User }> {
+  const api = axios.create({ baseURL: apiUrl, proxy: false });
   const previousMessageCount = inbox.getMessages().length;
   async function readCode() {
     const entry = getInboxEntries(inbox)
       .slice(previousMessageCount)
-      .find(({ recipient }) => recipient === email);
+      .find(({ recipient, signInCode }) => recipient === email && signInCode);
     if (!entry) throw new Error(`no sign-in code has arrived for ${email}`);
     return entry.signInCode;
   }
@@ -29,5 +30,7 @@ export async function signInThroughInbox(
     email,
     code,
   });
-  return response.data;
+  const { token, user } = response.data;
+  api.defaults.headers.common.Authorization = `Bearer ${token}`;
+  return { api, user };
 }

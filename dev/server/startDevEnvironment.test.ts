@@ -60,6 +60,22 @@ test('seeds tags in the conditions that the README lists', async () => {
   });
 });
 
+test('seeds the older of two incidents as acknowledged', async () => {
+  const database = createDatabase(testDatabase.url);
+
+  const incidents = await database
+    .selectFrom('incidents')
+    .selectAll()
+    .orderBy('startedAt')
+    .execute();
+  await database.destroy();
+
+  expect(incidents).toMatchObject([
+    { sensor: 'shockG', isOpen: false },
+    { sensor: 'tempC', isOpen: true },
+  ]);
+});
+
 test('keeps the fake tags unchanged across a restart', async () => {
   const controlApi = createControlApi(environment.previewUrl);
   await controlApi.logEvent(UNCONFIGURED_DEVICE_ID, {

@@ -66,7 +66,7 @@ export async function startDevEnvironment({
 
     const tagStore = await FakeTagStore.load(database);
     await seedDemoData({ database, apiUrl: api.url, inbox, tagStore });
-    // The code with which seeding signed in is used up, so the panel omits it.
+    // The codes with which seeding signed in are used up, so the panel omits them.
     const seedMessageCount = inbox.getMessages().length;
 
     const control = await startControlServer({
