@@ -90,7 +90,13 @@ interface CheckRowProps {
   action: Action;
 }
 
-function CheckRow({ isPassed, passedText, failedText, action }: CheckRowProps) {
+function CheckRow({
+  isPassed,
+  passedText,
+  failedText,
+  hint,
+  action,
+}: CheckRowProps) {
   if (isPassed)
     return <ListRow icon="check-bold" iconTone="ok" title={passedText} />;
   return (
