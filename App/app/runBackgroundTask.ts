@@ -2,6 +2,7 @@ import { SECOND_MS } from '@haulfinch/data';
 
 import { selectShouldReceiveAlerts } from '@app/features/alerts/selectors';
 import { selectIsPushConnected } from '@app/features/alerts/slice';
+import { currentUserApi } from '@app/features/auth/currentUserEndpoints';
 import { checkPermissions } from '@app/features/permissions/thunks';
 import { backgroundTaskStarted } from '@app/redux/deviceSlice';
 import type { AppStore } from '@app/redux/store';
@@ -14,17 +15,25 @@ const MAX_DURATION_MS = 25 * SECOND_MS;
 export async function runBackgroundTask(store: AppStore): Promise<void> {
   await store.dispatch(checkPermissions());
   store.dispatch(backgroundTaskStarted());
-  await waitUntilIdle(store);
+  const deadlineMs = Date.now() + MAX_DURATION_MS;
+  // The role or the notification toggle can have changed on another phone.
+  await store.dispatch(
+    currentUserApi.endpoints.getCurrentUser.initiate(undefined, {
+      forceRefetch: true,
+      subscribe: false,
+    }),
+  );
+  await waitUntilIdle(store, deadlineMs - Date.now());
 }
 
 function selectIsIdle(state: RootState): boolean {
   return !selectShouldReceiveAlerts(state) || selectIsPushConnected(state);
 }
 
-function waitUntilIdle(store: AppStore): Promise<void> {
+function waitUntilIdle(store: AppStore, timeoutMs: number): Promise<void> {
   if (selectIsIdle(store.getState())) return Promise.resolve();
   return new Promise(resolve => {
-    const timer = setTimeout(stopWaiting, MAX_DURATION_MS);
+    const timer = setTimeout(stopWaiting, timeoutMs);
     const unsubscribe = store.subscribe(() => {
       if (selectIsIdle(store.getState())) stopWaiting();
     });

@@ -19,6 +19,7 @@ type TrayListener = (displayed?: NotificationContent) => void;
 export class FakeNotifications implements Notifications {
   /** Every notification that was shown, oldest first, updates included. */
   readonly displayed: NotificationContent[] = [];
+  isSoundOff = false;
   private tray: NotificationContent[] = [];
   private readonly listeners = new Set<TrayListener>();
   private readonly pressListeners = new Set<(payload: string) => void>();
@@ -44,6 +45,10 @@ export class FakeNotifications implements Notifications {
   async getStatus(): Promise<NotificationStatus> {
     if (!this.isAllowed()) return 'permissionDenied';
     return this.isChannelBlocked() ? 'channelBlocked' : 'enabled';
+  }
+
+  async isMuted(): Promise<boolean> {
+    return this.isSoundOff;
   }
 
   async display(content: NotificationContent): Promise<void> {

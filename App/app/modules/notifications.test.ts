@@ -57,6 +57,29 @@ test.each([
   },
 );
 
+test("cancels the oldest alert before Android's limit is reached", async () => {
+  notifee.getDisplayedNotifications.mockResolvedValueOnce(
+    Array.from({ length: 20 }, (_, index) => ({
+      id: `old-${index}`,
+      date: String(index),
+      notification: { android: { channelId: 'alerts' } },
+    })),
+  );
+
+  await displayNotification('android');
+
+  expect(notifee.cancelDisplayedNotification.mock.calls).toEqual([['old-0']]);
+});
+
+test('reports an Android channel that was set to silent as muted', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  notifee.getChannel.mockResolvedValueOnce({
+    importance: AndroidImportance.LOW,
+  });
+
+  expect(await notifications.isMuted()).toBe(true);
+});
+
 test('skips the display without the permission', async () => {
   setAuthorizationStatus('DENIED');
 

@@ -1,10 +1,18 @@
-import notifee, { AuthorizationStatus } from 'react-native-notify-kit';
+import { Platform } from 'react-native';
+import notifee, {
+  AndroidImportance,
+  AuthorizationStatus,
+  IOSNotificationSetting,
+} from 'react-native-notify-kit';
 
 import type { Notifications } from '@app/services/types';
 
 import { buildNotification } from './buildNotification';
 import { ALERT_CHANNEL } from './notificationOptions';
 import { observePresses } from './notificationPresses';
+
+/** Android silently drops an app's notifications beyond 25 or 50, by version. */
+const MAX_DISPLAYED_ALERT_COUNT = 20;
 
 export function createNotifications(): Notifications {
   return {
@@ -18,11 +26,24 @@ export function createNotifications(): Notifications {
       return isBlocked ? 'channelBlocked' : 'enabled';
     },
 
+    async isMuted() {
+      if (Platform.OS === 'ios') {
+        const { ios } = await notifee.getNotificationSettings();
+        return ios.sound === IOSNotificationSetting.DISABLED;
+      }
+      const channel = await notifee.getChannel(ALERT_CHANNEL.id);
+      return (
+        (channel?.importance ?? AndroidImportance.HIGH) <
+        AndroidImportance.DEFAULT
+      );
+    },
+
     async display(content) {
       // Without the permission, the library rejects on Android 13+.
       if (!(await isAuthorized())) return;
       // A no-op on iOS. An existing channel keeps the user's settings.
       await notifee.createChannel(ALERT_CHANNEL);
+      await cancelOldestAlerts(content.id);
       await notifee.displayNotification(buildNotification(content));
     },
 
@@ -33,6 +54,20 @@ export function createNotifications(): Notifications {
 
     onPress: observePresses(),
   };
+}
+
+async function cancelOldestAlerts(newId: string): Promise<void> {
+  const displayed = await notifee.getDisplayedNotifications();
+  const oldestAlerts = displayed
+    .filter(
+      ({ id, notification }) =>
+        id !== newId && notification.android?.channelId === ALERT_CHANNEL.id,
+    )
+    .sort((left, right) => Number(right.date) - Number(left.date))
+    .slice(MAX_DISPLAYED_ALERT_COUNT - 1);
+  for (const { id } of oldestAlerts) {
+    if (id) await notifee.cancelDisplayedNotification(id);
+  }
 }
 
 async function isAuthorized(): Promise<boolean> {

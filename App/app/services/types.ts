@@ -65,6 +65,8 @@ export type NotificationStatus =
 export interface Notifications {
   requestPermission(): Promise<void>;
   getStatus(): Promise<NotificationStatus>;
+  /** Whether the user has turned off the sound of alerts. */
+  isMuted(): Promise<boolean>;
   /** Resolves even when the system does not show the notification. */
   display(content: NotificationContent): Promise<void>;
   cancel(id: string): Promise<void>;

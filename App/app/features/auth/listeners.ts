@@ -1,10 +1,11 @@
 import { baseApi } from '@app/api/baseApi';
 import { sessionRejected } from '@app/api/sendApiRequest';
 import { addStateEffect } from '@app/redux/addStateEffect';
+import { isResumeAction } from '@app/redux/deviceSlice';
 import type { AppStartListening } from '@app/redux/types';
 
 import { currentUserApi } from './currentUserEndpoints';
-import { endSession } from './session';
+import { endSession, restoreSession } from './session';
 import { selectAccountId, sessionEnded } from './slice';
 
 export function addAuthListeners(startListening: AppStartListening): void {
@@ -25,6 +26,12 @@ export function addAuthListeners(startListening: AppStartListening): void {
         updateCurrentUser.initiate({ timeZone }, { track: false }),
       );
     },
+  });
+
+  startListening({
+    predicate: (action, state) =>
+      isResumeAction(action) && state.auth.hasKeystoreFailed,
+    effect: (_action, { dispatch }) => dispatch(restoreSession()),
   });
 
   startListening({

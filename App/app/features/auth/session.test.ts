@@ -30,3 +30,17 @@ test('keeps the cached tags when the keystore fails once', async () => {
 
   expect(selectTagsByDeviceId(offlineRun.getState()).size).toBe(1);
 });
+
+test('reads the keystore again when the app returns after a failed read', async () => {
+  const { services, getState } = await startPhone({
+    ...createFakeScenario().phoneOptions,
+    prepareServices: ({ keystore }) =>
+      vi.spyOn(keystore, 'read').mockRejectedValueOnce(new Error('locked')),
+  });
+
+  services.lifecycle.setForeground(false);
+  services.lifecycle.setForeground(true);
+  await advanceSeconds(1);
+
+  expect(getState().auth.session.user.role).toBe('driver');
+});

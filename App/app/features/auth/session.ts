@@ -4,10 +4,10 @@ import { emptyResponseSchema, sendApiRequest } from '@app/api/sendApiRequest';
 import type { AppThunk } from '@app/redux/types';
 
 import {
+  keystoreFailed,
   selectSession,
   type Session,
   sessionEnded,
-  sessionNotFound,
   sessionSchema,
   sessionStarted,
   userUpdated,
@@ -15,15 +15,18 @@ import {
 
 export function restoreSession(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services, logger }) => {
-    let session: Session | null = null;
     try {
       const secret = await services.keystore.read();
-      session = secret ? sessionSchema.parse(JSON.parse(secret)) : null;
+      dispatch(
+        secret
+          ? sessionStarted(sessionSchema.parse(JSON.parse(secret)))
+          : sessionEnded(),
+      );
     } catch {
       // The error is not logged: a parse error quotes the token.
       logger.error('Reading the session from the keystore failed');
+      dispatch(keystoreFailed());
     }
-    dispatch(session ? sessionStarted(session) : sessionNotFound());
   };
 }
 

@@ -11,10 +11,16 @@ export type Session = z.infer<typeof sessionSchema>;
 interface AuthState {
   /** False until the keystore has been read. */
   isRestored: boolean;
+  hasKeystoreFailed: boolean;
   session: Session | null;
 }
 
-const initialState: AuthState = { isRestored: false, session: null };
+const initialState: AuthState = {
+  isRestored: false,
+  hasKeystoreFailed: false,
+  session: null,
+};
+const SIGNED_OUT_STATE: AuthState = { ...initialState, isRestored: true };
 
 /** Identifies a user of a server: the owner of an upload queue and a cache. */
 export function getAccountId({ serverUrl, user }: Session): string {
@@ -26,15 +32,15 @@ export const authSlice = createSlice({
   initialState,
   reducers: {
     sessionStarted: (_state, { payload }: PayloadAction<Session>) => ({
-      isRestored: true,
+      ...SIGNED_OUT_STATE,
       session: payload,
     }),
-    /** Unlike `sessionEnded` it keeps the caches: the keystore can fail once. */
-    sessionNotFound: () => ({ isRestored: true, session: null }),
+    /** Unlike `sessionEnded` it keeps the caches, and the read is retried. */
+    keystoreFailed: () => ({ ...SIGNED_OUT_STATE, hasKeystoreFailed: true }),
     userUpdated(state, { payload }: PayloadAction<User>) {
       if (state.session) state.session.user = payload;
     },
-    sessionEnded: () => ({ isRestored: true, session: null }),
+    sessionEnded: () => SIGNED_OUT_STATE,
   },
   selectors: {
     selectIsSessionRestored: state => state.isRestored,
@@ -44,7 +50,7 @@ export const authSlice = createSlice({
   },
 });
 
-export const { sessionStarted, sessionNotFound, userUpdated, sessionEnded } =
+export const { sessionStarted, keystoreFailed, userUpdated, sessionEnded } =
   authSlice.actions;
 export const {
   selectIsSessionRestored,

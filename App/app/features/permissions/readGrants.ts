@@ -17,12 +17,14 @@ export async function readGrants(
     location,
     isLocationEnabled,
     notificationStatus,
+    isNotificationMuted,
     isBatteryOptimized,
   ] = await Promise.all([
     permissions.check(getBluetoothPermissions(device)),
     permissions.check(getLocationPermissions(device)),
     services.location.isEnabled(),
     services.notifications.getStatus(),
+    services.notifications.isMuted(),
     services.backgroundTasks.isBatteryOptimized(),
   ]);
   const hasBluetooth = bluetooth.every(status => status === 'granted');
@@ -43,6 +45,7 @@ export async function readGrants(
     hasPreciseLocation,
     isLocationEnabled,
     notificationStatus,
+    isNotificationMuted,
     isBatteryOptimized,
     scanBlocker: getScanBlocker(),
   };

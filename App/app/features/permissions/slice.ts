@@ -13,6 +13,7 @@ export interface PermissionGrants {
   /** The phone's own location switch. */
   isLocationEnabled: boolean;
   notificationStatus: NotificationStatus;
+  isNotificationMuted: boolean;
   isBatteryOptimized: boolean;
   scanBlocker: PermissionBlocker | null;
 }

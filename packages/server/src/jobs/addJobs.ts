@@ -15,8 +15,6 @@ export async function addJobs(
     payload,
     run_at: delayMs ? toTimestamp(Date.now() + delayMs) : null,
     job_key: key,
-    // Lower runs first: a backlog behind a slow SMTP server delays no reminder.
-    priority: task === 'sendAlertEmail' ? 1 : 0,
   }));
   await sql`
     SELECT FROM graphile_worker.add_jobs(ARRAY(

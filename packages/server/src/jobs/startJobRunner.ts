@@ -1,5 +1,5 @@
 import type { FastifyBaseLogger } from 'fastify';
-import { Logger, run } from 'graphile-worker';
+import { Logger, run, type RunnerOptions } from 'graphile-worker';
 
 import { SECOND_MS } from '@haulfinch/data';
 
@@ -10,7 +10,7 @@ import { sendReminder } from '../features/alerts/reminders';
 import type { Mailer } from '../mail/Mailer';
 import { payloadSchemas } from './types';
 
-const CONCURRENT_JOB_COUNT = 4;
+const CONCURRENT_JOB_COUNT = 3;
 const POLL_INTERVAL_MS = SECOND_MS;
 
 /** Runs due jobs until the returned function is called. */
@@ -21,7 +21,7 @@ export async function startJobRunner(
 ): Promise<() => Promise<void>> {
   // A pool of its own: a job holds a connection while it waits for SMTP.
   const database = createDatabase(databaseUrl);
-  const runner = await run({
+  const options: RunnerOptions = {
     pgPool: database.pool,
     concurrency: CONCURRENT_JOB_COUNT,
     pollInterval: POLL_INTERVAL_MS,
@@ -30,6 +30,9 @@ export async function startJobRunner(
     logger: new Logger(() => (level, message) => {
       if (['error', 'warning'].includes(level)) logger.warn(message);
     }),
+  };
+  const timerRunner = await run({
+    ...options,
     taskList: {
       markAlertsFailed(payload) {
         const { orgId, alertIds } =
@@ -38,6 +41,12 @@ export async function startJobRunner(
       },
       sendReminder: payload =>
         sendReminder(database, payloadSchemas.sendReminder.parse(payload)),
+    },
+  });
+  // Workers of its own, so that a slow SMTP server delays no reminder.
+  const emailRunner = await run({
+    ...options,
+    taskList: {
       sendAlertEmail: payload =>
         sendAlertEmail(
           { database, mailer, logger },
@@ -48,7 +57,7 @@ export async function startJobRunner(
   return async () => {
     // A second call would reject in both the runner and the pool.
     if (database.pool.ending) return;
-    await runner.stop();
+    await Promise.all([timerRunner.stop(), emailRunner.stop()]);
     await database.pool.end();
   };
 }

@@ -54,6 +54,17 @@ export function ReadinessSection() {
           }}
         />
       )}
+      {grants?.notificationStatus === 'enabled' && (
+        <CheckRow
+          isPassed={!grants.isNotificationMuted}
+          passedText="Alerts may play a sound"
+          failedText="Alerts are set to silent"
+          action={{
+            label: 'Change',
+            onPress: () => void systemSettings.openPage('alertChannel'),
+          }}
+        />
+      )}
       {isAndroid && isManager && (
         <CheckRow
           isPassed={!grants?.isBatteryOptimized}

@@ -4,12 +4,14 @@ import type { Database } from '../../database/createDatabase';
 import type { PushConnection } from './PushSender';
 
 // One statement, because receipts arrive as fast as deliveries leave.
-// Ingest locks alerts in the same order, which prevents a deadlock.
+// Sign-out and ingest lock in the same order, which prevents a deadlock.
 const RECORD_RECEIPTS = `
-  WITH received AS (
+  WITH device AS (
+    SELECT id FROM push_devices WHERE org_id = $1 AND id = $2 FOR KEY SHARE
+  ), received AS (
     UPDATE alert_deliveries SET received_at = $4
-    WHERE org_id = $1 AND push_device_id = $2 AND id = ANY ($3)
-      AND received_at IS NULL
+    WHERE org_id = $1 AND push_device_id = (SELECT id FROM device)
+      AND id = ANY ($3) AND received_at IS NULL
     RETURNING alert_id
   ), unsent AS (
     SELECT id FROM alerts
