@@ -25,7 +25,7 @@ export const baseApi = createApi({
 /** The `infiniteQueryOptions` of a list with keyset pagination. */
 export const CURSOR_PAGINATION = {
   initialPageParam: null,
-  getNextPageParam: (lastPage: { nextCursor: string | null }) =>
+  getNextPageParam: <Cursor>(lastPage: { nextCursor: Cursor }) =>
     lastPage.nextCursor,
 };
 
@@ -36,4 +36,11 @@ export function provideTagHistory(
   { tagId }: { tagId: string },
 ) {
   return [{ type: 'TagHistory' as const, id: tagId }];
+}
+
+/** The `query` of an endpoint that uses the phone's storage instead of the API. */
+export function toLocalRequest(
+  thunk: AppThunk<Promise<unknown>>,
+): AppThunk<Promise<ApiResult<unknown>>> {
+  return async dispatch => ({ data: (await dispatch(thunk)) ?? null });
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { createPageSchema, MAX_PAGE_SIZE, type Page } from '@haulfinch/data';
 
+import { serverReachabilityObserved } from '@app/redux/deviceSlice';
 import type { AppThunk } from '@app/redux/types';
 
 import {
@@ -33,6 +34,7 @@ export function sendApiRequest<Data>(
     if (getState().auth.session?.token !== session.token) {
       return UNREACHABLE_RESULT;
     }
+    dispatch(serverReachabilityObserved(result.error?.kind !== 'unreachable'));
     if (result.error?.kind === 'rejected' && result.error.status === 401) {
       dispatch(sessionRejected());
       return UNREACHABLE_RESULT;

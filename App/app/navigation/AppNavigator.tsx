@@ -14,6 +14,8 @@ import { NearbyFilterScreen } from '@app/features/nearby/screens/NearbyFilterScr
 import { PermissionsScreen } from '@app/features/permissions/screens/PermissionsScreen';
 import { selectIsGatePassed } from '@app/features/permissions/slice';
 import { BulkReadOutScreen } from '@app/features/read-out/screens/BulkReadOutScreen';
+import { RenameScreen } from '@app/features/tags/screens/RenameScreen';
+import { UploadsScreen } from '@app/features/uploads/screens/UploadsScreen';
 import { useAppNavigation } from '@app/hooks/useAppNavigation';
 import { useAppSelector } from '@app/redux/hooks';
 import { EventDetailScreen } from '@app/screens/EventDetailScreen';
@@ -80,6 +82,7 @@ function renderSignedInScreens() {
         component={EventDetailScreen}
         options={{ title: 'Reading' }}
       />
+      <Stack.Screen name="Uploads" component={UploadsScreen} />
       <Stack.Group
         screenOptions={{
           presentation: 'modal',
@@ -99,6 +102,7 @@ function renderSignedInScreens() {
         <Stack.Screen name="Configure" component={ConfigureScreen} />
         <Stack.Screen name="Calibrate" component={CalibrateScreen} />
         <Stack.Screen name="Acknowledge" component={AcknowledgeScreen} />
+        <Stack.Screen name="Rename" component={RenameScreen} />
       </Stack.Group>
     </>
   );

@@ -1,4 +1,6 @@
 import {
+  BottomTabBar,
+  type BottomTabBarProps,
   type BottomTabNavigationOptions,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
@@ -9,6 +11,7 @@ import { useOpenPressedNotification } from '@app/features/alerts/hooks/useOpenPr
 import { selectOpenIncidentCount } from '@app/features/alerts/incidentsSlice';
 import { AlertsScreen } from '@app/features/alerts/screens/AlertsScreen';
 import { NearbyScreen } from '@app/features/nearby/screens/NearbyScreen';
+import { UploadBanner } from '@app/features/uploads/components/UploadBanner';
 import { useAppSelector } from '@app/redux/hooks';
 import { SettingsScreen } from '@app/screens/SettingsScreen';
 import { ROW_HEIGHT, useAppTheme } from '@app/theme';
@@ -30,6 +33,7 @@ export function MainTabs() {
 
   return (
     <Tabs.Navigator
+      tabBar={renderTabBar}
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: tones.muted.color,
@@ -53,6 +57,15 @@ export function MainTabs() {
         options={getTabOptions('Settings', 'cog-outline')}
       />
     </Tabs.Navigator>
+  );
+}
+
+function renderTabBar(props: BottomTabBarProps) {
+  return (
+    <>
+      <UploadBanner />
+      <BottomTabBar {...props} />
+    </>
   );
 }
 

@@ -19,6 +19,8 @@ export type AppStackParamList = {
   Calibrate: { tagId: string };
   EventDetail: EventTarget;
   Acknowledge: { tagId: string; tagName: string };
+  Rename: { tagId: string };
+  Uploads: undefined;
   BulkReadOut: undefined;
   NearbyFilter: undefined;
 };

@@ -8,23 +8,31 @@ import {
 
 export const deviceSlice = createSlice({
   name: 'device',
-  initialState: { isForeground: false, isConnected: true },
+  initialState: { isForeground: false, isServerReachable: true },
   reducers: {
     foregroundChanged(state, { payload }: PayloadAction<boolean>) {
       state.isForeground = payload;
     },
     connectionChanged(state, { payload }: PayloadAction<boolean>) {
-      state.isConnected = payload;
+      if (!payload) state.isServerReachable = false;
+    },
+    serverReachabilityObserved(state, { payload }: PayloadAction<boolean>) {
+      state.isServerReachable = payload;
     },
   },
   selectors: {
     selectIsForeground: state => state.isForeground,
-    selectIsConnected: state => state.isConnected,
+    selectIsServerReachable: state => state.isServerReachable,
   },
 });
 
-export const { foregroundChanged, connectionChanged } = deviceSlice.actions;
-export const { selectIsForeground, selectIsConnected } = deviceSlice.selectors;
+export const {
+  foregroundChanged,
+  connectionChanged,
+  serverReachabilityObserved,
+} = deviceSlice.actions;
+export const { selectIsForeground, selectIsServerReachable } =
+  deviceSlice.selectors;
 
 export const backgroundTaskStarted = createAction(
   'device/backgroundTaskStarted',

@@ -5,7 +5,7 @@ import { Notice } from '@app/components/Notice';
 import { ScreenList, type ScreenListProps } from '@app/components/ScreenList';
 
 /** The part of an RTK Query infinite query's result that the list uses. */
-interface PagedQuery {
+export interface PagedQuery {
   isUninitialized: boolean;
   isFetching: boolean;
   currentData?: unknown;
@@ -22,7 +22,10 @@ interface Props<Item> extends ScreenListProps<Item> {
 /** A `ScreenList` with the paging, loading and error states of `query`. */
 export function PagedList<Item>({ query, header, ...listProps }: Props<Item>) {
   const { error, isFetching, hasNextPage } = query;
-  const retryAction = { label: 'Try again', onPress: query.refetch };
+  const retryAction = {
+    label: 'Retry',
+    onPress: () => void query.refetch(),
+  };
 
   function renderEmptyState() {
     if (isFetching && !query.currentData) return <LoadingIndicator />;
@@ -42,8 +45,7 @@ export function PagedList<Item>({ query, header, ...listProps }: Props<Item>) {
     <Notice
       tone="muted"
       icon="cloud-off-outline"
-      message="This list may be incomplete"
-      detail={describeApiError(error)}
+      message="List may be incomplete"
       action={retryAction}
     />
   );

@@ -1,7 +1,7 @@
-import { getNameKey } from '@haulfinch/data';
 import type { Advertisement } from '@haulfinch/tag-client';
 
 import { baseApi } from '@app/api/baseApi';
+import { isNameTaken } from '@app/features/tags/editing/isNameTaken';
 import { tagsApi } from '@app/features/tags/endpoints';
 import { selectTagsByDeviceId } from '@app/features/tags/selectors';
 import type { AppThunk } from '@app/redux/types';
@@ -18,10 +18,7 @@ export function findSetupConflict(
     // The phone's own list includes set-ups that the server does not have yet.
     const tags = selectTagsByDeviceId(getState());
     if (tags.has(deviceId)) return 'ownOrganisation';
-    const nameKey = getNameKey(name);
-    if ([...tags.values()].some(tag => getNameKey(tag.name) === nameKey)) {
-      return 'nameTaken';
-    }
+    if (isNameTaken(tags, name, deviceId)) return 'nameTaken';
 
     const { data: availability, isSuccess } = await dispatch(
       tagsApi.endpoints.getTagAvailability.initiate(

@@ -6,10 +6,20 @@ import {
   eventDetailSchema,
 } from '@haulfinch/data';
 
-import { baseApi, provideTagHistory } from '@app/api/baseApi';
+import {
+  baseApi,
+  CURSOR_PAGINATION,
+  provideTagHistory,
+  toLocalRequest,
+} from '@app/api/baseApi';
 import { sendApiRequest } from '@app/api/sendApiRequest';
 
 import type { EventTarget } from './eventTarget';
+import {
+  type QueuedEventPage,
+  type QueuedEventQuery,
+  readQueuedEvents,
+} from './queuedEvents';
 
 const eventsApi = baseApi.injectEndpoints({
   endpoints: build => ({
@@ -25,6 +35,15 @@ const eventsApi = baseApi.injectEndpoints({
         { type: 'TagHistory', id: tagId },
       ],
     }),
+    getQueuedEvents: build.infiniteQuery<
+      QueuedEventPage,
+      QueuedEventQuery,
+      number | null
+    >({
+      infiniteQueryOptions: CURSOR_PAGINATION,
+      query: ({ queryArg, pageParam }) =>
+        toLocalRequest(readQueuedEvents(queryArg, pageParam)),
+    }),
     getChart: build.query<Chart, ChartQuery & { tagId: string }>({
       query: ({ tagId, ...query }) =>
         sendApiRequest({
@@ -37,4 +56,8 @@ const eventsApi = baseApi.injectEndpoints({
   }),
 });
 
-export const { useGetEventDetailQuery, useGetChartQuery } = eventsApi;
+export const {
+  useGetEventDetailQuery,
+  useGetChartQuery,
+  useGetQueuedEventsInfiniteQuery,
+} = eventsApi;

@@ -1,5 +1,6 @@
 import type { OperationProgress } from '@haulfinch/tag-client';
 
+import { SAVE_FAILED_MESSAGE } from '@app/api/describeApiError';
 import { formatCount } from '@app/utils/formatCount';
 
 import type { OperationFailure } from './types';
@@ -17,7 +18,7 @@ export const FAILURE_MESSAGES: Record<OperationFailure, string> = {
   implausibleSample:
     "The tag's motion sensor gives impossible values. Use another tag.",
   interrupted: 'Stopped because you left the app.',
-  saveFailed: "Couldn't save on this phone. Free up some space and try again.",
+  saveFailed: SAVE_FAILED_MESSAGE,
 };
 
 export function describeProgress(progress: OperationProgress): string {

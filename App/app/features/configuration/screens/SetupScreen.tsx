@@ -20,6 +20,7 @@ import { OperationControls } from '@app/features/tag-operations/components/Opera
 import { useCancelOnClose } from '@app/features/tag-operations/hooks/useCancelOnClose';
 import { FAILURE_MESSAGES } from '@app/features/tag-operations/operationText';
 import { selectIsConfigurationUnconfirmed } from '@app/features/tag-operations/slice';
+import { NAME_TAKEN_MESSAGE } from '@app/features/tags/editing/isNameTaken';
 import { selectLastUsedTemplate } from '@app/features/templates/slice';
 import type { AppScreenProps } from '@app/navigation/types';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
@@ -32,7 +33,7 @@ import { setUpTag } from '../setUpTag';
 const setupFormSchema = profileFormSchema.extend({ name: nameSchema });
 
 const CONFLICT_MESSAGES: Record<SetupConflict, string> = {
-  nameTaken: 'Another tag already has this name',
+  nameTaken: NAME_TAKEN_MESSAGE,
   ownOrganisation: 'A colleague has already set up this tag.',
   otherOrganisation: 'This tag belongs to another organisation.',
   ownerUnknown:

@@ -11,13 +11,16 @@ import { AppText } from '@app/components/AppText';
 import { IconTile } from '@app/components/IconTile';
 import { ListRow } from '@app/components/ListRow';
 import { ListSection } from '@app/components/ListSection';
+import { getLoadedItems } from '@app/components/PagedList';
 import { SENSOR_ICONS } from '@app/consts/sensorIcons';
+import { NotSentBadge } from '@app/features/uploads/components/NotSentBadge';
 import { useAppNavigation } from '@app/hooks/useAppNavigation';
 import { SCREEN_MARGIN } from '@app/theme';
 import { describeEventTime } from '@app/utils/timeText';
 
 import type { EventTarget } from '../eventTarget';
 import { getEventTone } from '../getEventTone';
+import { useQueuedEvents } from '../hooks/useQueuedEvents';
 
 interface Props extends EventTarget {
   tagName: string | undefined;
@@ -27,6 +30,16 @@ interface Props extends EventTarget {
 export function EventSummary({ tagId, event, tagName, readByEmail }: Props) {
   const navigation = useAppNavigation();
   const { sensor, value, thresholdMin, thresholdMax, isViolation } = event;
+  const queueQuery = useQueuedEvents({
+    tagId,
+    sensor,
+    from: event.occurredAt,
+    to: event.occurredAt,
+    minPageSize: 1,
+  });
+  const queuedEvent = getLoadedItems(queueQuery).find(
+    ({ tagSeq }) => tagSeq === event.tagSeq,
+  );
 
   return (
     <ListSection>
@@ -48,6 +61,7 @@ export function EventSummary({ tagId, event, tagName, readByEmail }: Props) {
             {SENSOR_LABELS[sensor]}
             {isViolation && ' · violation'}
           </AppText>
+          <NotSentBadge uploadId={queuedEvent?.uploadId} />
         </View>
       </View>
       {tagName !== undefined && (

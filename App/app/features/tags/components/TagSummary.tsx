@@ -5,9 +5,11 @@ import type { Advertisement } from '@haulfinch/tag-client';
 
 import { AppText } from '@app/components/AppText';
 import { Icon } from '@app/components/Icon';
+import { IconButton } from '@app/components/IconButton';
 import { ListRow } from '@app/components/ListRow';
 import { ListSection } from '@app/components/ListSection';
 import { Stack } from '@app/components/Stack';
+import { useAppNavigation } from '@app/hooks/useAppNavigation';
 import { useCurrentTimeMs } from '@app/hooks/useCurrentTimeMs';
 import { SCREEN_MARGIN, useAppTheme } from '@app/theme';
 
@@ -26,13 +28,24 @@ interface Props {
 /** The tag's name and limits, and its condition with the reason and age. */
 export function TagSummary({ tag, advertisement }: Props) {
   const { tones } = useAppTheme();
+  const navigation = useAppNavigation();
   const nowMs = useCurrentTimeMs();
   const condition = getDisplayedCondition(tag, advertisement);
   const { label, icon, tone } = CONDITION_DISPLAY[condition];
 
   return (
     <ListSection>
-      <ListRow title={tag.name} subtitle={describeThresholds(tag.thresholds)} />
+      <ListRow
+        title={tag.name}
+        subtitle={describeThresholds(tag.thresholds)}
+        accessory={
+          <IconButton
+            icon="pencil-outline"
+            label="Rename"
+            onPress={() => navigation.navigate('Rename', { tagId: tag.id })}
+          />
+        }
+      />
       <View
         style={[styles.condition, { backgroundColor: tones[tone].container }]}
       >

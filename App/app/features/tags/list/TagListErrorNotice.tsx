@@ -7,16 +7,12 @@ import { selectIsTagListLoaded } from '../slice';
 export function TagListErrorNotice() {
   const { error } = tagsApi.endpoints.getTags.useQueryState();
   const isListLoaded = useAppSelector(selectIsTagListLoaded);
-  if (!error) return null;
+  if (!error || isListLoaded) return null;
   return (
     <Notice
       tone="muted"
       icon="cloud-off-outline"
-      message={
-        isListLoaded
-          ? 'Offline: showing saved names and conditions'
-          : 'Offline: names and conditions appear once you are online'
-      }
+      message="Names and conditions appear once you are online"
     />
   );
 }

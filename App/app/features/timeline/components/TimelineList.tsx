@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import type { Tag } from '@haulfinch/data';
 
 import { EmptyState } from '@app/components/EmptyState';
-import { getLoadedItems, PagedList } from '@app/components/PagedList';
+import { PagedList } from '@app/components/PagedList';
+import { useMergedHistory } from '@app/features/events/hooks/useMergedHistory';
 import { selectIsRegistrationPending } from '@app/features/uploads/selectors';
 import { useAppSelector } from '@app/redux/hooks';
 import { formatDate } from '@app/utils/timeText';
@@ -20,18 +21,18 @@ export function TimelineList({ tag, header }: Props) {
   const isRegistrationPending = useAppSelector(state =>
     selectIsRegistrationPending(state, tag.id),
   );
-  const query = useGetTimelineInfiniteQuery(
+  const serverQuery = useGetTimelineInfiniteQuery(
     { tagId: tag.id },
     { skip: isRegistrationPending },
   );
+  const history = useMergedHistory(serverQuery, { tagId: tag.id });
 
   return (
     <PagedList
-      query={query}
-      items={getLoadedItems(query)}
+      {...history}
       getKey={entry => entry.id}
       getSectionTitle={entry => formatDate(entry.occurredAt)}
-      renderRow={entry => <TimelineRow entry={entry} />}
+      renderRow={entry => <TimelineRow tagId={tag.id} entry={entry} />}
       header={
         <>
           {header}

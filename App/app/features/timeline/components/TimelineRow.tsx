@@ -1,24 +1,35 @@
 import { memo } from 'react';
 
-import { describePosition, type TimelineEntry } from '@haulfinch/data';
+import { describePosition } from '@haulfinch/data';
 
 import { AppText } from '@app/components/AppText';
 import { ListRow } from '@app/components/ListRow';
 import { EventRow } from '@app/features/events/components/EventRow';
+import type { HistoryEntry } from '@app/features/events/mergeHistory';
 import { CONDITION_DISPLAY } from '@app/features/tags/conditionDisplay';
 import { formatTime } from '@app/utils/timeText';
 
 import { describeConfigurationChange } from '../describeConfigurationChange';
 
 export const TimelineRow = memo(function TimelineRow({
+  tagId,
   entry,
 }: {
-  entry: TimelineEntry;
+  tagId: string;
+  entry: HistoryEntry;
 }) {
   const time = formatTime(entry.occurredAt);
   switch (entry.kind) {
     case 'event':
-      return <EventRow tagId={entry.event.tagId} event={entry.event} />;
+      return <EventRow tagId={tagId} event={entry.event} />;
+    case 'queuedEvent':
+      return (
+        <EventRow
+          tagId={tagId}
+          event={entry.event}
+          uploadId={entry.event.uploadId}
+        />
+      );
     case 'fix':
       return (
         <ListRow

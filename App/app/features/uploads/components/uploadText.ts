@@ -1,0 +1,49 @@
+import type { UpdateTagBody } from '@haulfinch/data';
+
+import { formatCount } from '@app/utils/formatCount';
+
+import type { PendingUpload } from '../types';
+
+/** Counts events and edits. The phone's own reports are queued, but not counted. */
+export function countQueuedItems(uploads: readonly PendingUpload[]): number {
+  return uploads.reduce((count, upload) => count + countItems(upload), 0);
+}
+
+function countItems(upload: PendingUpload): number {
+  if (upload.kind === 'events') return upload.eventCount;
+  return upload.kind === 'metadata' || upload.kind === 'sightings' ? 0 : 1;
+}
+
+/** "Set-up · 124 readings" */
+export function describeUploads(uploads: readonly PendingUpload[]): string {
+  const labels = new Set<string>();
+  let eventCount = 0;
+  for (const upload of uploads) {
+    if (upload.kind === 'events') eventCount += upload.eventCount;
+    else labels.add(getLabel(upload));
+  }
+  if (eventCount > 0) labels.add(formatCount(eventCount, 'reading'));
+  return [...labels].join(' · ');
+}
+
+function getLabel(upload: Exclude<PendingUpload, { kind: 'events' }>): string {
+  switch (upload.kind) {
+    case 'registration':
+      return 'Set-up';
+    case 'edit':
+      return getEditLabel(upload.body);
+    case 'metadata':
+      return 'Tag details';
+    case 'sightings':
+      return 'Positions and battery levels';
+  }
+}
+
+function getEditLabel({ name, calibration }: UpdateTagBody): string {
+  if (name) return `New name “${name}”`;
+  return calibration ? 'Calibration' : 'Settings';
+}
+
+export function getUploadTitle(upload: PendingUpload): string {
+  return upload.kind === 'sightings' ? 'Tags in range' : upload.tag.name;
+}
