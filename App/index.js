@@ -1,5 +1,6 @@
 // Defines crypto.getRandomValues, which Hermes lacks and uuid calls.
 import 'react-native-get-random-values';
+import '@app/modules/installCrashReports';
 
 import { AppRegistry } from 'react-native';
 

@@ -36,7 +36,7 @@ export function createAppRuntime(
   pushService?: PushService,
 ): AppRuntime {
   const { base64, createBleCentral, device, network } = services;
-  const logger = createLogger();
+  const logger = createLogger(services.crashReports);
   const { store, stopListeners } = createAppStore({
     services,
     logger,

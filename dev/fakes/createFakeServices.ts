@@ -4,6 +4,7 @@ import type { AppServices } from '@app/services/types';
 
 import { fakeBase64, FakeBleCentral, type FakeTag } from './bluetooth';
 import { FakeBackgroundTasks } from './FakeBackgroundTasks';
+import { FakeCrashReports } from './FakeCrashReports';
 import { FakeHaptics } from './FakeHaptics';
 import { FakeKeepAwake } from './FakeKeepAwake';
 import { FakeKeystore } from './FakeKeystore';
@@ -46,6 +47,7 @@ export interface FakeServices extends AppServices {
   haptics: FakeHaptics;
   keystore: FakeKeystore;
   storage: FakeStorage;
+  crashReports: FakeCrashReports;
 }
 
 export function createFakeServices({
@@ -86,5 +88,6 @@ export function createFakeServices({
     haptics: new FakeHaptics(),
     keystore: new FakeKeystore(persistence),
     storage: new FakeStorage(persistence),
+    crashReports: new FakeCrashReports(),
   };
 }

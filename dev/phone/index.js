@@ -1,4 +1,5 @@
 import 'react-native-get-random-values';
+import '@app/modules/installCrashReports';
 
 import { AppRegistry } from 'react-native';
 

@@ -6,6 +6,7 @@ jest.mock('react-native-ble-plx', () => ({ BleManager: jest.fn() }));
 jest.mock('./backgroundTasks', () => ({ createBackgroundTasks: jest.fn() }));
 jest.mock('./base64', () => ({}));
 jest.mock('./buildSettings', () => ({ getBuildSettings: jest.fn() }));
+jest.mock('./crashReports', () => ({}));
 jest.mock('./device', () => ({ getDeviceDetails: jest.fn() }));
 jest.mock('./haptics', () => ({}));
 jest.mock('./keepAwake', () => ({ createKeepAwake: jest.fn() }));

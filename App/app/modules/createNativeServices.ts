@@ -4,6 +4,7 @@ import { createBackgroundTasks } from './backgroundTasks';
 import { base64 } from './base64';
 import { createBleCentral } from './bleCentral';
 import { getBuildSettings } from './buildSettings';
+import { crashReports } from './crashReports';
 import { getDeviceDetails } from './device';
 import { haptics } from './haptics';
 import { createKeepAwake } from './keepAwake';
@@ -33,5 +34,6 @@ export function createNativeServices(): AppServices {
     haptics,
     keystore,
     storage: createStorage(),
+    crashReports,
   };
 }

@@ -148,6 +148,11 @@ export interface KeyValueStorage {
   getAllKeys(): Promise<string[]>;
 }
 
+export interface CrashReports {
+  /** Scrubs and sends `error`. A failed delivery is silent. */
+  reportError(error: unknown): void;
+}
+
 /** Everything that the app needs from the device. An entry point supplies it. */
 export interface AppServices {
   buildSettings: BuildSettings;
@@ -166,4 +171,5 @@ export interface AppServices {
   haptics: Haptics;
   keystore: Keystore;
   storage: KeyValueStorage;
+  crashReports: CrashReports;
 }
