@@ -4,6 +4,7 @@ import { selectShouldReceiveAlerts } from '@app/features/alerts/selectors';
 import { selectIsPushConnected } from '@app/features/alerts/slice';
 import { currentUserApi } from '@app/features/auth/currentUserEndpoints';
 import { checkPermissions } from '@app/features/permissions/thunks';
+import { selectIsQueueIdle } from '@app/features/uploads/selectors';
 import { backgroundTaskStarted } from '@app/redux/deviceSlice';
 import type { AppStore } from '@app/redux/store';
 import type { RootState } from '@app/redux/types';
@@ -13,9 +14,9 @@ const MAX_DURATION_MS = 25 * SECOND_MS;
 
 /** The system's periodic wake-up. Listeners do the work; this waits for it. */
 export async function runBackgroundTask(store: AppStore): Promise<void> {
+  const deadlineMs = Date.now() + MAX_DURATION_MS;
   await store.dispatch(checkPermissions());
   store.dispatch(backgroundTaskStarted());
-  const deadlineMs = Date.now() + MAX_DURATION_MS;
   // The role or the notification toggle can have changed on another phone.
   await store.dispatch(
     currentUserApi.endpoints.getCurrentUser.initiate(undefined, {
@@ -27,7 +28,9 @@ export async function runBackgroundTask(store: AppStore): Promise<void> {
 }
 
 function selectIsIdle(state: RootState): boolean {
-  return !selectShouldReceiveAlerts(state) || selectIsPushConnected(state);
+  const hasReceivedAlerts =
+    !selectShouldReceiveAlerts(state) || selectIsPushConnected(state);
+  return hasReceivedAlerts && selectIsQueueIdle(state, Date.now());
 }
 
 function waitUntilIdle(store: AppStore, timeoutMs: number): Promise<void> {

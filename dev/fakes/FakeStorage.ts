@@ -3,6 +3,8 @@ import type { KeyValueStorage } from '@app/services/types';
 import type { Persistence } from './MemoryPersistence';
 
 const KEY_PREFIX = 'storage:';
+/** Android writes a larger row, but cannot read it into its `CursorWindow`. */
+const MAX_READABLE_ROW_BYTES = 2 * 1024 * 1024;
 
 export class FakeStorage implements KeyValueStorage {
   private readonly persistence: Persistence;
@@ -12,7 +14,14 @@ export class FakeStorage implements KeyValueStorage {
   }
 
   async getItem(key: string): Promise<string | null> {
-    return this.persistence.getItem(KEY_PREFIX + key);
+    const value = this.persistence.getItem(KEY_PREFIX + key);
+    if (
+      value &&
+      new TextEncoder().encode(value).length > MAX_READABLE_ROW_BYTES
+    ) {
+      throw new Error(`Row too big to fit into CursorWindow: ${key}`);
+    }
+    return value;
   }
 
   async setItem(key: string, value: string): Promise<void> {

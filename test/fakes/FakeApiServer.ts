@@ -1,5 +1,6 @@
 import axios, {
   type AxiosAdapter,
+  AxiosError,
   type InternalAxiosRequestConfig,
 } from 'axios';
 import { v7 as createUuid } from 'uuid';
@@ -8,6 +9,7 @@ import { ZodError } from 'zod';
 import {
   getCurrentTimestamp,
   type Role,
+  type User,
   type VerifyCodeResponse,
 } from '@haulfinch/data';
 
@@ -27,6 +29,21 @@ export type RequestInterceptor = (
   route: string,
   handleRequest: () => FakeResponse,
 ) => FakeResponse | Promise<FakeResponse>;
+
+/** axios leaves `timeout` to its adapter. */
+function applyTimeout(
+  response: FakeResponse | Promise<FakeResponse>,
+  config: InternalAxiosRequestConfig,
+) {
+  if (!config.timeout || 'status' in response) return response;
+  return new Promise<FakeResponse>((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new AxiosError('Timeout', AxiosError.ECONNABORTED, config)),
+      config.timeout,
+    );
+    void response.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
 
 /** The API in memory, as an axios adapter, so that it works with fake timers. */
 export class FakeApiServer {
@@ -52,9 +69,21 @@ export class FakeApiServer {
       timeZone: 'UTC',
       createdAt: getCurrentTimestamp(),
     };
+    return this.createUserSession(user, organisation);
+  }
+
+  /** Signs an existing user in again. */
+  createUserSession(
+    user: User,
+    organisation = this.organisation,
+  ): VerifyCodeResponse {
     const token = createUuid();
     this.sessions.set(`Bearer ${token}`, { user, organisation });
     return { token, user };
+  }
+
+  revokeSession(token: string): void {
+    this.sessions.delete(`Bearer ${token}`);
   }
 
   readonly httpAdapter: AxiosAdapter = async config => {
@@ -62,8 +91,10 @@ export class FakeApiServer {
     const route = `${config.method?.toUpperCase()} ${path}`;
     this.requestedRoutes.push(route);
     const handleRequest = () => this.createResponse(route, config);
-    const response = await (this.interceptor?.(route, handleRequest) ??
-      handleRequest());
+    const response = await applyTimeout(
+      this.interceptor?.(route, handleRequest) ?? handleRequest(),
+      config,
+    );
     const data = JSON.stringify(response.data) ?? '';
     return {
       status: response.status,

@@ -30,7 +30,7 @@ import { readStoredTagsState } from '@app/features/tags/tagCache';
 import { addTemplateListeners } from '@app/features/templates/listeners';
 import { templatesSlice } from '@app/features/templates/slice';
 import { addUploadListeners } from '@app/features/uploads/listeners';
-import { uploadsSlice } from '@app/features/uploads/slice';
+import { persistUploadIndex } from '@app/features/uploads/persistUploadIndex';
 import type { KeyValueStorage } from '@app/services/types';
 
 import { deviceSlice } from './deviceSlice';
@@ -87,7 +87,7 @@ export function createSliceReducers(storage: KeyValueStorage) {
       'templates',
       'lastUsedTemplateId',
     ]),
-    uploads: persistSlice(uploadsSlice, ['pendingUploads', 'rejectedUploads']),
+    uploads: persistUploadIndex(storage),
   };
 }
 

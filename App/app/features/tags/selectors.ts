@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import {
   applyEventSummary,
@@ -17,6 +17,9 @@ import {
 } from '@app/features/uploads/selectors';
 import type { PendingUpload } from '@app/features/uploads/types';
 import type { RootState } from '@app/redux/types';
+
+/** A new upload costs one merge, instead of one for each waiting upload. */
+const applyUploadMemoized = weakMapMemoize(applyUpload);
 
 /** The tags as they will be once the server has every pending upload. */
 const selectTagsById = createSelector(
@@ -43,7 +46,7 @@ const selectTagsById = createSelector(
         continue;
       }
       const tagId = tagAliases[upload.tag.id] ?? upload.tag.id;
-      const tag = applyUpload(tags.get(tagId), upload, session.user);
+      const tag = applyUploadMemoized(tags.get(tagId), upload, session.user);
       if (tag) tags.set(tagId, tag);
     }
     for (const batch of sightingBatches) {

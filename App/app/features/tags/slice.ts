@@ -85,6 +85,8 @@ export const tagsSlice = createSlice({
   extraReducers: builder => {
     resetOnAccountChange(builder, initialState);
     builder.addCase(uploadSent, (state, { payload: { upload, tags } }) => {
+      // The session can have ended while the upload's row was being deleted.
+      if (upload.accountId !== state.accountId) return;
       if (upload.kind === 'sightings') {
         storeSightingBatch(state, upload.batchId);
         removeSightingBatch(state, upload.batchId);

@@ -1,7 +1,7 @@
 import { v7 as createUuid } from 'uuid';
 
 import { selectAccountId } from '@app/features/auth/slice';
-import type { AppThunk } from '@app/redux/types';
+import type { AppThunk, RootState } from '@app/redux/types';
 
 import { uploadQueued } from './slice';
 import type {
@@ -20,6 +20,15 @@ export function toUploadTarget({
   return { id, deviceId, name };
 }
 
+/** The phone's clock can be set back; the queue's order must not follow it. */
+function getNextQueuedAtMs({ uploads }: RootState): number {
+  const lastQueuedAtMs = uploads.rejectedUploads.reduce(
+    (latestMs, { upload }) => Math.max(latestMs, upload.queuedAtMs),
+    uploads.pendingUploads.at(-1)?.queuedAtMs ?? 0,
+  );
+  return Math.max(Date.now(), lastQueuedAtMs + 1);
+}
+
 /** Resolves once the upload is on disk, and rejects if it could not be saved. */
 export function enqueueUpload(
   content: UploadContent,
@@ -29,13 +38,11 @@ export function enqueueUpload(
     const accountId = selectAccountId(getState());
     if (!accountId) throw new Error('enqueueUpload requires a session');
 
-    // The phone's clock can be set back; the queue's order must not follow it.
-    const lastUpload = getState().uploads.pendingUploads.at(-1);
     const upload: PendingUpload = {
       ...content,
       id: createUuid(),
       accountId,
-      queuedAtMs: Math.max(Date.now(), (lastUpload?.queuedAtMs ?? 0) + 1),
+      queuedAtMs: getNextQueuedAtMs(getState()),
       attempts: 0,
       nextAttemptAtMs: 0,
     };

@@ -1,29 +1,31 @@
-import { createAction, isAnyOf } from '@reduxjs/toolkit';
+import { isAnyOf } from '@reduxjs/toolkit';
 
 import { getRetryDelayMs } from '@haulfinch/data';
 
 import { sessionStarted } from '@app/features/auth/slice';
-import type { AppListenerApi } from '@app/redux/addStateEffect';
 import { isResumeAction } from '@app/redux/deviceSlice';
 import type { AppStartListening } from '@app/redux/types';
 import { waitForTimeout } from '@app/utils/waitForTimeout';
 
+import { addFailureReportListeners } from './failureReportListeners';
 import { restoreQueue } from './restoreQueue';
-import { scheduleUploads } from './scheduleUploads';
-import { selectPendingUploads } from './selectors';
+import { selectUploadSchedule } from './selectors';
 import { sendUpload } from './sendUpload';
 import {
   immediateRetryRequested,
   queueRestored,
+  queueRestoreFailed,
+  rejectedUploadsRequeued,
+  retryTimerElapsed,
   uploadFailed,
   uploadQueued,
   uploadRejected,
   uploadSent,
 } from './slice';
 
-const retryTimerElapsed = createAction('uploads/retryTimerElapsed');
-
 export function addUploadListeners(startListening: AppStartListening): void {
+  addFailureReportListeners(startListening);
+
   startListening({
     predicate: action => sessionStarted.match(action) || isResumeAction(action),
     effect: (_action, { dispatch }) => {
@@ -34,6 +36,8 @@ export function addUploadListeners(startListening: AppStartListening): void {
   startListening({
     matcher: isAnyOf(
       queueRestored,
+      queueRestoreFailed,
+      rejectedUploadsRequeued,
       uploadQueued,
       uploadSent,
       uploadFailed,
@@ -43,33 +47,37 @@ export function addUploadListeners(startListening: AppStartListening): void {
     ),
     effect: async (_action, listenerApi) => {
       listenerApi.cancelActiveListeners();
-      const delayMs = await startDueUploads(listenerApi);
-      if (delayMs === null) return;
-      if (await waitForTimeout(delayMs, listenerApi.signal)) {
-        listenerApi.dispatch(retryTimerElapsed());
+      const { dispatch, getState, signal } = listenerApi;
+      const nowMs = Date.now();
+      const { dueUploads, nextAttemptAtMs } = selectUploadSchedule(
+        getState(),
+        nowMs,
+      );
+      for (const upload of dueUploads) void dispatch(sendUpload(upload));
+      if (nextAttemptAtMs === null) return;
+      if (await waitForTimeout(nextAttemptAtMs - nowMs, signal)) {
+        dispatch(retryTimerElapsed(nextAttemptAtMs));
       }
     },
   });
-}
 
-/** Resolves to the delay until the next attempt is due, if one is. */
-async function startDueUploads({
-  dispatch,
-  getState,
-}: AppListenerApi): Promise<number | null> {
-  const { isRestored, sendingIds } = getState().uploads;
-  if (!isRestored) {
-    // The order of the queue is unknown until storage can be read again.
-    await dispatch(restoreQueue());
-    return getRetryDelayMs(1);
-  }
-
-  const nowMs = Date.now();
-  const { dueUploads, nextAttemptAtMs } = scheduleUploads(
-    selectPendingUploads(getState()),
-    sendingIds,
-    nowMs,
-  );
-  for (const upload of dueUploads) void dispatch(sendUpload(upload));
-  return nextAttemptAtMs === null ? null : nextAttemptAtMs - nowMs;
+  startListening({
+    predicate: (action, { uploads }) =>
+      !uploads.isRestored &&
+      uploads.restoreFailureCount > 0 &&
+      isAnyOf(
+        queueRestoreFailed,
+        uploadQueued,
+        immediateRetryRequested,
+      )(action),
+    effect: async (action, listenerApi) => {
+      listenerApi.cancelActiveListeners();
+      const { dispatch, getState, signal } = listenerApi;
+      if (queueRestoreFailed.match(action)) {
+        const delayMs = getRetryDelayMs(getState().uploads.restoreFailureCount);
+        if (!(await waitForTimeout(delayMs, signal))) return;
+      }
+      await dispatch(restoreQueue());
+    },
+  });
 }

@@ -10,13 +10,14 @@ import {
   type UpdateTagBody,
 } from '@haulfinch/data';
 
-import type { ApiResult } from '@app/api/createApiClient';
+import { type ApiResult, UNREACHABLE_RESULT } from '@app/api/createApiClient';
 import { sendApiRequest } from '@app/api/sendApiRequest';
+import { selectAccountId } from '@app/features/auth/slice';
 import type { AppThunk } from '@app/redux/types';
 import { formatCount } from '@app/utils/formatCount';
 
 import { selectServerTagId } from './selectors';
-import { tagAliasAdded } from './slice';
+import { tagAliasesAdded } from './slice';
 import type { UploadPayload, UploadRow } from './types';
 import { writeTagAlias } from './uploadStorage';
 
@@ -27,13 +28,16 @@ const tagResponseSchema = tagSchema.transform(tag => [tag]);
 
 /** Sends the API request of one upload. Every request is idempotent. */
 export function requestUpload({ upload, payload }: UploadRow): UploadThunk {
-  return (dispatch, getState) => {
+  return async (dispatch, getState) => {
+    // Another user can have signed in while the row was being read.
+    if (selectAccountId(getState()) !== upload.accountId)
+      return UNREACHABLE_RESULT;
     if (upload.kind === 'sightings') return dispatch(uploadSightings(payload));
 
     const tagId = selectServerTagId(getState(), upload.tag.id);
     switch (upload.kind) {
       case 'registration':
-        return dispatch(registerTag(upload.body));
+        return dispatch(registerTag(upload.body, upload.accountId));
       case 'edit':
       case 'metadata':
         return dispatch(updateTag(tagId, upload.body));
@@ -45,8 +49,11 @@ export function requestUpload({ upload, payload }: UploadRow): UploadThunk {
   };
 }
 
-function registerTag(body: CreateTagBody & { id: string }): UploadThunk {
-  return async (dispatch, _getState, { services }) => {
+function registerTag(
+  body: CreateTagBody & { id: string },
+  accountId: string,
+): UploadThunk {
+  return async (dispatch, getState, { services }) => {
     const result = await dispatch(
       sendApiRequest({
         method: 'POST',
@@ -61,7 +68,8 @@ function registerTag(body: CreateTagBody & { id: string }): UploadThunk {
     // A colleague registered the same device meanwhile: continue with that
     // tag. The server keeps whichever configuration was written last.
     await writeTagAlias(services.storage, body.id, serverId);
-    dispatch(tagAliasAdded({ localId: body.id, serverId }));
+    dispatch(tagAliasesAdded({ [body.id]: serverId }));
+    if (selectAccountId(getState()) !== accountId) return UNREACHABLE_RESULT;
     const { profileId, configuredAt } = body;
     return dispatch(
       updateTag(serverId, {

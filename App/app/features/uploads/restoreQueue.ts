@@ -1,31 +1,54 @@
 import type { AppThunk } from '@app/redux/types';
 
-import { queueRestored } from './slice';
-import type { PendingUpload } from './types';
-import { listUploadIds, readTagAliases, readUploadRow } from './uploadStorage';
+import { getUploadIds } from './getUploadIds';
+import {
+  indexReconciled,
+  queueRestored,
+  queueRestoreFailed,
+  tagAliasesAdded,
+} from './slice';
+import {
+  CorruptRowError,
+  listUploadIds,
+  readTagAliases,
+  readUploadRow,
+} from './uploadStorage';
 
-/** Reconciles the index with the storage rows, reading only unlisted rows. */
+/** Loads what storage can read. Never rejects; a listener repeats it after a failure. */
 export function restoreQueue(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { services: { storage }, logger }) => {
-    const { pendingUploads, rejectedUploads } = getState().uploads;
-    const indexedIds = new Set([
-      ...pendingUploads.map(upload => upload.id),
-      ...rejectedUploads.map(({ upload }) => upload.id),
-    ]);
-
+  return async (dispatch, _getState, { services: { storage }, logger }) => {
     try {
-      const storedIds = new Set(await listUploadIds(storage));
-      const unlistedUploads: PendingUpload[] = [];
-      for (const id of storedIds) {
-        if (indexedIds.has(id)) continue;
-        const row = await readUploadRow(storage, id);
-        if (row) unlistedUploads.push(row.upload);
-      }
-      const staleIds = [...indexedIds].filter(id => !storedIds.has(id));
-      const tagAliases = await readTagAliases(storage);
-      dispatch(queueRestored({ unlistedUploads, staleIds, tagAliases }));
+      const isComplete = await dispatch(reconcileIndex());
+      dispatch(tagAliasesAdded(await readTagAliases(storage)));
+      dispatch(isComplete ? queueRestored() : queueRestoreFailed());
     } catch (error) {
       logger.error(`Restoring the upload queue failed: ${String(error)}`);
+      dispatch(queueRestoreFailed());
     }
+  };
+}
+
+/** Reads only unlisted rows. Resolves to false if one must be read again. */
+function reconcileIndex(): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState, { services: { storage }, logger }) => {
+    const knownIds = getUploadIds(getState().uploads);
+    const storedIds = new Set(await listUploadIds(storage));
+    const unlistedRows = [];
+    let isComplete = true;
+    for (const id of storedIds) {
+      if (knownIds.has(id)) continue;
+      try {
+        const row = await readUploadRow(storage, id);
+        if (!row) continue;
+        const { upload, rejectionReason } = row;
+        unlistedRows.push({ upload, rejectionReason });
+      } catch (error) {
+        logger.error(`Restoring upload ${id} failed: ${String(error)}`);
+        if (!(error instanceof CorruptRowError)) isComplete = false;
+      }
+    }
+    const staleIds = [...knownIds].filter(id => !storedIds.has(id));
+    dispatch(indexReconciled({ unlistedRows, staleIds }));
+    return isComplete;
   };
 }

@@ -2,12 +2,15 @@ import { expect, test } from 'vitest';
 
 import { scheduleUploads } from './scheduleUploads';
 
-function getDueIds(kindsById, sendingIds = []) {
+function getDueIds(kindsById, sendingIds = [], overridesById = {}) {
   const uploads = Object.entries(kindsById).map(([id, kind]) => ({
     id,
     kind,
     tag: { deviceId: id },
+    summary: { conditionEvent: null },
+    attempts: 0,
     nextAttemptAtMs: 0,
+    ...overridesById[id],
   }));
   return scheduleUploads(uploads, sendingIds, 1).dueUploads.map(({ id }) => id);
 }
@@ -30,4 +33,35 @@ test('sends one batch of sightings at a time', () => {
 
 test('sightings wait for an earlier registration', () => {
   expect(getDueIds({ a: 'registration', b: 'sightings' })).toEqual(['a']);
+});
+
+test('a tag with a queued violation goes first, with its oldest upload', () => {
+  const summary = { conditionEvent: { isViolation: true } };
+  const overridesById = { c: { tag: { deviceId: 'b' }, summary } };
+
+  expect(
+    getDueIds({ a: 'events', b: 'edit', c: 'events' }, [], overridesById),
+  ).toEqual(['b', 'a']);
+});
+
+test('a first attempt goes before a retry', () => {
+  expect(
+    getDueIds({ a: 'edit', b: 'edit' }, [], { a: { attempts: 3 } }),
+  ).toEqual(['b', 'a']);
+});
+
+test("a requeued upload waits for its tag's upload in flight", () => {
+  expect(
+    getDueIds({ a: 'edit', b: 'edit' }, ['b'], {
+      b: { tag: { deviceId: 'a' } },
+    }),
+  ).toEqual([]);
+});
+
+test('an upload whose wait exceeds its backoff is due', () => {
+  expect(
+    getDueIds({ a: 'edit' }, [], {
+      a: { attempts: 1, nextAttemptAtMs: 40_000 },
+    }),
+  ).toEqual(['a']);
 });

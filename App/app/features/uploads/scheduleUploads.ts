@@ -1,3 +1,5 @@
+import { getRetryDelayMs } from '@haulfinch/data';
+
 import type { PendingUpload } from './types';
 
 const MAX_CONCURRENT_TAG_UPLOADS = 4;
@@ -6,6 +8,12 @@ interface UploadSchedule {
   dueUploads: PendingUpload[];
   /** When the next upload that is backing off becomes due. */
   nextAttemptAtMs: number | null;
+}
+
+interface TagQueue {
+  oldestUpload: PendingUpload;
+  hasViolation: boolean;
+  isSending: boolean;
 }
 
 /**
@@ -18,23 +26,25 @@ export function scheduleUploads(
   sendingIds: readonly string[],
   nowMs: number,
 ): UploadSchedule {
-  const sightingUpload = findNextSightingUpload(uploads);
-  const tagUploads = findNextTagUploads(uploads);
-  const isDue = ({ id, nextAttemptAtMs }: PendingUpload) =>
-    nextAttemptAtMs <= nowMs && !sendingIds.includes(id);
+  const tagQueues = getTagQueues(uploads, sendingIds);
+  const idleQueues = tagQueues.filter(queue => !queue.isSending);
+  const sendingCount = tagQueues.length - idleQueues.length;
+  const dueUploads = idleQueues
+    .filter(queue => isDue(queue.oldestUpload, nowMs))
+    .sort(comparePriority)
+    .slice(0, Math.max(0, MAX_CONCURRENT_TAG_UPLOADS - sendingCount))
+    .map(queue => queue.oldestUpload);
+  const nextUploads = idleQueues.map(queue => queue.oldestUpload);
 
-  const sendingCount = sendingIds.filter(
-    id => id !== sightingUpload?.id,
-  ).length;
-  const dueUploads = tagUploads
-    .filter(isDue)
-    .sort((left, right) => left.nextAttemptAtMs - right.nextAttemptAtMs)
-    .slice(0, Math.max(0, MAX_CONCURRENT_TAG_UPLOADS - sendingCount));
-  if (sightingUpload && isDue(sightingUpload)) dueUploads.push(sightingUpload);
+  const sightingUpload = findNextSightingUpload(uploads, sendingIds);
+  if (sightingUpload) {
+    nextUploads.push(sightingUpload);
+    if (isDue(sightingUpload, nowMs)) dueUploads.push(sightingUpload);
+  }
 
-  const futureAttemptTimes = [...tagUploads, sightingUpload]
-    .map(upload => upload?.nextAttemptAtMs ?? 0)
-    .filter(attemptAtMs => attemptAtMs > nowMs);
+  const futureAttemptTimes = nextUploads
+    .filter(upload => !isDue(upload, nowMs))
+    .map(upload => upload.nextAttemptAtMs);
   return {
     dueUploads,
     nextAttemptAtMs:
@@ -42,21 +52,52 @@ export function scheduleUploads(
   };
 }
 
-function findNextTagUploads(uploads: readonly PendingUpload[]) {
-  const oldestByDeviceId = new Map<string, PendingUpload>();
+/** A wait that exceeds the upload's backoff means that the clock was set back. */
+function isDue(upload: PendingUpload, nowMs: number): boolean {
+  const waitMs = upload.nextAttemptAtMs - nowMs;
+  return waitMs <= 0 || waitMs > getRetryDelayMs(upload.attempts);
+}
+
+/** Violations first. Then the fewest attempts, so that failing tags starve no other. */
+function comparePriority(left: TagQueue, right: TagQueue): number {
+  return (
+    Number(right.hasViolation) - Number(left.hasViolation) ||
+    left.oldestUpload.attempts - right.oldestUpload.attempts
+  );
+}
+
+function getTagQueues(
+  uploads: readonly PendingUpload[],
+  sendingIds: readonly string[],
+): TagQueue[] {
+  const queuesByDeviceId = new Map<string, TagQueue>();
   for (const upload of uploads) {
     if (upload.kind === 'sightings') continue;
-    if (!oldestByDeviceId.has(upload.tag.deviceId)) {
-      oldestByDeviceId.set(upload.tag.deviceId, upload);
+    let queue = queuesByDeviceId.get(upload.tag.deviceId);
+    if (!queue) {
+      queue = { oldestUpload: upload, hasViolation: false, isSending: false };
+      queuesByDeviceId.set(upload.tag.deviceId, queue);
     }
+    // A requeued upload can be older than the one in flight.
+    queue.isSending ||= sendingIds.includes(upload.id);
+    queue.hasViolation ||=
+      upload.kind === 'events' &&
+      upload.summary.conditionEvent?.isViolation === true;
   }
-  return [...oldestByDeviceId.values()];
+  return [...queuesByDeviceId.values()];
 }
 
 /** Waits for earlier registrations, because the server skips an unknown tag. */
-function findNextSightingUpload(uploads: readonly PendingUpload[]) {
+function findNextSightingUpload(
+  uploads: readonly PendingUpload[],
+  sendingIds: readonly string[],
+) {
   const upload = uploads.find(
     ({ kind }) => kind === 'sightings' || kind === 'registration',
   );
-  return upload?.kind === 'sightings' ? upload : undefined;
+  if (upload?.kind !== 'sightings') return undefined;
+  const isSending = uploads.some(
+    ({ id, kind }) => kind === 'sightings' && sendingIds.includes(id),
+  );
+  return isSending ? undefined : upload;
 }

@@ -7,8 +7,18 @@ import {
   uploadSent,
   uploadStarted,
 } from './slice';
-import type { PendingUpload } from './types';
-import { deleteUploadRow, readUploadRow } from './uploadStorage';
+import type { PendingUpload, UploadRow } from './types';
+import {
+  CorruptRowError,
+  deleteUploadRow,
+  readUploadRow,
+  writeUploadRow,
+} from './uploadStorage';
+
+/** After this many, an unreadable row stops blocking its tag's later uploads. */
+const MAX_READ_FAILURE_COUNT = 10;
+const DAMAGED_ROW_REASON =
+  "This phone can't read what it saved. Read out the tag or make the change again.";
 
 type UploadOutcome = ReturnType<
   typeof uploadSent | typeof uploadFailed | typeof uploadRejected
@@ -30,18 +40,53 @@ export function sendUpload(upload: PendingUpload): AppThunk<Promise<void>> {
 function attemptUpload(
   upload: PendingUpload,
 ): AppThunk<Promise<UploadOutcome>> {
-  return async (dispatch, _getState, { services: { storage } }) => {
-    const row = await readUploadRow(storage, upload.id);
-    // A row is deleted only after the server has accepted it.
-    if (!row) return uploadSent({ upload, tags: [] });
-
-    const { data: tags, error } = await dispatch(requestUpload(row));
-    if (error?.kind === 'rejected') {
-      return uploadRejected({ upload, reason: error.message });
+  return async (dispatch, _getState, { services: { storage }, logger }) => {
+    let row: UploadRow | null;
+    try {
+      row = await readUploadRow(storage, upload.id);
+    } catch (error) {
+      logger.error(`Reading upload ${upload.id} failed: ${String(error)}`);
+      return getReadFailureOutcome(upload, error);
     }
-    if (error) return uploadFailed({ id: upload.id, failedAtMs: Date.now() });
+    // A pending upload's row is deleted only after the server has accepted it.
+    if (!row) return uploadSent({ upload, tags: [] });
+    return dispatch(sendRow({ upload, payload: row.payload }));
+  };
+}
 
-    await deleteUploadRow(storage, upload.id);
-    return uploadSent({ upload, tags });
+function getReadFailureOutcome(
+  upload: PendingUpload,
+  error: unknown,
+): UploadOutcome {
+  const readFailureCount = (upload.readFailureCount ?? 0) + 1;
+  if (
+    error instanceof CorruptRowError ||
+    readFailureCount >= MAX_READ_FAILURE_COUNT
+  ) {
+    return uploadRejected({ upload, reason: DAMAGED_ROW_REASON });
+  }
+  return uploadFailed({
+    id: upload.id,
+    failedAtMs: Date.now(),
+    readFailureCount,
+  });
+}
+
+function sendRow(row: UploadRow): AppThunk<Promise<UploadOutcome>> {
+  return async (dispatch, getState, { services: { storage } }) => {
+    const { upload } = row;
+    const { isRestored } = getState().uploads;
+    const { data: tags, error } = await dispatch(requestUpload(row));
+    if (!error) {
+      await deleteUploadRow(storage, upload.id);
+      return uploadSent({ upload, tags });
+    }
+
+    // Until every row is read, a 404 can mean an unread registration or alias.
+    if (error.kind === 'unreachable' || (error.status === 404 && !isRestored)) {
+      return uploadFailed({ id: upload.id, failedAtMs: Date.now() });
+    }
+    await writeUploadRow(storage, { ...row, rejectionReason: error.message });
+    return uploadRejected({ upload, reason: error.message });
   };
 }

@@ -40,10 +40,12 @@ export interface UploadPayload {
 export type PendingUpload = UploadContent & {
   id: string;
   accountId: string;
-  /** Strictly increasing, so it is also the order of the queue. */
+  /** The order of the queue. Only concurrent enqueues can share a value. */
   queuedAtMs: number;
   attempts: number;
   nextAttemptAtMs: number;
+  /** Consecutive attempts that could not read the storage row. */
+  readFailureCount?: number;
 };
 
 export interface RejectedUpload {
@@ -55,6 +57,8 @@ export interface RejectedUpload {
 export interface UploadRow {
   upload: PendingUpload;
   payload: UploadPayload;
+  /** Why the server last refused the upload. */
+  rejectionReason?: string;
 }
 
 /** The server's tag id, by the id that the phone chose in an offline set-up. */

@@ -7,13 +7,29 @@ import type { TagAliases, UploadRow } from './types';
 const ROW_KEY_PREFIX = 'upload:';
 const ALIAS_KEY_PREFIX = 'tagAlias:';
 
+/** The row was read, but is no upload. Reading it again cannot help. */
+export class CorruptRowError extends Error {}
+
 export function writeUploadRow(storage: KeyValueStorage, row: UploadRow) {
   return storage.setItem(ROW_KEY_PREFIX + row.upload.id, JSON.stringify(row));
 }
 
 export async function readUploadRow(storage: KeyValueStorage, id: string) {
   const json = await storage.getItem(ROW_KEY_PREFIX + id);
-  return json === null ? null : (JSON.parse(json) as UploadRow);
+  return json === null ? null : parseUploadRow(json, id);
+}
+
+function parseUploadRow(json: string, id: string): UploadRow {
+  try {
+    const { upload, payload, rejectionReason } = JSON.parse(
+      json,
+    ) as Partial<UploadRow>;
+    if (upload?.id === id && payload)
+      return { upload, payload, rejectionReason };
+  } catch {
+    // The parser's error is dropped: it can quote a position from the row.
+  }
+  throw new CorruptRowError(`The row of upload ${id} is corrupt`);
 }
 
 export function deleteUploadRow(storage: KeyValueStorage, id: string) {
