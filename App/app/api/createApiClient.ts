@@ -19,7 +19,7 @@ export interface ApiRequest<Data> {
 
 export type ApiError =
   /** No answer, a 5xx, or an answer that did not come from the API. */
-  | { kind: 'unreachable' }
+  | { kind: 'unreachable'; status?: number }
   | ({ kind: 'rejected'; status: number } & ErrorResponse);
 
 export type ApiResult<Data> =
@@ -74,5 +74,12 @@ function parseResponse<Data>(
   if (status >= 400 && status < 500 && errorBody.success) {
     return { error: { kind: 'rejected', status, ...errorBody.data } };
   }
-  return UNREACHABLE_RESULT;
+  if (status === 413) {
+    const message =
+      "This is too large for the server's proxy. Tell your administrator.";
+    return {
+      error: { kind: 'rejected', status, code: 'requestTooLarge', message },
+    };
+  }
+  return { error: { kind: 'unreachable', status } };
 }

@@ -35,6 +35,7 @@ import type { KeyValueStorage } from '@app/services/types';
 
 import { deviceSlice } from './deviceSlice';
 import type { AppDependencies, AppDispatch, RootState } from './types';
+import { withReadRetry } from './withReadRetry';
 
 export function createSliceReducers(storage: KeyValueStorage) {
   function persistSlice<State>(
@@ -45,7 +46,7 @@ export function createSliceReducers(storage: KeyValueStorage) {
     // With a timeout, redux-persist overwrites state that was slow to read.
     const config = {
       key: slice.name,
-      storage,
+      storage: withReadRetry(storage),
       whitelist,
       getStoredState,
       timeout: 0,
@@ -99,7 +100,7 @@ export function createAppStore(dependencies: AppDependencies) {
   >({
     extra: dependencies,
     onError: error =>
-      dependencies.logger.error(`Listener failed: ${String(error)}`),
+      dependencies.logger.error(`Listener failed: ${String(error)}`, error),
   });
   addAlertListeners(listeners.startListening);
   addAuthListeners(listeners.startListening);

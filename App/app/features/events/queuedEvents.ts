@@ -1,8 +1,8 @@
 import type { EvaluatedEvent, Sensor, Timestamp } from '@haulfinch/data';
 
 import {
-  selectPendingUploads,
   selectServerTagId,
+  selectUnsentUploads,
 } from '@app/features/uploads/selectors';
 import { readUploadRow } from '@app/features/uploads/uploadStorage';
 import type { AppThunk } from '@app/redux/types';
@@ -34,7 +34,7 @@ export function readQueuedEvents(
   cursor: number | null,
 ): AppThunk<Promise<QueuedEventPage>> {
   return async (_dispatch, getState, { services }) => {
-    const uploads = selectPendingUploads(getState()).filter(
+    const uploads = selectUnsentUploads(getState()).filter(
       upload =>
         upload.kind === 'events' &&
         selectServerTagId(getState(), upload.tag.id) === query.tagId &&
@@ -47,7 +47,10 @@ export function readQueuedEvents(
     for (const { id: uploadId, queuedAtMs } of uploads.reverse()) {
       if (items.length >= query.minPageSize)
         return { items, nextCursor: queuedAtMs };
-      const row = await readUploadRow(services.storage, uploadId);
+      // The queue reports an unreadable row as "Not sent"; the others stay listed.
+      const row = await readUploadRow(services.storage, uploadId).catch(
+        () => null,
+      );
       const events = (row?.payload.events ?? []).filter(event =>
         matchesQuery(event, query),
       );

@@ -10,7 +10,7 @@ import {
 } from '../../../../test/support/app/simulatedTime';
 import { startPhone } from '../../../../test/support/app/startPhone';
 import { buildTag } from '../../../../test/support/builders';
-import { saveTagEdit } from './saveTagUpdate';
+import { saveTagEdit, saveTagMetadata } from './saveTagUpdate';
 import { selectTag, selectTagsByDeviceId } from './selectors';
 import { selectIsTagListLoaded } from './slice';
 
@@ -97,9 +97,9 @@ test('writes one cache row for successive changes to a tag', async () => {
   const { phone, tag } = await startWithTags(100);
   const setItem = vi.spyOn(phone.services.storage, 'setItem');
 
-  await phone.dispatch(saveTagEdit(tag, { name: 'Insulin' }));
+  await phone.dispatch(saveTagMetadata(tag, { batteryPct: 50 }));
   await advanceSeconds(1);
-  await phone.dispatch(saveTagEdit(tag, { name: 'Plasma' }));
+  await phone.dispatch(saveTagMetadata(tag, { batteryPct: 50 }));
   await advanceSeconds(10);
 
   expect(

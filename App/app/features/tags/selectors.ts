@@ -5,6 +5,7 @@ import {
   applySighting,
   applyTagUpdate,
   createTag,
+  pickConditionEvent,
   type Tag,
   type User,
 } from '@haulfinch/data';
@@ -12,6 +13,7 @@ import {
 import { selectSession } from '@app/features/auth/slice';
 import {
   selectPendingUploads,
+  selectRejectedUploads,
   selectServerTagId,
   selectTagAliases,
 } from '@app/features/uploads/selectors';
@@ -27,6 +29,7 @@ const selectTagsById = createSelector(
     (state: RootState) => state.tags.tagsById,
     (state: RootState) => state.tags.pendingSightingBatches,
     selectPendingUploads,
+    selectRejectedUploads,
     selectTagAliases,
     selectSession,
   ],
@@ -34,6 +37,7 @@ const selectTagsById = createSelector(
     serverTags,
     sightingBatches,
     uploads,
+    rejectedUploads,
     tagAliases,
     session,
   ): ReadonlyMap<string, Tag> => {
@@ -48,6 +52,18 @@ const selectTagsById = createSelector(
       const tagId = tagAliases[upload.tag.id] ?? upload.tag.id;
       const tag = applyUploadMemoized(tags.get(tagId), upload, session.user);
       if (tag) tags.set(tagId, tag);
+    }
+    // A refused violation is still one, but is not stored, so it is read again.
+    for (const { upload } of rejectedUploads) {
+      if (upload.kind !== 'events') continue;
+      const tag = tags.get(tagAliases[upload.tag.id] ?? upload.tag.id);
+      const { conditionEvent } = upload.summary;
+      if (!tag || !conditionEvent?.isViolation) continue;
+      tags.set(tag.id, {
+        ...tag,
+        condition: 'violation',
+        conditionEvent: pickConditionEvent(tag.conditionEvent, conditionEvent),
+      });
     }
     for (const batch of sightingBatches) {
       if (!queuedBatchIds.has(batch.id)) continue;

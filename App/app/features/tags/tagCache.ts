@@ -30,7 +30,10 @@ export async function readStoredTagsState(config: PersistConfig<TagsState>) {
 
   const shards = await Promise.all(
     Array.from({ length: SHARD_COUNT }, async (_, shardIndex) => {
-      const shard = await readTagShard(config.storage, shardIndex);
+      // An unreadable shard costs only its own tags, until the next refresh.
+      const shard = await readTagShard(config.storage, shardIndex).catch(
+        () => null,
+      );
       return shard?.accountId === state.accountId ? shard : null;
     }),
   );

@@ -4,6 +4,7 @@ import { REHYDRATE } from 'redux-persist';
 import { SECOND_MS } from '@haulfinch/data';
 
 import { sessionEnded } from '@app/features/auth/slice';
+import { uploadSent } from '@app/features/uploads/slice';
 import { foregroundChanged, selectIsForeground } from '@app/redux/deviceSlice';
 import type {
   AppDependencies,
@@ -47,20 +48,31 @@ export function addTagCacheListeners(startListening: AppStartListening): void {
 
   startListening({
     predicate: isWriteNeeded,
-    effect: async (_action, listenerApi) => {
+    effect: async (action, listenerApi) => {
       listenerApi.cancelActiveListeners();
       const { getState, extra, signal } = listenerApi;
       const { tags } = getState();
       const delayMs = WRITE_INTERVAL_MS - Math.abs(Date.now() - lastWriteAtMs);
       // Timers stop in the background, and sign-out erases the tags at once.
       const isThrottled =
-        delayMs > 0 && tags.accountId && selectIsForeground(getState());
+        delayMs > 0 &&
+        !isUserChangeSent(action) &&
+        tags.accountId &&
+        selectIsForeground(getState());
       if (isThrottled && !(await waitForTimeout(delayMs, signal))) return;
 
       lastWriteAtMs = Date.now();
       lastWrite = lastWrite.then(() => writeCache(tags, extra));
     },
   });
+}
+
+/** The queue has just dropped the phone's only stored copy of the change. */
+function isUserChangeSent(action: UnknownAction): boolean {
+  return (
+    uploadSent.match(action) &&
+    ['registration', 'edit'].includes(action.payload.upload.kind)
+  );
 }
 
 function isTagsRehydration(action: UnknownAction): boolean {

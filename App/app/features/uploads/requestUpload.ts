@@ -16,7 +16,7 @@ import { selectAccountId } from '@app/features/auth/slice';
 import type { AppThunk } from '@app/redux/types';
 import { formatCount } from '@app/utils/formatCount';
 
-import { selectServerTagId } from './selectors';
+import { selectHasRejectedEvents, selectServerTagId } from './selectors';
 import { tagAliasesAdded } from './slice';
 import type { UploadPayload, UploadRow } from './types';
 import { writeTagAlias } from './uploadStorage';
@@ -39,8 +39,14 @@ export function requestUpload({ upload, payload }: UploadRow): UploadThunk {
       case 'registration':
         return dispatch(registerTag(upload.body, upload.accountId));
       case 'edit':
-      case 'metadata':
         return dispatch(updateTag(tagId, upload.body));
+      case 'metadata': {
+        // The read-out is not complete for the server if it refused some events.
+        const lastReadAt = selectHasRejectedEvents(getState(), upload.tag.id)
+          ? null
+          : upload.body.lastReadAt;
+        return dispatch(updateTag(tagId, { ...upload.body, lastReadAt }));
+      }
       case 'events':
         return dispatch(
           uploadEvents(tagId, upload.summary.sequenceEpoch, payload),

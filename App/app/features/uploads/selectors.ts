@@ -55,3 +55,21 @@ export function selectIsRegistrationPending(
     upload => upload.kind === 'registration' && upload.tag.id === tagId,
   );
 }
+
+/** Pending and rejected uploads, oldest first. */
+export const selectUnsentUploads = createSelector(
+  [selectPendingUploads, selectRejectedUploads],
+  (pending, rejected) =>
+    [...pending, ...rejected.map(({ upload }) => upload)].sort(
+      (left, right) => left.queuedAtMs - right.queuedAtMs,
+    ),
+);
+
+export function selectHasRejectedEvents(
+  state: RootState,
+  tagId: string,
+): boolean {
+  return selectRejectedUploads(state).some(
+    ({ upload }) => upload.kind === 'events' && upload.tag.id === tagId,
+  );
+}

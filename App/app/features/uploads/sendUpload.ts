@@ -46,10 +46,19 @@ function attemptUpload(
       row = await readUploadRow(storage, upload.id);
     } catch (error) {
       logger.error(`Reading upload ${upload.id} failed: ${String(error)}`);
+      if (error instanceof CorruptRowError) {
+        await writeUploadRow(storage, {
+          upload,
+          payload: { isLost: true },
+          rejectionReason: DAMAGED_ROW_REASON,
+        });
+      }
       return getReadFailureOutcome(upload, error);
     }
     // A pending upload's row is deleted only after the server has accepted it.
     if (!row) return uploadSent({ upload, tags: [] });
+    if (row.payload.isLost)
+      return uploadRejected({ upload, reason: DAMAGED_ROW_REASON });
     return dispatch(sendRow({ upload, payload: row.payload }));
   };
 }
@@ -73,7 +82,7 @@ function getReadFailureOutcome(
 }
 
 function sendRow(row: UploadRow): AppThunk<Promise<UploadOutcome>> {
-  return async (dispatch, getState, { services: { storage } }) => {
+  return async (dispatch, getState, { services: { storage }, logger }) => {
     const { upload } = row;
     const { isRestored } = getState().uploads;
     const { data: tags, error } = await dispatch(requestUpload(row));
@@ -82,6 +91,8 @@ function sendRow(row: UploadRow): AppThunk<Promise<UploadOutcome>> {
       return uploadSent({ upload, tags });
     }
 
+    if (error.status === 500)
+      logger.error(`The server failed on an upload of kind ${upload.kind}`);
     // Until every row is read, a 404 can mean an unread registration or alias.
     if (error.kind === 'unreachable' || (error.status === 404 && !isRestored)) {
       return uploadFailed({ id: upload.id, failedAtMs: Date.now() });

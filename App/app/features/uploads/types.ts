@@ -35,6 +35,8 @@ export interface UploadPayload {
   events?: EvaluatedEvent[];
   anchorEvent?: EventKey;
   sightingBatch?: SightingBatch;
+  /** The row was corrupt, and now only records that the upload is lost. */
+  isLost?: boolean;
 }
 
 export type PendingUpload = UploadContent & {

@@ -2,17 +2,14 @@ import { Badge } from '@app/components/Badge';
 import { Stack } from '@app/components/Stack';
 import { useAppSelector } from '@app/redux/hooks';
 
-import { selectPendingUploads, selectRejectedUploads } from '../selectors';
+import { selectUnsentUploads } from '../selectors';
 
 /** Renders nothing once the server has the upload. */
 export function NotSentBadge({ uploadId }: { uploadId: string | undefined }) {
   const isUnsent = useAppSelector(
     state =>
       uploadId !== undefined &&
-      (selectPendingUploads(state).some(({ id }) => id === uploadId) ||
-        selectRejectedUploads(state).some(
-          ({ upload }) => upload.id === uploadId,
-        )),
+      selectUnsentUploads(state).some(({ id }) => id === uploadId),
   );
   if (!isUnsent) return null;
   return (

@@ -5,16 +5,14 @@ import { ListRow } from '@app/components/ListRow';
 import { signOut } from '@app/features/auth/session';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 
-import { selectPendingUploads, selectRejectedUploads } from '../selectors';
+import { selectUnsentUploads } from '../selectors';
 
 /** Warns first when the user has uploads that have not been sent. */
 export function SignOutRow() {
   const dispatch = useAppDispatch();
   const [isConfirming, setIsConfirming] = useState(false);
   const hasUnsentUploads = useAppSelector(
-    state =>
-      selectPendingUploads(state).length + selectRejectedUploads(state).length >
-      0,
+    state => selectUnsentUploads(state).length > 0,
   );
 
   return (
