@@ -20,7 +20,7 @@ interface Source<Item> {
 }
 
 /** The server can correct an event's epoch, so that is not part of the key. */
-export function getEventKey({ tagSeq, occurredAt }: EvaluatedEvent): string {
+function getEventKey({ tagSeq, occurredAt }: EvaluatedEvent): string {
   return `${tagSeq}@${occurredAt}`;
 }
 
@@ -63,4 +63,9 @@ function isCoveredBy(
   return (
     !hasNextPage || !oldestItem || entry.occurredAt >= oldestItem.occurredAt
   );
+}
+
+/** An event keeps its row when the server's entry replaces the queued one. */
+export function getHistoryKey(entry: HistoryEntry): string {
+  return 'event' in entry ? getEventKey(entry.event) : entry.id;
 }

@@ -5,6 +5,7 @@ import type { Tag } from '@haulfinch/data';
 import { EmptyState } from '@app/components/EmptyState';
 import { PagedList } from '@app/components/PagedList';
 import { useMergedHistory } from '@app/features/events/hooks/useMergedHistory';
+import { getHistoryKey } from '@app/features/events/mergeHistory';
 import { selectIsRegistrationPending } from '@app/features/uploads/selectors';
 import { useAppSelector } from '@app/redux/hooks';
 import { formatDate } from '@app/utils/timeText';
@@ -30,7 +31,7 @@ export function TimelineList({ tag, header }: Props) {
   return (
     <PagedList
       {...history}
-      getKey={entry => entry.id}
+      getKey={getHistoryKey}
       getSectionTitle={entry => formatDate(entry.occurredAt)}
       renderRow={entry => <TimelineRow tagId={tag.id} entry={entry} />}
       header={
