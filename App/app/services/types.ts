@@ -1,14 +1,17 @@
+import type { ComponentType } from 'react';
 import type { Permission, PermissionStatus } from 'react-native-permissions';
 
 import type { AxiosAdapter } from 'axios';
 
-import type { PhonePosition } from '@haulfinch/data';
+import type { PhonePosition, Track } from '@haulfinch/data';
 import type {
   Base64Codec,
   BleCentral,
   OperatingSystem,
   Unsubscribe,
 } from '@haulfinch/tag-client';
+
+import type { PhotoServices } from './photoServices';
 
 export interface BuildSettings {
   /** The API's base URL. Empty when the build has none. */
@@ -19,6 +22,42 @@ export interface DeviceDetails {
   os: OperatingSystem;
   /** Null on iOS. */
   androidApiLevel: number | null;
+}
+
+/** For display in Settings and at the top of a shared log. */
+export interface AboutDetails {
+  appVersion: string;
+  buildNumber: string;
+  deviceModel: string;
+  /** "Android 15" */
+  osDescription: string;
+}
+
+export interface Sharing {
+  /** Opens the system's share sheet. */
+  shareText(text: string): Promise<void>;
+}
+
+export interface TrackMapProps {
+  /** Has at least one position, in `path` or in `violations`. */
+  track: Track;
+  width: number;
+  height: number;
+}
+
+export interface DatePickerProps {
+  title: string;
+  mode: 'date' | 'datetime';
+  initialDate: Date;
+  onConfirm(date: Date): void;
+  onCancel(): void;
+}
+
+/** Views that need native code. */
+export interface NativeViews {
+  TrackMap: ComponentType<TrackMapProps>;
+  /** A dialog that is open for as long as it is rendered. */
+  DatePicker: ComponentType<DatePickerProps>;
 }
 
 export interface AppLifecycle {
@@ -154,7 +193,10 @@ export interface CrashReports {
 }
 
 /** Everything that the app needs from the device. An entry point supplies it. */
-export interface AppServices {
+export interface AppServices extends PhotoServices {
+  about: AboutDetails;
+  sharing: Sharing;
+  views: NativeViews;
   buildSettings: BuildSettings;
   device: DeviceDetails;
   lifecycle: AppLifecycle;

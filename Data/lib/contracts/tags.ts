@@ -76,6 +76,9 @@ export const updateTagBodySchema = writableTagSchema.extend({
   /** When battery, model, firmware and operating hours were observed. */
   lastSeenAt: timestampSchema.nullish(),
   lastReadAt: timestampSchema.nullish(),
+  /** For these two, null clears the value. */
+  dueAt: timestampSchema.nullish(),
+  deliveredAt: timestampSchema.nullish(),
 });
 export type UpdateTagBody = z.infer<typeof updateTagBodySchema>;
 

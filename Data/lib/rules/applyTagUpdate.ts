@@ -15,6 +15,11 @@ export function applyTagUpdate(
     ...tag,
     name: update.name ?? tag.name,
     calibration: update.calibration ?? tag.calibration,
+    dueAt: update.dueAt === undefined ? tag.dueAt : update.dueAt,
+    deliveredAt:
+      update.deliveredAt === undefined
+        ? tag.deliveredAt
+        : update.deliveredAt && clampToPresent(update.deliveredAt, nowMs),
     ...getConfigurationChanges(tag, update, nowMs),
     ...getObservationChanges(tag, update, nowMs),
     ...getReadOutChanges(tag, update, nowMs),

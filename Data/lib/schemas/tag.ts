@@ -62,6 +62,9 @@ export const tagSchema = tagConfigurationSchema.extend({
   /** The stored events of the current `sequenceEpoch`, in ascending order. */
   storedSeqRanges: z.array(seqRangeSchema),
   highestSeqOccurredAt: timestampSchema.nullable(),
+  dueAt: timestampSchema.nullable(),
+  deliveredAt: timestampSchema.nullable(),
+  removedAt: timestampSchema.nullable(),
   createdBy: idSchema,
   createdAt: timestampSchema,
   /** Incremented by the server on each write; a cache keeps the highest. */
