@@ -1,6 +1,6 @@
 import type { OperatingSystem } from '@haulfinch/tag-client';
 
-import type { AppServices } from '@app/services/types';
+import type { AppServices, NativeViews } from '@app/services/types';
 
 import { fakeBase64, FakeBleCentral, type FakeTag } from './bluetooth';
 import { FakeBackgroundTasks } from './FakeBackgroundTasks';
@@ -13,6 +13,7 @@ import { FakeLocation } from './FakeLocation';
 import { FakeNetwork, type Transports } from './FakeNetwork';
 import { FakeNotifications } from './FakeNotifications';
 import { FakePermissions } from './FakePermissions';
+import { FakeSharing } from './FakeSharing';
 import { FakeStorage } from './FakeStorage';
 import { FakeSystemSettings } from './FakeSystemSettings';
 import { MemoryPersistence, type Persistence } from './MemoryPersistence';
@@ -20,6 +21,10 @@ import { MemoryPersistence, type Persistence } from './MemoryPersistence';
 export { MemoryPersistence };
 
 const DEFAULT_ANDROID_API_LEVEL = 35;
+const EMPTY_VIEWS: NativeViews = {
+  TrackMap: () => null,
+  DatePicker: () => null,
+};
 
 export interface FakeServicesOptions {
   os: OperatingSystem;
@@ -32,9 +37,12 @@ export interface FakeServicesOptions {
   isInstantLink?: boolean;
   /** Passing the same object again simulates an app restart. */
   persistence?: Persistence;
+  /** The default renders nothing, so that it loads without React Native. */
+  views?: NativeViews;
 }
 
 export interface FakeServices extends AppServices {
+  sharing: FakeSharing;
   bleCentral: FakeBleCentral;
   lifecycle: FakeLifecycle;
   network: FakeNetwork;
@@ -58,6 +66,7 @@ export function createFakeServices({
   transports,
   isInstantLink,
   persistence = new MemoryPersistence(),
+  views = EMPTY_VIEWS,
 }: FakeServicesOptions): FakeServices {
   const device = {
     os,
@@ -72,6 +81,14 @@ export function createFakeServices({
   const lifecycle = new FakeLifecycle();
 
   return {
+    about: {
+      appVersion: '1.0',
+      buildNumber: '1',
+      deviceModel: 'Simulated phone',
+      osDescription: os === 'android' ? 'Android 15' : 'iOS 18.0',
+    },
+    sharing: new FakeSharing(),
+    views,
     buildSettings: { serverUrl },
     device,
     lifecycle,

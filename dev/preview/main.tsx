@@ -7,6 +7,7 @@ import { createAppRuntime } from '@app/createAppRuntime';
 
 import { ROUTE_DESTINATION } from '../demo/demoRoute';
 import { createFakeServices } from '../fakes/createFakeServices';
+import { fakeViews } from '../fakes/fakeViews';
 import { API_PROXY_PATH } from '../server/addresses';
 import { createControlApi } from './controlApi';
 import { NotificationBanners } from './NotificationBanners';
@@ -33,6 +34,7 @@ const services = createFakeServices({
     createWebSocket: url => new WebSocket(url),
   },
   persistence: sessionStorage,
+  views: fakeViews,
 });
 services.location.setPosition(ROUTE_DESTINATION);
 restoreRadioSettings(services);

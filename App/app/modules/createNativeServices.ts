@@ -1,5 +1,6 @@
 import type { AppServices } from '@app/services/types';
 
+import { getAboutDetails } from './about';
 import { createBackgroundTasks } from './backgroundTasks';
 import { base64 } from './base64';
 import { createBleCentral } from './bleCentral';
@@ -14,11 +15,16 @@ import { createLocation } from './location';
 import { createNetwork } from './network';
 import { createNotifications } from './notifications';
 import { permissions } from './permissions';
+import { sharing } from './sharing';
 import { createStorage } from './storage';
 import { systemSettings } from './systemSettings';
+import { getNativeViews } from './views';
 
 export function createNativeServices(): AppServices {
   return {
+    about: getAboutDetails(),
+    sharing,
+    views: getNativeViews(),
     buildSettings: getBuildSettings(),
     device: getDeviceDetails(),
     lifecycle,

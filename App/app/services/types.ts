@@ -46,9 +46,11 @@ export interface TrackMapProps {
 }
 
 export interface DatePickerProps {
+  /** Android's system dialogs show no title. */
   title: string;
   mode: 'date' | 'datetime';
   initialDate: Date;
+  /** Whole minutes. In `date` mode, the time of day is that of `initialDate`. */
   onConfirm(date: Date): void;
   onCancel(): void;
 }

@@ -25,6 +25,8 @@
     <uses-permission android:name="android.permission.ACCESS_COARSE_LOCATION" />
     <uses-permission android:name="android.permission.ACCESS_FINE_LOCATION" />
 
+    <!-- CAMERA is omitted: the system's camera app needs no permission unless this app declares one. -->
+
     <!-- Alerts and tag history work without this hardware. -->
     <uses-feature android:name="android.hardware.bluetooth" android:required="false" />
     <uses-feature android:name="android.hardware.bluetooth_le" android:required="false" />
@@ -39,6 +41,8 @@
       android:theme="@style/AppTheme"
       android:usesCleartextTraffic="${usesCleartextTraffic}"
       android:supportsRtl="true">
+      <!-- GOOGLE_MAPS_API_KEY in App/.env. While it is empty, the app mounts no Google map. -->
+      <meta-data android:name="com.google.android.geo.API_KEY" android:value="${googleMapsApiKey}" />
       <activity
         android:name=".MainActivity"
         android:label="@string/app_name"
@@ -59,6 +63,17 @@
         <property
           android:name="android.app.PROPERTY_SPECIAL_USE_FGS_SUBTYPE"
           android:value="Keeps a connection to the organisation's server, so that a logistics manager is alerted at once when cargo leaves its safe limits." />
+      </service>
+      <!-- Makes Google Play services install the backported photo picker. -->
+      <service
+        android:name="com.google.android.gms.metadata.ModuleDependencies"
+        android:enabled="false"
+        android:exported="false"
+        tools:ignore="MissingClass">
+        <intent-filter>
+            <action android:name="com.google.android.gms.metadata.MODULE_DEPENDENCIES" />
+        </intent-filter>
+        <meta-data android:name="photopicker_activity:0:required" android:value="" />
       </service>
     </application>
 </manifest>
