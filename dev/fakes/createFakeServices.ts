@@ -17,6 +17,7 @@ import { FakeSharing } from './FakeSharing';
 import { FakeStorage } from './FakeStorage';
 import { FakeSystemSettings } from './FakeSystemSettings';
 import { MemoryPersistence, type Persistence } from './MemoryPersistence';
+import { createFakePhotoServices, type FakePhotoServices } from './photos';
 
 export { MemoryPersistence };
 
@@ -41,7 +42,8 @@ export interface FakeServicesOptions {
   views?: NativeViews;
 }
 
-export interface FakeServices extends AppServices {
+export interface FakeServices
+  extends Omit<AppServices, keyof FakePhotoServices>, FakePhotoServices {
   sharing: FakeSharing;
   bleCentral: FakeBleCentral;
   lifecycle: FakeLifecycle;
@@ -81,6 +83,7 @@ export function createFakeServices({
   const lifecycle = new FakeLifecycle();
 
   return {
+    ...createFakePhotoServices({ persistence }),
     about: {
       appVersion: '1.0',
       buildNumber: '1',

@@ -16,6 +16,7 @@ jest.mock('./location', () => ({ createLocation: jest.fn() }));
 jest.mock('./network', () => ({ createNetwork: jest.fn() }));
 jest.mock('./notifications', () => ({ createNotifications: jest.fn() }));
 jest.mock('./permissions', () => ({}));
+jest.mock('./photoServices', () => ({ createPhotoServices: jest.fn() }));
 jest.mock('./storage', () => ({ createStorage: jest.fn() }));
 jest.mock('./views', () => ({ getNativeViews: jest.fn() }));
 

@@ -15,6 +15,7 @@ import { createLocation } from './location';
 import { createNetwork } from './network';
 import { createNotifications } from './notifications';
 import { permissions } from './permissions';
+import { createPhotoServices } from './photoServices';
 import { sharing } from './sharing';
 import { createStorage } from './storage';
 import { systemSettings } from './systemSettings';
@@ -22,6 +23,7 @@ import { getNativeViews } from './views';
 
 export function createNativeServices(): AppServices {
   return {
+    ...createPhotoServices(),
     about: getAboutDetails(),
     sharing,
     views: getNativeViews(),
