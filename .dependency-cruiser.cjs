@@ -1,6 +1,6 @@
 /** A feature imports values only from the features on later lines. */
 const FEATURE_LAYERS = [
-  ['nearby', 'alerts', 'timeline', 'photos', 'team'],
+  ['nearby', 'all-tags', 'alerts', 'timeline', 'photos', 'team'],
   ['configuration', 'calibration'],
   ['read-out', 'sightings', 'events', 'templates'],
   ['tag-operations'],

@@ -15,7 +15,7 @@ const dispatchRequest: BaseQueryFn<
 /** Each feature injects its endpoints. */
 export const baseApi = createApi({
   baseQuery: dispatchRequest,
-  tagTypes: ['CurrentUser', 'Incidents', 'TagHistory', 'Tags'],
+  tagTypes: ['CurrentUser', 'Incidents', 'TagHistory', 'Tags', 'Templates'],
   refetchOnFocus: true,
   refetchOnReconnect: true,
   refetchOnMountOrArgChange: true,

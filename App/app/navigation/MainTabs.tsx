@@ -10,10 +10,12 @@ import { Icon, type IconName } from '@app/components/Icon';
 import { useOpenPressedNotification } from '@app/features/alerts/hooks/useOpenPressedNotification';
 import { selectOpenIncidentCount } from '@app/features/alerts/incidentsSlice';
 import { AlertsScreen } from '@app/features/alerts/screens/AlertsScreen';
+import { AllTagsScreen } from '@app/features/all-tags/screens/AllTagsScreen';
 import { NearbyScreen } from '@app/features/nearby/screens/NearbyScreen';
+import { TemplatesScreen } from '@app/features/templates/screens/TemplatesScreen';
 import { UploadBanner } from '@app/features/uploads/components/UploadBanner';
 import { useAppSelector } from '@app/redux/hooks';
-import { SettingsScreen } from '@app/screens/SettingsScreen';
+import { SettingsScreen } from '@app/screens/settings/SettingsScreen';
 import { ROW_HEIGHT, useAppTheme } from '@app/theme';
 
 import { createTabScreen } from './createTabScreen';
@@ -22,7 +24,9 @@ import type { MainTabParamList } from './types';
 const Tabs = createBottomTabNavigator<MainTabParamList>();
 
 const NearbyTab = createTabScreen('Nearby', NearbyScreen);
+const AllTagsTab = createTabScreen('All tags', AllTagsScreen);
 const AlertsTab = createTabScreen('Alerts', AlertsScreen);
+const TemplatesTab = createTabScreen('Templates', TemplatesScreen);
 const SettingsTab = createTabScreen('Settings', SettingsScreen);
 
 export function MainTabs() {
@@ -37,7 +41,7 @@ export function MainTabs() {
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: tones.muted.color,
-        tabBarLabelStyle: { fontSize: 12, lineHeight: 16 },
+        tabBarLabelStyle: { fontSize: 11, lineHeight: 16 },
         tabBarStyle: { height: ROW_HEIGHT + insets.bottom },
       }}
     >
@@ -47,9 +51,19 @@ export function MainTabs() {
         options={getTabOptions('Nearby', 'access-point')}
       />
       <Tabs.Screen
+        name="AllTagsTab"
+        component={AllTagsTab}
+        options={getTabOptions('All tags', 'tag-multiple-outline')}
+      />
+      <Tabs.Screen
         name="AlertsTab"
         component={AlertsTab}
         options={getTabOptions('Alerts', 'bell-outline', openIncidentCount)}
+      />
+      <Tabs.Screen
+        name="TemplatesTab"
+        component={TemplatesTab}
+        options={getTabOptions('Templates', 'clipboard-list-outline')}
       />
       <Tabs.Screen
         name="SettingsTab"

@@ -1,11 +1,15 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { ProfileTemplate } from '@haulfinch/data';
+
 import type { EventTarget } from '@app/features/events/eventTarget';
 
 export type MainTabParamList = {
   NearbyTab: undefined;
+  AllTagsTab: undefined;
   AlertsTab: undefined;
+  TemplatesTab: undefined;
   SettingsTab: undefined;
 };
 
@@ -23,6 +27,13 @@ export type AppStackParamList = {
   Uploads: undefined;
   BulkReadOut: undefined;
   NearbyFilter: undefined;
+  AllTagsFilter: undefined;
+  RemovedTags: undefined;
+  AddPhoto: { tagId: string };
+  Photo: { tagId: string; photoId: string };
+  Template: { template: ProfileTemplate };
+  EditTemplate: { template?: ProfileTemplate };
+  Log: undefined;
 };
 
 export type AppScreenProps<Name extends keyof AppStackParamList> =

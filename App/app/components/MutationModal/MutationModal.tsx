@@ -6,11 +6,17 @@ import { ActionButton } from '@app/components/ActionButton';
 import { ApiErrorNotice } from '@app/components/ApiErrorNotice';
 import { FormModal } from '@app/components/FormModal';
 
+interface MutationState {
+  isLoading: boolean;
+  isSuccess: boolean;
+  error?: QueryError;
+  startedTimeStamp?: number;
+}
+
 interface Props {
   /** The state of the RTK Query mutation that `onSubmit` starts. */
-  mutation: { isLoading: boolean; isSuccess: boolean; error?: QueryError };
+  mutation: MutationState;
   isDirty: boolean;
-  isSubmitDisabled?: boolean;
   submitLabel: string;
   onSubmit(): void;
   children: ReactNode;
@@ -31,7 +37,7 @@ export function MutationModal({ mutation, ...props }: Props) {
       <ActionButton
         label={props.submitLabel}
         isBusy={isLoading}
-        isDisabled={props.isSubmitDisabled}
+
         onPress={props.onSubmit}
       />
     </>
@@ -45,4 +51,14 @@ export function MutationModal({ mutation, ...props }: Props) {
       {props.children}
     </FormModal>
   );
+}
+
+/** For a form that can both save and delete. */
+export function getLatestMutation(
+  first: MutationState,
+  second: MutationState,
+): MutationState {
+  return (second.startedTimeStamp ?? 0) > (first.startedTimeStamp ?? 0)
+    ? second
+    : first;
 }

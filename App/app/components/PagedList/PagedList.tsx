@@ -1,18 +1,16 @@
-import { describeApiError, type QueryError } from '@app/api/describeApiError';
-import { EmptyState } from '@app/components/EmptyState';
 import { LoadingIndicator } from '@app/components/LoadingIndicator';
 import { Notice } from '@app/components/Notice';
+import {
+  QueryPlaceholder,
+  type QueryState,
+} from '@app/components/QueryPlaceholder';
 import { ScreenList, type ScreenListProps } from '@app/components/ScreenList';
 
 /** The part of an RTK Query infinite query's result that the list uses. */
-export interface PagedQuery {
+export interface PagedQuery extends QueryState {
   isUninitialized: boolean;
-  isFetching: boolean;
-  currentData?: unknown;
-  error?: QueryError;
   hasNextPage: boolean;
   fetchNextPage(): unknown;
-  refetch(): Promise<unknown>;
 }
 
 interface Props<Item> extends ScreenListProps<Item> {
@@ -26,20 +24,6 @@ export function PagedList<Item>({ query, header, ...listProps }: Props<Item>) {
     label: 'Retry',
     onPress: () => void query.refetch(),
   };
-
-  function renderEmptyState() {
-    if (isFetching && !query.currentData) return <LoadingIndicator />;
-    if (!error) return listProps.emptyState;
-    return (
-      <EmptyState
-        icon="cloud-off-outline"
-        tone="muted"
-        title="Couldn't load this list"
-        message={describeApiError(error)}
-        action={retryAction}
-      />
-    );
-  }
 
   const errorNotice = error && listProps.items.length > 0 && (
     <Notice
@@ -61,7 +45,11 @@ export function PagedList<Item>({ query, header, ...listProps }: Props<Item>) {
           </>
         )
       }
-      emptyState={renderEmptyState()}
+      emptyState={
+        <QueryPlaceholder query={query}>
+          {listProps.emptyState}
+        </QueryPlaceholder>
+      }
       footer={hasNextPage && !error ? <LoadingIndicator /> : undefined}
       onRefresh={query.isUninitialized ? undefined : query.refetch}
       onEndReached={

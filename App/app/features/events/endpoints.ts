@@ -2,8 +2,13 @@ import {
   type Chart,
   type ChartQuery,
   chartSchema,
+  createPageSchema,
   type EventDetail,
   eventDetailSchema,
+  type Page,
+  type Sensor,
+  sensorEventSchema,
+  type TimelineEntry,
 } from '@haulfinch/data';
 
 import {
@@ -21,8 +26,32 @@ import {
   readQueuedEvents,
 } from './queuedEvents';
 
+/** As timeline entries, which `mergeHistory` combines with queued events. */
+const eventPageSchema = createPageSchema(
+  sensorEventSchema.transform((event): TimelineEntry => ({
+    kind: 'event',
+    id: event.id,
+    occurredAt: event.occurredAt,
+    event,
+  })),
+);
+
 const eventsApi = baseApi.injectEndpoints({
   endpoints: build => ({
+    getEvents: build.infiniteQuery<
+      Page<TimelineEntry>,
+      { tagId: string; sensor: Sensor },
+      string | null
+    >({
+      infiniteQueryOptions: CURSOR_PAGINATION,
+      query: ({ queryArg: { tagId, sensor }, pageParam: cursor }) =>
+        sendApiRequest({
+          path: `/tags/${tagId}/events`,
+          query: { sensor, cursor },
+          responseSchema: eventPageSchema,
+        }),
+      providesTags: provideTagHistory,
+    }),
     getEventDetail: build.query<EventDetail, EventTarget>({
       query: ({ tagId, event: { sensor, tagSeq, occurredAt } }) =>
         sendApiRequest({
@@ -59,5 +88,6 @@ const eventsApi = baseApi.injectEndpoints({
 export const {
   useGetEventDetailQuery,
   useGetChartQuery,
+  useGetEventsInfiniteQuery,
   useGetQueuedEventsInfiniteQuery,
 } = eventsApi;

@@ -17,7 +17,7 @@ export interface QueuedEventQuery {
   sensor?: Sensor;
   from?: Timestamp;
   to?: Timestamp;
-  isViolation?: true;
+  excludesOrdinaryEvents?: boolean;
   /** A page ends with the first upload that reaches this many events. */
   minPageSize: number;
 }
@@ -40,7 +40,8 @@ export function readQueuedEvents(
         selectServerTagId(getState(), upload.tag.id) === query.tagId &&
         upload.queuedAtMs <= (cursor ?? Infinity) &&
         upload.summary.highestSeqOccurredAt >= (query.from ?? '') &&
-        (!query.isViolation || upload.summary.conditionEvent?.isViolation),
+        (!query.excludesOrdinaryEvents ||
+          upload.summary.conditionEvent?.isViolation),
     );
 
     const items: QueuedEvent[] = [];
@@ -70,6 +71,6 @@ function matchesQuery(event: EvaluatedEvent, query: QueuedEventQuery): boolean {
     event.sensor === sensor &&
     from <= event.occurredAt &&
     event.occurredAt <= to &&
-    (event.isViolation || !query.isViolation)
+    (event.isViolation || !query.excludesOrdinaryEvents)
   );
 }

@@ -1,16 +1,16 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import type { Tag } from '@haulfinch/data';
+import { isTagDelayed } from '@haulfinch/data';
 import type { Sighting } from '@haulfinch/tag-client';
 
 import { isSightingStale } from '@app/features/scanning/isSightingStale';
 import { selectCycleAtMs, selectSightings } from '@app/features/scanning/slice';
-import {
-  describeReadAge,
-  getDisplayedCondition,
-} from '@app/features/tags/conditionDisplay';
 import { filterTagItems } from '@app/features/tags/list/tagFilter';
-import type { TagListItem } from '@app/features/tags/list/tagListItem';
+import {
+  getRegisteredStatus,
+  type TagItemStatus,
+  type TagListItem,
+} from '@app/features/tags/list/tagListItem';
 import { selectTagsByDeviceId } from '@app/features/tags/selectors';
 import { selectIsTagListLoaded } from '@app/features/tags/slice';
 
@@ -47,6 +47,7 @@ export const selectNearbyItemsByDeviceId = createSelector(
         statusDetail,
         batteryPct: sighting.batteryPct,
         profileId: tag?.profileId ?? null,
+        isDelayed: tag !== undefined && isTagDelayed(tag, nowMs),
         signalLevel: getSignalLevel(sighting.rssiDbm),
         isStale: isSightingStale(sighting, nowMs),
       });
@@ -55,30 +56,10 @@ export const selectNearbyItemsByDeviceId = createSelector(
   },
 );
 
-type Status = Pick<TagListItem, 'status' | 'statusDetail'>;
-
-function getRegisteredStatus(
-  tag: Tag,
-  sighting: Sighting,
-  nowMs: number,
-): Status {
-  const status = getDisplayedCondition(tag, sighting);
-  if (sighting.isUnconfigured)
-    return {
-      status: status === 'violation' ? status : 'warning',
-      statusDetail: 'lost its settings',
-    };
-  const isUnread = status !== tag.condition;
-  return {
-    status,
-    statusDetail: isUnread ? 'not read yet' : describeReadAge(tag, nowMs),
-  };
-}
-
 function getUnregisteredStatus(
   sighting: Sighting,
   isListLoaded: boolean,
-): Status {
+): TagItemStatus {
   // A colleague can have registered the tag since this phone was last online.
   if (sighting.hasViolation)
     return { status: 'violation', statusDetail: 'not in your tag list' };

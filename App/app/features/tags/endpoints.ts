@@ -11,7 +11,7 @@ import { refreshTagList } from './refreshTagList';
 
 export const tagsApi = baseApi.injectEndpoints({
   endpoints: build => ({
-    /** Screens read the result through `selectTags`, which also works offline. */
+    /** Screens read the result through `selectors.ts`, which also works offline. */
     getTags: build.query<null, void>({
       query: refreshTagList,
       providesTags: ['Tags'],
@@ -27,3 +27,5 @@ export const tagsApi = baseApi.injectEndpoints({
     }),
   }),
 });
+
+export const { useGetTagsQuery } = tagsApi;

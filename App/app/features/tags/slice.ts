@@ -40,7 +40,8 @@ function storeTags(state: TagsState, tags: Tag[]) {
   const storedTags = original(state.tagsById);
   for (const tag of tags) {
     const storedRevision = storedTags[tag.id]?.revision ?? -1;
-    if (tag.revision > storedRevision) state.tagsById[tag.id] = tag;
+    if (tag.removedAt) delete state.tagsById[tag.id];
+    else if (tag.revision > storedRevision) state.tagsById[tag.id] = tag;
   }
   state.revisionDigest = null;
 }
@@ -75,6 +76,9 @@ export const tagsSlice = createSlice({
       state.revisionDigest = payload.digest;
       state.isListLoaded = true;
     },
+    tagRemoved(state, { payload: tagId }: PayloadAction<string>) {
+      delete state.tagsById[tagId];
+    },
     sightingBatchQueued(state, { payload }: PayloadAction<SightingBatch>) {
       state.pendingSightingBatches = appendSightingBatch(
         original(state.pendingSightingBatches),
@@ -102,6 +106,10 @@ export const tagsSlice = createSlice({
   selectors: { selectIsTagListLoaded: state => state.isListLoaded },
 });
 
-export const { tagListPartiallyLoaded, tagListLoaded, sightingBatchQueued } =
-  tagsSlice.actions;
+export const {
+  tagListPartiallyLoaded,
+  tagListLoaded,
+  tagRemoved,
+  sightingBatchQueued,
+} = tagsSlice.actions;
 export const { selectIsTagListLoaded } = tagsSlice.selectors;

@@ -1,7 +1,15 @@
-import { type ProfileTemplate, profileTemplateSchema } from '@haulfinch/data';
+import {
+  type ProfileTemplate,
+  profileTemplateSchema,
+  type TemplateBody,
+} from '@haulfinch/data';
 
 import { baseApi } from '@app/api/baseApi';
-import { fetchAllPages } from '@app/api/sendApiRequest';
+import {
+  emptyResponseSchema,
+  fetchAllPages,
+  sendApiRequest,
+} from '@app/api/sendApiRequest';
 
 import { templatesLoaded } from './slice';
 
@@ -16,8 +24,35 @@ export const templatesApi = baseApi.injectEndpoints({
         if (result.data) dispatch(templatesLoaded(result.data));
         return result;
       },
+      providesTags: ['Templates'],
+    }),
+    saveTemplate: build.mutation<
+      unknown,
+      { id: string; isNew: boolean; body: TemplateBody }
+    >({
+      query: ({ id, isNew, body }) =>
+        sendApiRequest({
+          method: isNew ? 'POST' : 'PUT',
+          path: isNew ? '/templates' : `/templates/${id}`,
+          body: { ...body, id },
+          responseSchema: profileTemplateSchema,
+        }),
+      invalidatesTags: ['Templates'],
+    }),
+    deleteTemplate: build.mutation<unknown, string>({
+      query: id =>
+        sendApiRequest({
+          method: 'DELETE',
+          path: `/templates/${id}`,
+          responseSchema: emptyResponseSchema,
+        }),
+      invalidatesTags: ['Tags', 'Templates'],
     }),
   }),
 });
 
-export const { useGetTemplatesQuery } = templatesApi;
+export const {
+  useGetTemplatesQuery,
+  useSaveTemplateMutation,
+  useDeleteTemplateMutation,
+} = templatesApi;

@@ -1,4 +1,9 @@
-import { describeMeasurement, describePosition } from '@haulfinch/data';
+import {
+  describeMeasurement,
+  describePosition,
+  describeThresholdRange,
+  type EvaluatedEvent,
+} from '@haulfinch/data';
 
 import { ListRow } from '@app/components/ListRow';
 import { SENSOR_ICONS } from '@app/consts/sensorIcons';
@@ -6,28 +11,37 @@ import { NotSentBadge } from '@app/features/uploads/components/NotSentBadge';
 import { useAppNavigation } from '@app/hooks/useAppNavigation';
 import { formatTime } from '@app/utils/timeText';
 
-import type { EventTarget } from '../eventTarget';
 import { getEventTone } from '../getEventTone';
 
-export function EventRow({
-  tagId,
-  event,
-  uploadId,
-}: EventTarget & { uploadId?: string }) {
+interface Props {
+  tagId: string;
+  event: EvaluatedEvent & { uploadId?: string };
+  showsThresholds?: boolean;
+}
+
+export function EventRow({ tagId, event, showsThresholds }: Props) {
   const navigation = useAppNavigation();
-  const details = [formatTime(event.occurredAt), describePosition(event)];
-  if (event.hasInvalidClock) details.push('tag clock wrong');
+  const { sensor, thresholdMin, thresholdMax } = event;
+  const hasThresholds = (thresholdMin ?? thresholdMax) !== null;
+  const lines = [
+    showsThresholds &&
+      (hasThresholds
+        ? `Limits: ${describeThresholdRange(sensor, thresholdMin, thresholdMax)}`
+        : 'No limits'),
+    `${formatTime(event.occurredAt)} · ${describePosition(event)}`,
+    event.hasInvalidClock && 'tag clock wrong',
+  ];
 
   return (
     <ListRow
-      icon={SENSOR_ICONS[event.sensor]}
+      icon={SENSOR_ICONS[sensor]}
       iconTone={getEventTone(event)}
       title={describeMeasurement(event)}
       titleTone={event.isViolation ? 'violation' : undefined}
+      subtitle={lines.filter(Boolean).join('\n')}
       onPress={() => navigation.navigate('EventDetail', { tagId, event })}
-      subtitle={details.join(' · ')}
     >
-      <NotSentBadge uploadId={uploadId} />
+      <NotSentBadge uploadId={event.uploadId} />
     </ListRow>
   );
 }

@@ -3,18 +3,23 @@ import { useMemo } from 'react';
 import type { Page, TimelineEntry } from '@haulfinch/data';
 
 import { getLoadedItems, type PagedQuery } from '@app/components/PagedList';
+import { formatDate } from '@app/utils/timeText';
 
-import { type HistoryEntry, mergeHistory } from '../mergeHistory';
+import {
+  getHistoryKey,
+  type HistoryEntry,
+  mergeHistory,
+} from '../mergeHistory';
 import type { QueuedEventQuery } from '../queuedEvents';
 import { useQueuedEvents } from './useQueuedEvents';
 
 const QUEUED_PAGE_SIZE = 100;
 
-/** Adds the queued events that match `filter` to a paged list from the server. */
+/** The `PagedList` props for the server's list plus the matching queued events. */
 export function useMergedHistory(
   serverQuery: PagedQuery & { currentData?: { pages: Page<TimelineEntry>[] } },
   filter: Omit<QueuedEventQuery, 'minPageSize'>,
-): { items: HistoryEntry[]; query: PagedQuery } {
+) {
   const queueQuery = useQueuedEvents({
     ...filter,
     minPageSize: QUEUED_PAGE_SIZE,
@@ -40,6 +45,8 @@ export function useMergedHistory(
 
   return {
     items,
+    getKey: getHistoryKey,
+    getSectionTitle: (entry: HistoryEntry) => formatDate(entry.occurredAt),
     query: {
       ...serverQuery,
       hasNextPage: hasNextServerPage || hasNextQueuePage,

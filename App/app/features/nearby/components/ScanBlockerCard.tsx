@@ -41,8 +41,8 @@ export function ScanBlockerCard({ blocker }: { blocker: ScanBlocker }) {
       message:
         'This device has no Bluetooth, or its administrator has blocked it. It can still show what other phones have read.',
       action: {
-        label: 'Show alerts',
-        onPress: () => navigation.navigate('Main', { screen: 'AlertsTab' }),
+        label: 'Show all tags',
+        onPress: () => navigation.navigate('Main', { screen: 'AllTagsTab' }),
       },
     },
     locationDenied: {

@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 
 import type { Tag } from '@haulfinch/data';
 
-import { EmptyState } from '@app/components/EmptyState';
+import { QueryPlaceholder } from '@app/components/QueryPlaceholder';
 import { ScreenScrollView } from '@app/components/ScreenScrollView';
 import { useAppSelector } from '@app/redux/hooks';
 
+import { useGetTagQuery } from '../removal/endpoints';
 import { selectTag } from '../selectors';
 
 interface Props {
@@ -13,18 +14,15 @@ interface Props {
   children(tag: Tag): ReactNode;
 }
 
-/** Renders a tag's screen, or says that the tag is gone. */
+/** Renders a tag's screen, after loading the tag if it is not in the cache. */
 export function TagGuard({ tagId, children }: Props) {
-  const tag = useAppSelector(state => selectTag(state, tagId));
+  const cachedTag = useAppSelector(state => selectTag(state, tagId));
+  const query = useGetTagQuery(tagId, { skip: cachedTag !== undefined });
+  const tag = cachedTag ?? query.currentData;
   if (tag) return children(tag);
   return (
     <ScreenScrollView>
-      <EmptyState
-        icon="tag-off-outline"
-        tone="muted"
-        title="This tag isn't available"
-        message="It was removed, or it hasn't reached this phone yet."
-      />
+      <QueryPlaceholder query={query}>{null}</QueryPlaceholder>
     </ScreenScrollView>
   );
 }

@@ -39,11 +39,13 @@ export function TagSummary({ tag, advertisement }: Props) {
         title={tag.name}
         subtitle={describeThresholds(tag.thresholds)}
         accessory={
-          <IconButton
-            icon="pencil-outline"
-            label="Rename"
-            onPress={() => navigation.navigate('Rename', { tagId: tag.id })}
-          />
+          !tag.removedAt && (
+            <IconButton
+              icon="pencil-outline"
+              label="Rename"
+              onPress={() => navigation.navigate('Rename', { tagId: tag.id })}
+            />
+          )
         }
       />
       <View

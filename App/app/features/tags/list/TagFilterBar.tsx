@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { Chip } from '@app/components/Chip';
 import { ChipRow } from '@app/components/ChipRow';
 import { SearchField } from '@app/components/SearchField';
@@ -18,9 +20,10 @@ export interface TagFilterProps {
 
 /** The search field, the way to all filters, and shortcuts to tags in trouble. */
 export function TagFilterBar(
-  props: TagFilterProps & { onOpenFilters(): void },
+  props: TagFilterProps & { onOpenFilters(): void; children?: ReactNode },
 ) {
   const { items, filter, onChange } = props;
+  const delayedCount = items.filter(item => item.isDelayed).length;
   const activeCount = countActiveFilters(filter);
 
   return (
@@ -59,6 +62,16 @@ export function TagFilterBar(
             />
           );
         })}
+        {delayedCount > 0 && (
+          <Chip
+            icon="clock-alert-outline"
+            iconTone="warning"
+            label={`Delayed ${delayedCount}`}
+            isSelected={filter.requiresDelay}
+            onPress={() => onChange({ requiresDelay: !filter.requiresDelay })}
+          />
+        )}
+        {props.children}
       </ChipRow>
     </Stack>
   );

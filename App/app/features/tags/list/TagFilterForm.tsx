@@ -22,7 +22,7 @@ const CONDITION_OPTIONS = (
 interface Props extends TagFilterProps {
   templates: readonly ProfileTemplate[];
   /** The criteria that only this list has. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** Every change applies at once; the button shows how many tags match. */
@@ -77,6 +77,12 @@ export function TagFilterForm(props: Props) {
             title={`Battery below ${LOW_BATTERY_PCT} %`}
             isOn={filter.requiresLowBattery}
             onChange={requiresLowBattery => onChange({ requiresLowBattery })}
+          />
+          <SwitchRow
+            icon="clock-alert-outline"
+            title="Delayed"
+            isOn={filter.requiresDelay}
+            onChange={requiresDelay => onChange({ requiresDelay })}
           />
         </ListSection>
       </ScreenScrollView>

@@ -54,6 +54,7 @@ export function TagRow({ item, note, isGreyedOut, indicator, onPress }: Props) {
     >
       <Stack isHorizontal gap={6}>
         <Badge label={label} tone={tone} />
+        {item.isDelayed && <Badge label="Delayed" tone="warning" />}
         <AppText variant="bodySmall" tone="muted">
           {item.statusDetail}
         </AppText>

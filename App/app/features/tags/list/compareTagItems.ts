@@ -21,7 +21,13 @@ const getSortKey = weakMapMemoize((title: string) =>
 
 /** Orders the tags that need attention first. */
 export function compareStatuses(left: TagListItem, right: TagListItem): number {
-  return STATUS_RANKS[left.status] - STATUS_RANKS[right.status];
+  return getRank(left) - getRank(right);
+}
+
+/** A delay needs as much attention as a warning. */
+function getRank({ status, isDelayed }: TagListItem): number {
+  const rank = STATUS_RANKS[status];
+  return isDelayed ? Math.min(rank, STATUS_RANKS.warning) : rank;
 }
 
 export function compareTitles(left: TagListItem, right: TagListItem): number {

@@ -17,6 +17,7 @@ export interface TagFilter {
   /** Null stands for custom thresholds. */
   profileIds: (string | null)[];
   requiresLowBattery: boolean;
+  requiresDelay: boolean;
 }
 
 export const EMPTY_TAG_FILTER: TagFilter = {
@@ -26,13 +27,18 @@ export const EMPTY_TAG_FILTER: TagFilter = {
   models: [],
   profileIds: [],
   requiresLowBattery: false,
+  requiresDelay: false,
 };
 
 /** Counts the selected values. The search text is not one of them. */
 export function countActiveFilters(filter: TagFilter): number {
   const { conditions, registrations, models, profileIds } = filter;
   const values = [...conditions, ...registrations, ...models, ...profileIds];
-  return values.length + Number(filter.requiresLowBattery);
+  return (
+    values.length +
+    Number(filter.requiresLowBattery) +
+    Number(filter.requiresDelay)
+  );
 }
 
 export function filterTagItems<Item extends TagListItem>(
@@ -54,6 +60,7 @@ function matchesCriteria(item: TagListItem, filter: TagFilter): boolean {
     ) &&
     allowsValue(filter.models, item.model) &&
     allowsValue(filter.profileIds, isRegistered ? item.profileId : undefined) &&
+    (!filter.requiresDelay || item.isDelayed) &&
     (!filter.requiresLowBattery || isBatteryLow(item.batteryPct))
   );
 }

@@ -1,6 +1,12 @@
-import type { Condition } from '@haulfinch/data';
+import type { Condition, Tag } from '@haulfinch/data';
+import type { Advertisement } from '@haulfinch/tag-client';
 
-import { CONDITION_DISPLAY, type StatusDisplay } from '../conditionDisplay';
+import {
+  CONDITION_DISPLAY,
+  describeReadAge,
+  getDisplayedCondition,
+  type StatusDisplay,
+} from '../conditionDisplay';
 
 /** `unidentified`: the tag list has not loaded, so the tag may be registered. */
 export type TagStatus = Condition | 'new' | 'unidentified';
@@ -24,4 +30,26 @@ export interface TagListItem {
   statusDetail: string;
   batteryPct: number;
   profileId: string | null;
+  isDelayed: boolean;
+}
+
+export type TagItemStatus = Pick<TagListItem, 'status' | 'statusDetail'>;
+
+export function getRegisteredStatus(
+  tag: Tag,
+  advertisement: Advertisement | undefined,
+  nowMs: number,
+): TagItemStatus {
+  const status = getDisplayedCondition(tag, advertisement);
+  if (advertisement?.isUnconfigured) {
+    return {
+      status: status === 'violation' ? status : 'warning',
+      statusDetail: 'lost its settings',
+    };
+  }
+  const isUnread = status !== tag.condition;
+  return {
+    status,
+    statusDetail: isUnread ? 'not read yet' : describeReadAge(tag, nowMs),
+  };
 }

@@ -1,49 +1,56 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import type { Tag } from '@haulfinch/data';
 
 import { EmptyState } from '@app/components/EmptyState';
 import { PagedList } from '@app/components/PagedList';
 import { useMergedHistory } from '@app/features/events/hooks/useMergedHistory';
-import { getHistoryKey } from '@app/features/events/mergeHistory';
-import { selectIsRegistrationPending } from '@app/features/uploads/selectors';
-import { useAppSelector } from '@app/redux/hooks';
-import { formatDate } from '@app/utils/timeText';
+import { useSkipUntilRegistered } from '@app/features/tags/hooks/useSkipUntilRegistered';
 
-import { useGetTimelineInfiniteQuery } from '../endpoints';
+import { type TimelineFilter, useGetTimelineInfiniteQuery } from '../endpoints';
+import { TimelineFilterBar } from './TimelineFilterBar';
 import { TimelineRow } from './TimelineRow';
+import { TrackSection } from './TrackSection';
 
-interface Props {
-  tag: Tag;
-  header: ReactNode;
-}
-
-export function TimelineList({ tag, header }: Props) {
-  const isRegistrationPending = useAppSelector(state =>
-    selectIsRegistrationPending(state, tag.id),
-  );
+export function TimelineList({ tag, header }: { tag: Tag; header: ReactNode }) {
+  const tagId = tag.id;
+  const [filter, setFilter] = useState<TimelineFilter>({});
+  const { from, to } = filter;
   const serverQuery = useGetTimelineInfiniteQuery(
-    { tagId: tag.id },
-    { skip: isRegistrationPending },
+    { tagId, ...filter },
+    useSkipUntilRegistered(tagId),
   );
-  const history = useMergedHistory(serverQuery, { tagId: tag.id });
+  const listProps = useMergedHistory(serverQuery, { tagId, ...filter });
+  const hasEvents = tag.storedSeqRanges.length > 0;
 
   return (
     <PagedList
-      {...history}
-      getKey={getHistoryKey}
-      getSectionTitle={entry => formatDate(entry.occurredAt)}
-      renderRow={entry => <TimelineRow tagId={tag.id} entry={entry} />}
+      {...listProps}
+      renderRow={entry => <TimelineRow tagId={tagId} entry={entry} />}
       header={
         <>
           {header}
-          {tag.storedSeqRanges.length === 0 && (
+          {!hasEvents && (
             <EmptyState
               icon="timeline-clock-outline"
               title="No readings yet – read out the tag."
             />
           )}
+          <TrackSection tag={tag} from={from} to={to} />
+          <TimelineFilterBar
+            filter={filter}
+            onChange={changes => setFilter({ ...filter, ...changes })}
+          />
         </>
+      }
+      emptyState={
+        hasEvents ? (
+          <EmptyState
+            icon="calendar-remove"
+            tone="muted"
+            title="Nothing matches these filters"
+          />
+        ) : undefined
       }
     />
   );

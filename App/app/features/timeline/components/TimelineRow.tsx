@@ -21,15 +21,8 @@ export const TimelineRow = memo(function TimelineRow({
   const time = formatTime(entry.occurredAt);
   switch (entry.kind) {
     case 'event':
-      return <EventRow tagId={tagId} event={entry.event} />;
     case 'queuedEvent':
-      return (
-        <EventRow
-          tagId={tagId}
-          event={entry.event}
-          uploadId={entry.event.uploadId}
-        />
-      );
+      return <EventRow tagId={tagId} event={entry.event} />;
     case 'fix':
       return (
         <ListRow

@@ -5,6 +5,8 @@ import { AccountSettings } from '@app/features/auth/components/AccountSettings';
 import { ScanSettings } from '@app/features/scanning/components/ScanSettings';
 import { SignOutRow } from '@app/features/uploads/components/SignOutRow';
 
+import { AboutSection } from './AboutSection';
+
 export function SettingsScreen() {
   return (
     <ScreenLayout>
@@ -14,6 +16,7 @@ export function SettingsScreen() {
         </AccountSettings>
         <NotificationSettings />
         <ScanSettings />
+        <AboutSection />
       </ScreenScrollView>
     </ScreenLayout>
   );

@@ -1,0 +1,48 @@
+import type { Tag, TimeRange, Track } from '@haulfinch/data';
+
+import { ListRow } from '@app/components/ListRow';
+import { ListSection } from '@app/components/ListSection';
+import { useSkipUntilRegistered } from '@app/features/tags/hooks/useSkipUntilRegistered';
+import { useContentWidth } from '@app/hooks/useContentWidth';
+import { useServices } from '@app/services/ServicesContext';
+
+import { useGetTrackQuery } from '../endpoints';
+
+const MAP_ASPECT_RATIO = 2;
+
+export function TrackSection({ tag, from, to }: { tag: Tag } & TimeRange) {
+  const { TrackMap } = useServices().views;
+  const width = useContentWidth();
+  const { currentData } = useGetTrackQuery(
+    { tagId: tag.id, from, to },
+    useSkipUntilRegistered(tag.id),
+  );
+  const track = currentData ?? getLastPositionTrack(tag);
+
+  return (
+    <ListSection>
+      {track.path.length + track.violations.length > 0 ? (
+        <TrackMap
+          track={track}
+          width={width}
+          height={Math.round(width / MAP_ASPECT_RATIO)}
+        />
+      ) : (
+        <ListRow
+          icon="map-marker-off"
+          iconTone="muted"
+          title="No positions to show on the map"
+          titleTone="muted"
+        />
+      )}
+    </ListSection>
+  );
+}
+
+/** What the phone knows while the track is loading, or offline. */
+function getLastPositionTrack({ lastLat: lat, lastLng: lng }: Tag): Track {
+  return {
+    path: lat === null || lng === null ? [] : [{ lat, lng }],
+    violations: [],
+  };
+}

@@ -1,0 +1,6 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import type { AppStackParamList } from './types';
+
+export const { Navigator, Group, Screen } =
+  createNativeStackNavigator<AppStackParamList>();
