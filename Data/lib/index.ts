@@ -22,6 +22,7 @@ export * from './rules/evaluateEvent';
 export * from './rules/eventSummary';
 export * from './rules/names';
 export * from './rules/position';
+export * from './rules/removal';
 export * from './rules/seqRanges';
 export * from './rules/sequenceEpoch';
 export * from './rules/sighting';

@@ -12,6 +12,9 @@ export interface DemoShipment {
   setupAgeHours: number;
   /** Later events are on the tag only. */
   lastReadAgeHours: number;
+  /** Negative for a due time that lies ahead. */
+  dueAgeHours?: number;
+  deliveryAgeHours?: number;
   baselineTempC: number;
   baselineHumidityPct?: number;
   excursion?: { peakAgeHours: number; peakTempC: number };
@@ -30,6 +33,7 @@ export const DEMO_SHIPMENTS: DemoShipment[] = [
     distanceM: 3,
     setupAgeHours: 62,
     lastReadAgeHours: 0,
+    dueAgeHours: -30,
     baselineTempC: 4.8,
     excursion: { peakAgeHours: 3, peakTempC: 10.6 },
   },
@@ -42,6 +46,7 @@ export const DEMO_SHIPMENTS: DemoShipment[] = [
     distanceM: 4,
     setupAgeHours: 60,
     lastReadAgeHours: 0,
+    dueAgeHours: -52,
     baselineTempC: 5.1,
   },
   {
@@ -104,6 +109,7 @@ export const DEMO_SHIPMENTS: DemoShipment[] = [
     distanceM: 100,
     setupAgeHours: 68,
     lastReadAgeHours: 20,
+    dueAgeHours: 5,
     baselineTempC: -23,
   },
   {
@@ -115,6 +121,8 @@ export const DEMO_SHIPMENTS: DemoShipment[] = [
     distanceM: 100,
     setupAgeHours: 72,
     lastReadAgeHours: 41,
+    dueAgeHours: 38,
+    deliveryAgeHours: 41,
     baselineTempC: 18.2,
     baselineHumidityPct: 42,
   },

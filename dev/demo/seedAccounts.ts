@@ -1,9 +1,9 @@
 import type { User } from '@haulfinch/data';
 import {
   createOrganisation,
-  createTemplate,
   createUser,
   type Database,
+  saveTemplate,
 } from '@haulfinch/server';
 
 import {
@@ -27,7 +27,7 @@ export async function seedAccounts(database: Database): Promise<void> {
     .execute();
   for (const template of Object.values(DEMO_TEMPLATES)) {
     if (storedTemplates.some(({ name }) => name === template.name)) continue;
-    await createTemplate(database, { orgId, ...template });
+    await saveTemplate(database, orgId, template);
   }
 }
 

@@ -48,9 +48,13 @@ export async function seedShipment(
   await driverApi.post(`/tags/${tag.id}/fixes`, {
     fixes: generateFixes(shipment, nowMs),
   });
+  const getOptionalTimestamp = (ageHours?: number) =>
+    ageHours === undefined ? null : getTimestampAtAge(ageHours, nowMs);
   await driverApi.patch(`/tags/${tag.id}`, {
     lastReadAt,
     lastSeenAt: lastReadAt,
+    dueAt: getOptionalTimestamp(shipment.dueAgeHours),
+    deliveredAt: getOptionalTimestamp(shipment.deliveryAgeHours),
   });
   if (shipment.acknowledgementNote) {
     await managerApi.post(`/tags/${tag.id}/acknowledgements`, {

@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import { afterEach, beforeEach, expect, test } from 'vitest';
 
+import { isTagDelayed } from '@haulfinch/data';
 import { createDatabase } from '@haulfinch/server';
 
 import { createTestDatabase } from '../../test/support/server/createTestDatabase';
@@ -40,11 +41,26 @@ afterEach(async () => {
   await rm(cacheDir, { recursive: true, force: true });
 });
 
-test('seeds tags in the conditions that the README lists', async () => {
+async function loadTags() {
   const database = createDatabase(testDatabase.url);
-
   const tags = await database.selectFrom('tags').selectAll().execute();
   await database.destroy();
+  return tags;
+}
+
+test('seeds one delayed tag and one delivered tag', async () => {
+  const tags = await loadTags();
+
+  expect(tags.filter(tag => isTagDelayed(tag, Date.now()))).toMatchObject([
+    { name: 'Ice cream, Basel depot' },
+  ]);
+  expect(tags.filter(tag => tag.deliveredAt)).toMatchObject([
+    { name: 'Server racks, Frankfurt' },
+  ]);
+});
+
+test('seeds tags in the conditions that the README lists', async () => {
+  const tags = await loadTags();
 
   expect(
     Object.fromEntries(tags.map(tag => [tag.name, tag.condition])),

@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 import type { InlineConfig } from 'vite';
 
 import {
@@ -14,6 +16,7 @@ import { startSmtpInbox } from './SmtpInbox';
 import { startControlServer } from './startControlServer';
 import { startPreviewServer } from './startPreviewServer';
 
+const PHOTO_DIRECTORY = path.join(import.meta.dirname, '.photos');
 const MAX_INBOX_ENTRY_COUNT = 20;
 const RAISED_SIGN_IN_LIMITS = {
   codesPerHour: 1000,
@@ -57,6 +60,7 @@ export async function startDevEnvironment({
       databaseUrl,
       smtpUrl: inbox.url,
       mailFrom: 'Haulfinch <no-reply@haulfinch.example>',
+      photoDirectory: PHOTO_DIRECTORY,
       host,
       port: apiPort,
       logLevel: 'warn',

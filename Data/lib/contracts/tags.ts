@@ -40,6 +40,8 @@ export const tagPageQuerySchema = pageQuerySchema.extend({
     .transform(text => text.split(','))
     .pipe(z.array(idSchema).max(MAX_TAG_IDS_PER_QUERY))
     .optional(),
+  /** Lists the removed tags instead of the others. For managers only. */
+  isRemoved: z.stringbool().optional(),
 });
 export type TagPageQuery = z.infer<typeof tagPageQuerySchema>;
 

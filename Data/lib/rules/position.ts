@@ -5,7 +5,7 @@ import { MINUTE_MS, SECOND_MS, type Timestamp } from '../time';
 /** The oldest phone position that still counts as the current one. */
 export const MAX_POSITION_AGE_MS = 60 * SECOND_MS;
 
-const EVENT_POSITION_WINDOW_MS = 10 * MINUTE_MS;
+export const EVENT_POSITION_WINDOW_MS = 10 * MINUTE_MS;
 
 export function isWithinPositionWindow(
   occurredAt: Timestamp,

@@ -15,6 +15,7 @@ import type { SignInLimits } from './features/auth/signInLimiter';
 import { eventRoutes } from './features/events/routes';
 import { fixRoutes } from './features/fixes/routes';
 import { healthRoutes } from './features/health/routes';
+import { photoRoutes } from './features/photos/routes';
 import type { PushSender } from './features/push/PushSender';
 import {
   pushRoutes,
@@ -31,6 +32,7 @@ interface ServerOptions {
   database: Database;
   mailer: Mailer;
   pushSender: PushSender;
+  photoDirectory: string;
   logLevel: string;
   signInLimits?: SignInLimits;
 }
@@ -39,6 +41,7 @@ export function buildServer({
   database,
   mailer,
   pushSender,
+  photoDirectory,
   logLevel,
   signInLimits,
 }: ServerOptions): FastifyInstance {
@@ -67,6 +70,7 @@ export function buildServer({
     authenticated.register(fixRoutes, { database });
     authenticated.register(timelineRoutes, { database });
     authenticated.register(templateRoutes, { database });
+    authenticated.register(photoRoutes, { database, photoDirectory });
     authenticated.register(alertRoutes, { database });
     authenticated.register(pushTestRoutes, { database });
   });

@@ -6,6 +6,8 @@ export interface ServerConfig {
   databaseUrl: string;
   smtpUrl: string;
   mailFrom: string;
+  /** Shared by all server processes. */
+  photoDirectory: string;
   host: string;
   /** 0 selects a free port. */
   port: number;
@@ -30,6 +32,7 @@ const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
   MAIL_FROM: z
     .string('must be set')
     .includes('@', 'must contain an e-mail address'),
+  PHOTO_DIRECTORY: z.string('must be set').min(1, 'must not be empty'),
   HOST: z.string().min(1, 'must not be empty').default('127.0.0.1'),
   PORT: z.coerce
     .number(PORT_MESSAGE)
@@ -48,6 +51,7 @@ export function readServerConfig(environment: NodeJS.ProcessEnv): ServerConfig {
     databaseUrl: settings.DATABASE_URL,
     smtpUrl: settings.SMTP_URL,
     mailFrom: settings.MAIL_FROM,
+    photoDirectory: settings.PHOTO_DIRECTORY,
     host: settings.HOST,
     port: settings.PORT,
     logLevel: settings.LOG_LEVEL,

@@ -3,5 +3,5 @@ export { createDatabase, type Database } from './database/createDatabase';
 export { migrateToLatest } from './database/migrateToLatest';
 export { createOrganisation, createUser } from './features/accounts/queries';
 export type { SignInLimits } from './features/auth/signInLimiter';
-export { createTemplate } from './features/templates/queries';
+export { saveTemplate } from './features/templates/saveTemplate';
 export { type RunningServer, startServer } from './startServer';

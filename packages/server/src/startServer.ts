@@ -2,6 +2,7 @@ import { buildServer } from './buildServer';
 import type { ServerConfig } from './config';
 import { createDatabase } from './database/createDatabase';
 import { migrateToLatest } from './database/migrateToLatest';
+import { preparePhotoDirectory } from './features/photos/photoFiles';
 import { webSocketPushSender } from './features/push/PushSender';
 import { startJobRunner } from './jobs/startJobRunner';
 import { createSmtpMailer } from './mail/Mailer';
@@ -21,6 +22,7 @@ export async function startServer(
     database,
     mailer,
     pushSender: webSocketPushSender,
+    photoDirectory: config.photoDirectory,
     logLevel: config.logLevel,
     signInLimits: config.signInLimits,
   });
@@ -32,6 +34,7 @@ export async function startServer(
   }
 
   try {
+    await preparePhotoDirectory(config.photoDirectory);
     await migrateToLatest(database);
     stopJobRunner = await startJobRunner(
       config.databaseUrl,

@@ -2,6 +2,7 @@ import { createDatabase } from '@haulfinch/server';
 
 import type { CleanupStack } from '../../../dev/server/CleanupStack';
 import { startSmtpInbox } from '../../../dev/server/SmtpInbox';
+import { createPhotoDirectory } from '../server/createPhotoDirectory';
 import { createTestDatabase } from '../server/createTestDatabase';
 import { startProductionServer } from './startProductionServer';
 
@@ -15,6 +16,8 @@ export async function startCluster(cleanup: CleanupStack) {
   cleanup.defer(() => database.destroy());
   const inbox = await startSmtpInbox();
   cleanup.defer(inbox.close);
+  const photoDirectory = await createPhotoDirectory();
+  cleanup.defer(photoDirectory.remove);
 
   /** The server migrates the database. `overrides` can name proxies. */
   async function startServer(
@@ -23,6 +26,7 @@ export async function startCluster(cleanup: CleanupStack) {
     const server = await startProductionServer({
       databaseUrl,
       smtpUrl: inbox.url,
+      photoDirectory: photoDirectory.path,
       ...overrides,
     });
     cleanup.defer(server.kill);

@@ -11,6 +11,7 @@ const ERROR_LOG_PATTERN = /^\{"level":[56]0/;
 interface ProductionServerOptions {
   databaseUrl: string;
   smtpUrl: string;
+  photoDirectory: string;
 }
 
 /** Runs the production entry point in a child process, on a free loopback port. */
@@ -24,6 +25,7 @@ export async function startProductionServer(options: ProductionServerOptions) {
       DATABASE_URL: options.databaseUrl,
       SMTP_URL: options.smtpUrl,
       MAIL_FROM: 'haulfinch@test.example',
+      PHOTO_DIRECTORY: options.photoDirectory,
       HOST: '127.0.0.1',
       PORT: '0',
       LOG_LEVEL: 'info',

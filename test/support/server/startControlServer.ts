@@ -2,11 +2,12 @@ import { randomBytes } from 'node:crypto';
 
 import Fastify from 'fastify';
 
+import { profileTemplateSchema, templateBodySchema } from '@haulfinch/data';
 import {
   createOrganisation,
-  createTemplate,
   createUser,
   type Database,
+  saveTemplate,
 } from '@haulfinch/server';
 
 import type { InboxMessage, SmtpInbox } from '../../../dev/server/SmtpInbox';
@@ -29,9 +30,10 @@ export async function startControlServer(database: Database, inbox: SmtpInbox) {
     return { orgId, managerEmail, driverEmail };
   });
 
-  server.post<{ Body: Parameters<typeof createTemplate>[1] }>(
-    '/templates',
-    ({ body }) => createTemplate(database, body),
+  server.post<{ Body: { orgId: string } }>('/templates', async ({ body }) =>
+    profileTemplateSchema.parse(
+      await saveTemplate(database, body.orgId, templateBodySchema.parse(body)),
+    ),
   );
 
   server.post<{ Body: { email: string } }>('/next-code', async ({ body }) => {

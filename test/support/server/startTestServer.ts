@@ -5,6 +5,7 @@ import {
 } from '@haulfinch/server';
 
 import { startSmtpInbox } from '../../../dev/server/SmtpInbox';
+import { createPhotoDirectory } from './createPhotoDirectory';
 import { createTestDatabase } from './createTestDatabase';
 import { startControlServer } from './startControlServer';
 import { createTestServerClient } from './testServerClient';
@@ -15,10 +16,12 @@ const RAISED_LIMIT = 1_000_000;
 export async function startTestServer(overrides: Partial<ServerConfig> = {}) {
   const testDatabase = await createTestDatabase();
   const inbox = await startSmtpInbox();
+  const photoDirectory = await createPhotoDirectory();
   const config: ServerConfig = {
     databaseUrl: testDatabase.url,
     smtpUrl: inbox.url,
     mailFrom: 'haulfinch@test.example',
+    photoDirectory: photoDirectory.path,
     host: '127.0.0.1',
     port: 0,
     logLevel: 'error',
@@ -31,7 +34,7 @@ export async function startTestServer(overrides: Partial<ServerConfig> = {}) {
   };
   const server = await startServer(config).catch(async (error: unknown) => {
     await inbox.close();
-    await testDatabase.drop();
+    await Promise.all([testDatabase.drop(), photoDirectory.remove()]);
     throw error;
   });
   const database = createDatabase(testDatabase.url);
@@ -47,7 +50,7 @@ export async function startTestServer(overrides: Partial<ServerConfig> = {}) {
     async stop() {
       await Promise.all([controlServer.close(), server.close()]);
       await Promise.all([database.destroy(), inbox.close()]);
-      await testDatabase.drop();
+      await Promise.all([testDatabase.drop(), photoDirectory.remove()]);
     },
   };
 }

@@ -38,12 +38,13 @@ export function createJsonClient(baseUrl: string, token?: string) {
     return async <Body>(path: string, requestBody?: unknown): Promise<Body> => {
       const headers: Record<string, string> = {};
       if (token) headers.authorization = `Bearer ${token}`;
-      if (requestBody !== undefined)
+      const isForm = requestBody instanceof FormData;
+      if (requestBody !== undefined && !isForm)
         headers['content-type'] = 'application/json';
       const response = await fetch(`${baseUrl}${path}`, {
         method,
         headers,
-        body: JSON.stringify(requestBody),
+        body: isForm ? requestBody : JSON.stringify(requestBody),
       });
 
       const { ok, status } = response;
@@ -104,11 +105,7 @@ export function createTestServerClient({
     serverUrl,
     createOrganisation: () => control.post<TestOrganisation>('/organisations'),
     createTemplate: (orgId: string, template: TestTemplate) =>
-      control.post<ProfileTemplate>('/templates', {
-        description: '',
-        ...template,
-        orgId,
-      }),
+      control.post<ProfileTemplate>('/templates', { ...template, orgId }),
     waitForSignInCode,
     signIn,
   };

@@ -6,11 +6,13 @@ import type { Database } from './createDatabase';
 import * as accounts from './migrations/001-accounts';
 import * as tags from './migrations/002-tags';
 import * as alerts from './migrations/003-alerts';
+import * as photos from './migrations/004-photos';
 
 const MIGRATIONS = {
   '001-accounts': accounts,
   '002-tags': tags,
   '003-alerts': alerts,
+  '004-photos': photos,
 };
 
 const SILENT_LOGGER = new Logger(() => () => {});

@@ -8,6 +8,7 @@ import type {
   IncidentRecord,
   LocationFix,
   Organisation,
+  Photo,
   ProfileTemplate,
   PushDelivery,
   SensorEvent,
@@ -89,6 +90,9 @@ export interface Tables {
     condition: Condition;
     occurredAt: Timestamp;
   };
+  photos: TagHistoryRow & Photo;
+  /** The ids of deleted photos, whose late uploads are refused. */
+  photoTombstones: TenantRow & { deletedAt: Timestamp };
   incidents: IncidentRow;
   alerts: GroupingRow & AlertRecord & Alert;
   pushDevices: TenantRow & {

@@ -4,6 +4,7 @@ import type {
   FastifyRequest,
   FastifySchemaValidationError,
 } from 'fastify';
+import type { z } from 'zod';
 
 import type { ErrorResponse } from '@haulfinch/data';
 
@@ -34,6 +35,29 @@ export function handleUnknownRoute(): never {
   });
 }
 
+export function createNameTakenError(message: string): HttpError {
+  return new HttpError(409, {
+    code: 'nameTaken',
+    message,
+    fieldErrors: { name: message },
+  });
+}
+
+/** Validates input that a route's schema does not cover, with the same 400. */
+export function parseInput<Input>(
+  schema: z.ZodType<Input>,
+  value: unknown,
+): Input {
+  const result = schema.safeParse(value);
+  if (result.success) return result.data;
+  throw createValidationError(
+    result.error.issues.map(({ path, message }) => ({
+      instancePath: `/${path.join('/')}`,
+      message,
+    })),
+  );
+}
+
 function toHttpError(error: FastifyError): HttpError {
   if (error instanceof HttpError) return error;
   if (error.validation) return createValidationError(error.validation);
@@ -58,7 +82,7 @@ function toHttpError(error: FastifyError): HttpError {
 }
 
 function createValidationError(
-  issues: FastifySchemaValidationError[],
+  issues: Pick<FastifySchemaValidationError, 'instancePath' | 'message'>[],
 ): HttpError {
   const fieldErrors: Record<string, string> = {};
   for (const { instancePath, message = 'is not valid' } of issues) {

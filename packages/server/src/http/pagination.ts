@@ -5,10 +5,12 @@ import {
   idSchema,
   type Page,
   type PageQuery,
+  type TimeRange,
   type Timestamp,
   timestampSchema,
 } from '@haulfinch/data';
 
+import { isWithinRange } from '../database/isWithinRange';
 import { HttpError } from './errors';
 
 const CURSOR_SEPARATOR = '_';
@@ -30,15 +32,16 @@ interface Ordering<Column> {
 }
 
 /**
- * Limits `query` to the rows after `cursor`, newest first. It selects one row
- * more than `limit`, from which `createPage` learns that a next page exists.
+ * Limits `query` to the rows of `range` after `cursor`, newest first. It selects
+ * one row more than `limit`, from which `createPage` learns of a next page.
  */
 export function applyKeyset<Tables, Table extends keyof Tables, Row>(
   query: SelectQueryBuilder<Tables, Table, Row>,
-  { cursor, limit }: PageQuery,
+  { cursor, limit, ...range }: PageQuery & TimeRange,
   { timeColumn, idColumn, rank = 0 }: Ordering<StringReference<Tables, Table>>,
 ): SelectQueryBuilder<Tables, Table, Row> {
   const orderedQuery = query
+    .where(isWithinRange(timeColumn, range))
     .orderBy(sql.ref(timeColumn), 'desc')
     .orderBy(sql.ref(idColumn), 'desc')
     .limit(limit + 1);

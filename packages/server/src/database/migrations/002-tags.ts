@@ -16,13 +16,13 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       logging_interval_s integer NOT NULL,
       created_at timestamptz(3) NOT NULL,
       updated_at timestamptz(3) NOT NULL,
-      UNIQUE (org_id, name_key)
+      CONSTRAINT templates_name_unique UNIQUE (org_id, name_key)
     );
 
     CREATE TABLE tags (
       id uuid PRIMARY KEY,
       org_id uuid NOT NULL REFERENCES organisations,
-      device_id text NOT NULL UNIQUE,
+      device_id text NOT NULL,
       name text NOT NULL,
       name_key text NOT NULL,
       model text NOT NULL,
@@ -30,7 +30,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       battery_pct integer NOT NULL,
       last_battery_at timestamptz(3) NOT NULL,
       operating_hours integer NOT NULL,
-      profile_id uuid REFERENCES templates ON DELETE SET NULL,
+      profile_id uuid REFERENCES templates,
       thresholds jsonb NOT NULL,
       logging_interval_s integer NOT NULL,
       configured_at timestamptz(3) NOT NULL,
@@ -46,11 +46,16 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       setup_tag_seq bigint,
       stored_seq_ranges jsonb NOT NULL,
       highest_seq_occurred_at timestamptz(3),
+      due_at timestamptz(3),
+      delivered_at timestamptz(3),
+      removed_at timestamptz(3),
       created_by uuid NOT NULL REFERENCES users,
       created_at timestamptz(3) NOT NULL,
-      revision integer NOT NULL,
-      CONSTRAINT tags_name_unique UNIQUE (org_id, name_key)
+      revision integer NOT NULL
     );
+    CREATE UNIQUE INDEX ON tags (device_id) WHERE removed_at IS NULL;
+    CREATE UNIQUE INDEX tags_name_unique ON tags (org_id, name_key)
+      WHERE removed_at IS NULL;
     CREATE INDEX ON tags (org_id, created_at, id);
 
     -- No foreign keys: each costs a lookup per inserted row, and the only
@@ -77,6 +82,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       UNIQUE (tag_id, sequence_epoch, tag_seq)
     );
     CREATE INDEX ON events (tag_id, sensor, occurred_at, id);
+    CREATE INDEX ON events (tag_id, sensor, occurred_at, id) WHERE is_violation;
+    CREATE INDEX ON events (tag_id, occurred_at) WHERE lat IS NOT NULL;
 
     CREATE TABLE fixes (
       id uuid NOT NULL,

@@ -1,41 +1,55 @@
 import { sql } from 'kysely';
 
-import { getCurrentTimestamp, type Incident, type User } from '@haulfinch/data';
+import {
+  getCurrentTimestamp,
+  type Incident,
+  type Tag,
+  type User,
+} from '@haulfinch/data';
 
 import type { Queryable } from '../../database/createDatabase';
 import { notifyAcknowledgement } from '../push/outboxChannel';
 import { lockTag } from '../tags/queries';
 import { deletePendingReminders } from './reminders';
 
-/** An incident that is already acknowledged keeps its acknowledgement. */
 export function acknowledgeIncidents(
   database: Queryable,
-  { orgId, email }: User,
+  user: User,
   tagId: string,
   note: string,
 ): Promise<{ acknowledgedCount: number }> {
   return database.transaction().execute(async transaction => {
-    const tag = await lockTag(transaction, orgId, tagId);
-    const acknowledgement: Incident['acknowledgement'] = {
-      acknowledgedAt: getCurrentTimestamp(),
-      acknowledgedByEmail: email,
-      note,
-    };
-    const { numUpdatedRows } = await transaction
-      .updateTable('incidents')
-      .set({
-        isOpen: false,
-        acknowledgement: sql`${acknowledgement}::jsonb || jsonb_build_object(
+    const tag = await lockTag(transaction, user.orgId, tagId);
+    return closeIncidents(transaction, user, tag, note);
+  });
+}
+
+/** `tag` must be locked. An incident that is not open keeps its acknowledgement. */
+export async function closeIncidents(
+  transaction: Queryable,
+  { orgId, email }: User,
+  tag: Tag,
+  note: string,
+): Promise<{ acknowledgedCount: number }> {
+  const acknowledgement: Incident['acknowledgement'] = {
+    acknowledgedAt: getCurrentTimestamp(),
+    acknowledgedByEmail: email,
+    note,
+  };
+  const { numUpdatedRows } = await transaction
+    .updateTable('incidents')
+    .set({
+      isOpen: false,
+      acknowledgement: sql`${acknowledgement}::jsonb || jsonb_build_object(
           'lowestValue', lowest_value, 'highestValue', highest_value
         )`,
-      })
-      .where(({ and }) => and({ orgId, tagId, isOpen: true }))
-      .executeTakeFirst();
+    })
+    .where(({ and }) => and({ orgId, tagId: tag.id, isOpen: true }))
+    .executeTakeFirst();
 
-    if (numUpdatedRows > 0) {
-      await deletePendingReminders(transaction, tag);
-      await notifyAcknowledgement(transaction, tag);
-    }
-    return { acknowledgedCount: Number(numUpdatedRows) };
-  });
+  if (numUpdatedRows > 0) {
+    await deletePendingReminders(transaction, tag);
+    await notifyAcknowledgement(transaction, tag);
+  }
+  return { acknowledgedCount: Number(numUpdatedRows) };
 }

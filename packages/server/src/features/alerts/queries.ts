@@ -1,24 +1,29 @@
+import { sql } from 'kysely';
+
 import type {
   Alert,
   AlertPageQuery,
   Incident,
   IncidentPageQuery,
   Page,
+  User,
 } from '@haulfinch/data';
 
 import type { Queryable } from '../../database/createDatabase';
 import { applyKeyset, createPage } from '../../http/pagination';
 import { loadEventLookup } from '../events/loadEventLookup';
+import { selectRemovedTagIds } from '../tags/queries';
 
 export async function listAlerts(
   database: Queryable,
-  orgId: string,
+  user: User,
   { incidentId, ...page }: AlertPageQuery,
 ): Promise<Page<Alert>> {
   const query = database
     .selectFrom('alerts')
     .selectAll()
-    .where(({ and }) => and({ orgId, incidentId }));
+    .where(({ and }) => and({ orgId: user.orgId, incidentId }))
+    .where(hasReadableTag(database, user));
   const timeColumn = incidentId ? 'occurredAt' : 'createdAt';
   const rows = await applyKeyset(query, page, {
     timeColumn,
@@ -29,7 +34,7 @@ export async function listAlerts(
 
 export async function listIncidents(
   database: Queryable,
-  orgId: string,
+  user: User,
   { isOpen, ...page }: IncidentPageQuery,
 ): Promise<Page<Incident>> {
   const query = database
@@ -37,13 +42,14 @@ export async function listIncidents(
     .innerJoin('tags', 'tags.id', 'incidents.tagId')
     .selectAll('incidents')
     .select('tags.name as tagName')
-    .where(({ and }) => and({ 'incidents.orgId': orgId, isOpen }));
+    .where(({ and }) => and({ 'incidents.orgId': user.orgId, isOpen }))
+    .where(hasReadableTag(database, user));
   const rows = await applyKeyset(query, page, {
     timeColumn: 'incidents.lastAlertAt',
     idColumn: 'incidents.id',
   }).execute();
   const eventIds = rows.map(row => row.worstEventId);
-  const getEvent = await loadEventLookup(database, orgId, eventIds);
+  const getEvent = await loadEventLookup(database, user.orgId, eventIds);
   const incidents = rows.map(row => ({
     ...row,
     worstEvent: getEvent(row.worstEventId),
@@ -53,9 +59,10 @@ export async function listIncidents(
 
 export async function countOpenIncidents(
   database: Queryable,
-  orgId: string,
+  user: User,
 ): Promise<number> {
-  const { openCount } = await selectOpenIncidents(database, orgId)
+  const { openCount } = await selectOpenIncidents(database, user.orgId)
+    .where(hasReadableTag(database, user))
     .select(({ fn }) => fn.countAll<number>().as('openCount'))
     .executeTakeFirstOrThrow();
   return openCount;
@@ -76,4 +83,10 @@ function selectOpenIncidents(database: Queryable, orgId: string) {
     .selectFrom('incidents')
     .where('incidents.orgId', '=', orgId)
     .where('incidents.isOpen', '=', true);
+}
+
+/** `canReadTag` as a condition on a row's `tag_id`. */
+function hasReadableTag(database: Queryable, { orgId, role }: User) {
+  if (role === 'manager') return sql.lit<boolean>(true);
+  return sql<boolean>`tag_id NOT IN ${selectRemovedTagIds(database, orgId)}`;
 }

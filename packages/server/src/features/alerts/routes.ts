@@ -23,7 +23,7 @@ export const alertRoutes: RoutePlugin = async (server, { database }) => {
         response: { 200: createPageSchema(alertSchema) },
       },
     },
-    ({ session, query }) => listAlerts(database, session.user.orgId, query),
+    ({ session, query }) => listAlerts(database, session.user, query),
   );
 
   server.get(
@@ -35,8 +35,8 @@ export const alertRoutes: RoutePlugin = async (server, { database }) => {
       },
     },
     async ({ session: { user }, query }) => ({
-      ...(await listIncidents(database, user.orgId, query)),
-      openCount: await countOpenIncidents(database, user.orgId),
+      ...(await listIncidents(database, user, query)),
+      openCount: await countOpenIncidents(database, user),
     }),
   );
 

@@ -6,6 +6,7 @@ import {
   type SensorEvent,
   SENSORS,
   type Tag,
+  type TimelineQuery,
 } from '@haulfinch/data';
 
 import type { Queryable } from '../../database/createDatabase';
@@ -27,7 +28,7 @@ export async function listEvents(
 export function selectEventRows(
   database: Queryable,
   tag: Tag,
-  page: EventPageQuery,
+  page: EventPageQuery & TimelineQuery,
 ): Promise<SensorEvent[]> {
   const sensors = page.sensor ? [page.sensor] : SENSORS;
   const sensorEvents = database
@@ -35,7 +36,10 @@ export function selectEventRows(
     .selectAll()
     .where('orgId', '=', tag.orgId)
     .where('tagId', '=', tag.id)
-    .whereRef('sensor', '=', sql.ref('listedSensor'));
+    .whereRef('sensor', '=', sql.ref('listedSensor'))
+    .$if(page.excludesOrdinaryEvents === true, query =>
+      query.where('isViolation', '=', true),
+    );
   const sensorPage = applyKeyset(sensorEvents, page, {
     timeColumn: 'occurredAt',
     idColumn: 'id',

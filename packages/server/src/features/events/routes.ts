@@ -14,7 +14,7 @@ import {
 } from '@haulfinch/data';
 
 import type { RoutePlugin } from '../../http/RoutePlugin';
-import { getTag } from '../tags/queries';
+import { getReadableTag } from '../tags/queries';
 import { getChartPoints } from './getChartPoints';
 import { getEventDetail } from './getEventDetail';
 import { ingestEvents } from './ingest/ingestEvents';
@@ -51,7 +51,7 @@ export const eventRoutes: RoutePlugin = async (server, { database }) => {
       },
     },
     async ({ session, params, query }) => {
-      const tag = await getTag(database, session.user.orgId, params.id);
+      const tag = await getReadableTag(database, session.user, params.id);
       return listEvents(database, tag, query);
     },
   );
@@ -66,7 +66,7 @@ export const eventRoutes: RoutePlugin = async (server, { database }) => {
       },
     },
     async ({ session, params, query }) => {
-      const tag = await getTag(database, session.user.orgId, params.id);
+      const tag = await getReadableTag(database, session.user, params.id);
       return getEventDetail(database, tag, query);
     },
   );
@@ -81,7 +81,7 @@ export const eventRoutes: RoutePlugin = async (server, { database }) => {
       },
     },
     async ({ session, params, query }) => {
-      const tag = await getTag(database, session.user.orgId, params.id);
+      const tag = await getReadableTag(database, session.user, params.id);
       return { points: await getChartPoints(database, tag, query) };
     },
   );

@@ -212,6 +212,7 @@ test('marks the alert failed and closes the socket when the send throws', async 
     database: server.database,
     mailer: { sendMail: vi.fn() },
     pushSender: { sendDeliveries: () => Promise.reject(new Error('EPIPE')) },
+    photoDirectory: server.config.photoDirectory,
     logLevel: 'silent',
   });
   onTestFinished(() => failingServer.close());

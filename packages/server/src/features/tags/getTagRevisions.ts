@@ -14,6 +14,7 @@ export async function getTagRevisions(
     .selectFrom('tags')
     .select(['id', 'revision'])
     .where('orgId', '=', orgId)
+    .where('removedAt', 'is', null)
     .orderBy('id')
     .execute();
   const revisions = Object.fromEntries(rows.map(row => [row.id, row.revision]));

@@ -1,24 +1,29 @@
-import pg from 'pg';
-
 import {
+  canReadTag,
   getNameKey,
   type Page,
   type Tag,
   type TagAvailability,
   type TagAvailabilityQuery,
   type TagPageQuery,
+  type User,
 } from '@haulfinch/data';
 
 import type { Queryable } from '../../database/createDatabase';
-import { HttpError } from '../../http/errors';
+import { isConstraintViolation } from '../../database/isConstraintViolation';
+import { createNameTakenError, HttpError } from '../../http/errors';
 import { applyKeyset, createPage } from '../../http/pagination';
 
 export async function listTags(
   database: Queryable,
   orgId: string,
-  { ids, ...page }: TagPageQuery,
+  { ids, isRemoved, ...page }: TagPageQuery,
 ): Promise<Page<Tag>> {
-  const allTags = selectTags(database, orgId);
+  const allTags = selectTags(database, orgId).where(
+    'removedAt',
+    isRemoved ? 'is not' : 'is',
+    null,
+  );
   const query = ids ? allTags.where('id', 'in', ids) : allTags;
   const rows = await applyKeyset(query, page, {
     timeColumn: 'createdAt',
@@ -27,6 +32,7 @@ export async function listTags(
   return createPage(rows, page, row => [row.createdAt, row.id]);
 }
 
+/** Also returns a removed tag, which still accepts queued uploads. */
 export function getTag(
   database: Queryable,
   orgId: string,
@@ -35,6 +41,24 @@ export function getTag(
   return selectTags(database, orgId)
     .where('id', '=', tagId)
     .executeTakeFirstOrThrow(createNotFoundError);
+}
+
+export async function getReadableTag(
+  database: Queryable,
+  user: User,
+  tagId: string,
+): Promise<Tag> {
+  const tag = await getTag(database, user.orgId, tagId);
+  if (!canReadTag(user, tag)) throw createNotFoundError();
+  return tag;
+}
+
+export function selectRemovedTagIds(database: Queryable, orgId: string) {
+  return database
+    .selectFrom('tags')
+    .select('id')
+    .where('orgId', '=', orgId)
+    .where('removedAt', 'is not', null);
 }
 
 /** Every write to a tag or its history holds this lock until it commits. */
@@ -64,17 +88,25 @@ export async function lockTags(
   return new Map(tags.map(tag => [tag.id, tag]));
 }
 
-export function findTagByDeviceId(
+/**
+ * The tag that an earlier attempt of this set-up created, even if it has been
+ * removed since, or else the device's current tag.
+ */
+export function findRegisteredTag(
   database: Queryable,
-  orgId: string,
-  deviceId: string,
+  { id, orgId, deviceId }: Tag,
 ): Promise<Tag | undefined> {
   return selectTags(database, orgId)
     .where('deviceId', '=', deviceId)
+    .where(builder => builder('id', '=', id).or('removedAt', 'is', null))
+    .orderBy(builder => builder('id', '=', id), 'desc')
     .executeTakeFirst();
 }
 
-/** Searches all organisations, because both columns are globally unique. */
+/**
+ * Searches all organisations, because both columns are globally unique. A
+ * removed tag keeps its `id` and frees its `deviceId`.
+ */
 export async function findOwnerOrgId(
   database: Queryable,
   column: 'id' | 'deviceId',
@@ -84,6 +116,7 @@ export async function findOwnerOrgId(
     .selectFrom('tags')
     .select('orgId')
     .where(column, '=', value)
+    .$if(column === 'deviceId', query => query.where('removedAt', 'is', null))
     .executeTakeFirst();
   return tag?.orgId;
 }
@@ -96,6 +129,7 @@ export async function getTagAvailability(
   const otherTagWithName = await selectTags(database, orgId)
     .where('nameKey', '=', getNameKey(name))
     .where('deviceId', '!=', deviceId)
+    .where('removedAt', 'is', null)
     .executeTakeFirst();
   const isNameAvailable = !otherTagWithName;
 
@@ -132,13 +166,8 @@ export async function saveTag(transaction: Queryable, tag: Tag): Promise<Tag> {
       .where('id', '=', tag.id)
       .execute();
   } catch (error) {
-    if (!isNameConflict(error)) throw error;
-    const message = 'Another tag already has this name';
-    throw new HttpError(409, {
-      code: 'nameTaken',
-      message,
-      fieldErrors: { name: message },
-    });
+    if (!isConstraintViolation(error, 'tags_name_unique')) throw error;
+    throw createNameTakenError('Another tag already has this name');
   }
   return savedTag;
 }
@@ -154,12 +183,6 @@ function toTagRow(tag: Tag) {
     // pg would encode an array as a PostgreSQL array, not as JSON.
     storedSeqRanges: JSON.stringify(tag.storedSeqRanges),
   };
-}
-
-function isNameConflict(error: unknown): boolean {
-  return (
-    error instanceof pg.DatabaseError && error.constraint === 'tags_name_unique'
-  );
 }
 
 function createNotFoundError(): HttpError {

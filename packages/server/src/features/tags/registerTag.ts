@@ -17,7 +17,7 @@ import { HttpError } from '../../http/errors';
 import { resolveProfileId } from '../templates/queries';
 import { recordConfigurationChange } from '../timeline/recordChanges';
 import { applyEarlierSetup } from './applyEarlierSetup';
-import { findOwnerOrgId, findTagByDeviceId, insertTag } from './queries';
+import { findOwnerOrgId, findRegisteredTag, insertTag } from './queries';
 
 const NAME_SUFFIX_LENGTH = 4;
 
@@ -50,11 +50,7 @@ export function registerTag(
         return tag;
       }
 
-      const registeredTag = await findTagByDeviceId(
-        transaction,
-        user.orgId,
-        tag.deviceId,
-      );
+      const registeredTag = await findRegisteredTag(transaction, tag);
       if (registeredTag) {
         const context = { transaction, client, user };
         return applyEarlierSetup(context, registeredTag.id, tag);

@@ -12,9 +12,11 @@ import {
 } from '@haulfinch/data';
 
 import type { RoutePlugin } from '../../http/RoutePlugin';
+import { requireManager } from '../auth/requireManager';
 import { getTagRevisions } from './getTagRevisions';
-import { getTag, getTagAvailability, listTags } from './queries';
+import { getReadableTag, getTagAvailability, listTags } from './queries';
 import { registerTag } from './registerTag';
+import { removeTag } from './removeTag';
 import { updateTag } from './updateTag';
 
 export const tagRoutes: RoutePlugin = async (server, { database }) => {
@@ -26,7 +28,10 @@ export const tagRoutes: RoutePlugin = async (server, { database }) => {
         response: { 200: createPageSchema(tagSchema) },
       },
     },
-    ({ session, query }) => listTags(database, session.user.orgId, query),
+    async request => {
+      if (request.query.isRemoved) await requireManager(request);
+      return listTags(database, request.session.user.orgId, request.query);
+    },
   );
 
   server.get(
@@ -56,7 +61,7 @@ export const tagRoutes: RoutePlugin = async (server, { database }) => {
   server.get(
     '/tags/:id',
     { schema: { params: idParamsSchema, response: { 200: tagSchema } } },
-    ({ session, params }) => getTag(database, session.user.orgId, params.id),
+    ({ session, params }) => getReadableTag(database, session.user, params.id),
   );
 
   server.post(
@@ -76,5 +81,14 @@ export const tagRoutes: RoutePlugin = async (server, { database }) => {
     },
     ({ session, params, body }) =>
       updateTag(database, session.user, params.id, body),
+  );
+
+  server.delete(
+    '/tags/:id',
+    { onRequest: requireManager, schema: { params: idParamsSchema } },
+    async ({ session, params }, reply) => {
+      await removeTag(database, session.user, params.id);
+      return reply.code(204).send();
+    },
   );
 };

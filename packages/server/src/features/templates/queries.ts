@@ -1,44 +1,8 @@
-import { v7 as createId } from 'uuid';
-import type { z } from 'zod';
-
-import {
-  getCurrentTimestamp,
-  getNameKey,
-  nameSchema,
-  type Page,
-  type PageQuery,
-  type ProfileTemplate,
-  tagConfigurationSchema,
-} from '@haulfinch/data';
+import type { Page, PageQuery, ProfileTemplate } from '@haulfinch/data';
 
 import type { Queryable } from '../../database/createDatabase';
+import { HttpError } from '../../http/errors';
 import { applyKeyset, createPage } from '../../http/pagination';
-
-type TemplateInput = Pick<ProfileTemplate, 'orgId' | 'name' | 'description'> &
-  z.input<typeof tagConfigurationSchema>;
-
-export async function createTemplate(
-  database: Queryable,
-  input: TemplateInput,
-): Promise<ProfileTemplate> {
-  const template = {
-    ...tagConfigurationSchema.parse(input),
-    id: createId(),
-    orgId: input.orgId,
-    name: nameSchema.parse(input.name),
-    description: input.description,
-    updatedAt: getCurrentTimestamp(),
-  };
-  await database
-    .insertInto('templates')
-    .values({
-      ...template,
-      nameKey: getNameKey(template.name),
-      createdAt: template.updatedAt,
-    })
-    .execute();
-  return template;
-}
 
 export async function listTemplates(
   database: Queryable,
@@ -74,4 +38,23 @@ export async function resolveProfileId(
     .forKeyShare()
     .executeTakeFirst();
   return template?.id ?? null;
+}
+
+/** Throws a 404 unless the organisation has the template. */
+export async function lockTemplate(
+  transaction: Queryable,
+  orgId: string,
+  id: string,
+): Promise<void> {
+  const template = await transaction
+    .selectFrom('templates')
+    .select('id')
+    .where(({ and }) => and({ orgId, id }))
+    .forUpdate()
+    .executeTakeFirst();
+  if (template) return;
+  throw new HttpError(404, {
+    code: 'notFound',
+    message: 'This template no longer exists.',
+  });
 }

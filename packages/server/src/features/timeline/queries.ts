@@ -1,4 +1,4 @@
-import type { Page, PageQuery, Tag, TimelineEntry } from '@haulfinch/data';
+import type { Page, Tag, TimelineEntry, TimelineQuery } from '@haulfinch/data';
 
 import type { Queryable } from '../../database/createDatabase';
 import { applyKeyset, createPage, type SortKey } from '../../http/pagination';
@@ -13,7 +13,7 @@ type SortableEntry = TimelineEntry & { sortKey: SortKey };
 export async function listTimelineEntries(
   database: Queryable,
   tag: Tag,
-  page: PageQuery,
+  page: TimelineQuery,
 ): Promise<Page<TimelineEntry>> {
   const entriesByKind = await Promise.all([
     selectEventEntries(database, tag, page),
@@ -33,7 +33,7 @@ export async function listTimelineEntries(
 async function selectEventEntries(
   database: Queryable,
   tag: Tag,
-  page: PageQuery,
+  page: TimelineQuery,
 ): Promise<SortableEntry[]> {
   const events = await selectEventRows(database, tag, page);
   return events.map(event => ({
@@ -48,7 +48,7 @@ async function selectEventEntries(
 async function selectFixEntries(
   database: Queryable,
   tag: Tag,
-  page: PageQuery,
+  page: TimelineQuery,
 ): Promise<SortableEntry[]> {
   const query = database
     .selectFrom('fixes')
@@ -71,7 +71,7 @@ async function selectFixEntries(
 async function selectConfigurationEntries(
   database: Queryable,
   tag: Tag,
-  page: PageQuery,
+  page: TimelineQuery,
 ): Promise<SortableEntry[]> {
   const query = database
     .selectFrom('configurationChanges')
@@ -92,7 +92,7 @@ async function selectConfigurationEntries(
 async function selectConditionEntries(
   database: Queryable,
   tag: Tag,
-  page: PageQuery,
+  page: TimelineQuery,
 ): Promise<SortableEntry[]> {
   const query = database
     .selectFrom('conditionChanges')

@@ -1,12 +1,16 @@
 import {
   createPageSchema,
   idParamsSchema,
-  pageQuerySchema,
   timelineEntrySchema,
+  timelineQuerySchema,
+  timeRangeSchema,
+  trackSchema,
 } from '@haulfinch/data';
 
 import type { RoutePlugin } from '../../http/RoutePlugin';
-import { getTag } from '../tags/queries';
+import { getReadableTag } from '../tags/queries';
+import { getTrackPath } from './getTrackPath';
+import { getViolationPins } from './getViolationPins';
 import { listTimelineEntries } from './queries';
 
 export const timelineRoutes: RoutePlugin = async (server, { database }) => {
@@ -15,13 +19,32 @@ export const timelineRoutes: RoutePlugin = async (server, { database }) => {
     {
       schema: {
         params: idParamsSchema,
-        querystring: pageQuerySchema,
+        querystring: timelineQuerySchema,
         response: { 200: createPageSchema(timelineEntrySchema) },
       },
     },
     async ({ session, params, query }) => {
-      const tag = await getTag(database, session.user.orgId, params.id);
+      const tag = await getReadableTag(database, session.user, params.id);
       return listTimelineEntries(database, tag, query);
+    },
+  );
+
+  server.get(
+    '/tags/:id/track',
+    {
+      schema: {
+        params: idParamsSchema,
+        querystring: timeRangeSchema,
+        response: { 200: trackSchema },
+      },
+    },
+    async ({ session, params, query }) => {
+      const tag = await getReadableTag(database, session.user, params.id);
+      const [path, violations] = await Promise.all([
+        getTrackPath(database, tag, query),
+        getViolationPins(database, tag, query),
+      ]);
+      return { path, violations };
     },
   );
 };
