@@ -11,6 +11,9 @@ import type { AppThunk } from '@app/redux/types';
 import { useServices } from '@app/services/ServicesContext';
 import { SCREEN_MARGIN } from '@app/theme';
 
+/** Android limits an intent to 1 MB. */
+const MAX_SHARED_LENGTH = 100_000;
+
 function readLogLines(): AppThunk<string[]> {
   return (_dispatch, _getState, { logger }) => [...logger.getLines()];
 }
@@ -27,7 +30,11 @@ export function LogScreen() {
         <ActionButton
           icon="share-variant"
           label="Share"
-          onPress={() => sharing.shareText([heading, ...lines].join('\n'))}
+          onPress={() =>
+            sharing.shareText(
+              `${heading}\n${lines.join('\n').slice(-MAX_SHARED_LENGTH)}`,
+            )
+          }
         />
       }
     >

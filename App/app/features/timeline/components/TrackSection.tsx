@@ -8,7 +8,7 @@ import { useServices } from '@app/services/ServicesContext';
 
 import { useGetTrackQuery } from '../endpoints';
 
-const MAP_ASPECT_RATIO = 2;
+const MAP_HEIGHT = 220;
 
 export function TrackSection({ tag, from, to }: { tag: Tag } & TimeRange) {
   const { TrackMap } = useServices().views;
@@ -22,11 +22,7 @@ export function TrackSection({ tag, from, to }: { tag: Tag } & TimeRange) {
   return (
     <ListSection>
       {track.path.length + track.violations.length > 0 ? (
-        <TrackMap
-          track={track}
-          width={width}
-          height={Math.round(width / MAP_ASPECT_RATIO)}
-        />
+        <TrackMap track={track} width={width} height={MAP_HEIGHT} />
       ) : (
         <ListRow
           icon="map-marker-off"
