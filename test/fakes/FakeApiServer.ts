@@ -8,16 +8,35 @@ import { ZodError } from 'zod';
 
 import {
   getCurrentTimestamp,
+  requestCodeBodySchema,
   type Role,
   type User,
+  verifyCodeBodySchema,
   type VerifyCodeResponse,
 } from '@haulfinch/data';
 
 import { FakeHttpError } from './FakeHttpError';
 import { FakeOrganisation } from './FakeOrganisation';
-import { FAKE_ROUTES, type FakeRequest } from './fakeRoutes';
+import type { FakeRequest, FakeRoutes } from './routes/fakeRequest';
+import { HISTORY_ROUTES } from './routes/historyRoutes';
+import { PHOTO_ROUTES } from './routes/photoRoutes';
+import { TAG_ROUTES } from './routes/tagRoutes';
+import { TEMPLATE_ROUTES } from './routes/templateRoutes';
 
 const ID_PATTERN = /[0-9a-f-]{36}/;
+
+const SESSION_ROUTES: FakeRoutes = {
+  'GET /me': ({ user, organisation: { id } }) => ({
+    ...user,
+    organisation: { id, name: 'Test organisation' },
+  }),
+  ...TAG_ROUTES,
+  ...HISTORY_ROUTES,
+  ...TEMPLATE_ROUTES,
+  ...PHOTO_ROUTES,
+};
+
+type FakeAccount = Pick<FakeRequest, 'user' | 'organisation'>;
 
 interface FakeResponse {
   status: number;
@@ -45,16 +64,45 @@ function applyTimeout(
   });
 }
 
+function readBlob(blob: Blob, { responseType }: InternalAxiosRequestConfig) {
+  return responseType === 'blob' ? blob : blob.arrayBuffer();
+}
+
 /** The API in memory, as an axios adapter, so that it works with fake timers. */
 export class FakeApiServer {
   readonly url = 'https://api.haulfinch.example';
   readonly organisation = new FakeOrganisation();
   readonly requestedRoutes: string[] = [];
   interceptor: RequestInterceptor | null = null;
-  private readonly sessions = new Map<
-    string,
-    Pick<FakeRequest, 'user' | 'organisation'>
-  >();
+  private readonly sessions = new Map<string, FakeAccount>();
+  private readonly accountsByEmail = new Map<string, FakeAccount>();
+  /** The unused code of each e-mail address, in place of an inbox. */
+  readonly signInCodes = new Map<string, string>();
+  private nextSignInCode = 100_000;
+
+  private readonly signInRoutes: Record<string, (body: unknown) => unknown> = {
+    'POST /auth/code': body => {
+      const { email } = requestCodeBodySchema.parse(body);
+      this.signInCodes.set(email, String(this.nextSignInCode++));
+    },
+    'POST /auth/verify': body => {
+      const { email, code } = verifyCodeBodySchema.parse(body);
+      const account = this.accountsByEmail.get(email);
+      if (!account || this.signInCodes.get(email) !== code) {
+        throw new FakeHttpError(
+          401,
+          'invalidCode',
+          'That code is wrong or has expired. Check it, or ask for a new one.',
+        );
+      }
+      this.signInCodes.delete(email);
+      return this.createUserSession(account.user, account.organisation);
+    },
+  };
+  readonly servedRoutes = Object.keys({
+    ...this.signInRoutes,
+    ...SESSION_ROUTES,
+  });
 
   createSession(
     role: Role,
@@ -79,6 +127,7 @@ export class FakeApiServer {
   ): VerifyCodeResponse {
     const token = createUuid();
     this.sessions.set(`Bearer ${token}`, { user, organisation });
+    this.accountsByEmail.set(user.email, { user, organisation });
     return { token, user };
   }
 
@@ -87,7 +136,10 @@ export class FakeApiServer {
   }
 
   readonly httpAdapter: AxiosAdapter = async config => {
-    const path = config.url?.replace(ID_PATTERN, ':id');
+    const path = new URL(axios.getUri(config)).pathname.replace(
+      ID_PATTERN,
+      ':id',
+    );
     const route = `${config.method?.toUpperCase()} ${path}`;
     this.requestedRoutes.push(route);
     const handleRequest = () => this.createResponse(route, config);
@@ -95,7 +147,10 @@ export class FakeApiServer {
       this.interceptor?.(route, handleRequest) ?? handleRequest(),
       config,
     );
-    const data = JSON.stringify(response.data) ?? '';
+    const data =
+      response.data instanceof Blob
+        ? await readBlob(response.data, config)
+        : (JSON.stringify(response.data) ?? '');
     return {
       status: response.status,
       statusText: '',
@@ -120,21 +175,26 @@ export class FakeApiServer {
         };
       }
       if (!(error instanceof FakeHttpError)) throw error;
-      const { status, code, message } = error;
-      return { status, data: { code, message } };
+      const { status, code, message, fieldErrors } = error;
+      return { status, data: { code, message, fieldErrors } };
     }
   }
 
   private callRoute(route: string, config: InternalAxiosRequestConfig) {
+    const body: unknown =
+      typeof config.data === 'string' ? JSON.parse(config.data) : config.data;
+    const handleSignInRoute = this.signInRoutes[route];
+    if (handleSignInRoute) return handleSignInRoute(body);
+
     const session = this.sessions.get(String(config.headers.Authorization));
     if (!session) throw new FakeHttpError(401, 'unauthenticated');
-    const handleRoute = FAKE_ROUTES[route];
+    const handleRoute = SESSION_ROUTES[route];
     if (!handleRoute) throw new FakeHttpError(404, 'notFound');
     return handleRoute({
       ...session,
       id: config.url?.match(ID_PATTERN)?.[0] ?? '',
       query: Object.fromEntries(new URL(axios.getUri(config)).searchParams),
-      body: config.data && JSON.parse(config.data),
+      body,
     });
   }
 }

@@ -2,18 +2,20 @@ import { v7 as createUuid } from 'uuid';
 
 import {
   appendNameSuffix,
+  applyPosition,
   applySighting,
   applyStoredEvents,
   applyTagUpdate,
   clampToPresent,
   createTag,
   type CreateTagBody,
-  type EvaluatedEvent,
   evaluateEvent,
   type EventInput,
   type EventKey,
+  type FixInput,
   getNameKey,
   type LocationFix,
+  type Photo,
   type ProfileTemplate,
   resolveSequenceEpoch,
   type SensorEvent,
@@ -24,7 +26,8 @@ import {
   type User,
 } from '@haulfinch/data';
 
-import { FakeHttpError } from './FakeHttpError';
+import { FakeAlerts } from './FakeAlerts';
+import { createNameTakenError, FakeHttpError } from './FakeHttpError';
 
 interface EventBatch {
   sequenceEpoch: number;
@@ -37,6 +40,9 @@ export class FakeOrganisation {
   readonly id = createUuid();
   readonly tags = new Map<string, Tag>();
   readonly templates = new Map<string, ProfileTemplate>();
+  readonly photos = new Map<string, { photo: Photo; file: Blob }>();
+  readonly deletedPhotoIds = new Set<string>();
+  readonly alerts = new FakeAlerts();
   private readonly fixesByKey = new Map<string, LocationFix>();
   private readonly eventsByKey = new Map<string, SensorEvent>();
 
@@ -46,12 +52,18 @@ export class FakeOrganisation {
     return tag;
   }
 
+  listTags({ isRemoved = false } = {}): Tag[] {
+    return [...this.tags.values()].filter(
+      tag => (tag.removedAt !== null) === isRemoved,
+    );
+  }
+
   findTagByDeviceId(deviceId: string): Tag | undefined {
-    return [...this.tags.values()].find(tag => tag.deviceId === deviceId);
+    return this.listTags().find(tag => tag.deviceId === deviceId);
   }
 
   isNameTaken(name: string, ownDeviceId: string): boolean {
-    return [...this.tags.values()].some(
+    return this.listTags().some(
       tag =>
         tag.deviceId !== ownDeviceId &&
         getNameKey(tag.name) === getNameKey(name),
@@ -70,12 +82,12 @@ export class FakeOrganisation {
 
   updateTag(tagId: string, body: UpdateTagBody): Tag {
     const tag = applyTagUpdate(this.getTag(tagId), body, Date.now());
-    if (body.name && this.isNameTaken(tag.name, tag.deviceId)) {
-      throw new FakeHttpError(
-        409,
-        'nameTaken',
-        'Another tag already has this name',
-      );
+    if (
+      body.name &&
+      !tag.removedAt &&
+      this.isNameTaken(tag.name, tag.deviceId)
+    ) {
+      throw createNameTakenError('tag');
     }
     return this.saveTag(tag);
   }
@@ -94,14 +106,16 @@ export class FakeOrganisation {
       evaluateEvent(event, { tag, sequenceEpoch, nowMs }),
     );
 
-    const insertedEvents: EvaluatedEvent[] = [];
+    const insertedEvents: SensorEvent[] = [];
     for (const event of events) {
       const key = `${tag.id}/${sequenceEpoch}/${event.tagSeq}`;
       if (this.eventsByKey.has(key) || storedSeqs.has(event.tagSeq)) continue;
       const ids = { id: createUuid(), tagId: tag.id, readBy: user.id };
-      this.eventsByKey.set(key, { ...event, ...ids, forwarded: false });
-      insertedEvents.push(event);
+      const storedEvent = { ...event, ...ids, forwarded: false };
+      this.eventsByKey.set(key, storedEvent);
+      insertedEvents.push(storedEvent);
     }
+    this.alerts.raiseAlerts(tag, insertedEvents);
     this.saveTag(applyStoredEvents(tag, events, insertedEvents));
     return insertedEvents.length;
   }
@@ -135,6 +149,19 @@ export class FakeOrganisation {
     }
     const insertedFixCount = this.fixesByKey.size - previousFixCount;
     return { insertedFixCount, unknownTagIds };
+  }
+
+  /** Returns the number of fixes that were not stored yet. */
+  insertFixes(tagId: string, inputs: FixInput[], user: User): number {
+    const previousFixCount = this.fixesByKey.size;
+    for (const input of inputs) {
+      const id = input.id ?? createUuid();
+      const recordedAt = clampToPresent(input.recordedAt, Date.now());
+      const fix = { ...input, id, tagId, recordedAt, reportedBy: user.id };
+      this.saveTag(applyPosition(this.getTag(tagId), fix, recordedAt));
+      this.fixesByKey.set(`${tagId}/${id}`, fix);
+    }
+    return this.fixesByKey.size - previousFixCount;
   }
 
   /** In upload order. */

@@ -29,6 +29,10 @@ const TAG_ROUTES = [
   ['post', '/tags/:id/events', { events: [] }],
   ['post', '/tags/:id/fixes', { fixes: [] }],
   ['get', '/tags/:id/timeline'],
+  ['get', '/tags/:id/track'],
+  ['get', '/tags/:id/photos'],
+  ['post', '/tags/:id/photos', new FormData()],
+  ['delete', '/tags/:id'],
   ['post', '/tags/:id/acknowledgements', {}],
   [
     'get',
@@ -136,6 +140,8 @@ test('no extreme value in a tag causes a 5xx', async () => {
     setupTagSeq: null,
     lastReadAt: null,
     calibration: null,
+    dueAt: null,
+    deliveredAt: null,
   }).entries()) {
     const deviceId = String(index).padStart(12, '0');
     await expectNoServerError(manager.post('/tags', { ...body, deviceId }));
@@ -163,5 +169,6 @@ test('no extreme value in an event or a fix causes a 5xx', async () => {
   }
   await expectNoServerError(manager.post(`/tags/${tag.id}/fixes`, { fixes }));
   await expectNoServerError(getAllItems(manager, `/tags/${tag.id}/timeline`));
+  await expectNoServerError(manager.get(`/tags/${tag.id}/track`));
   await expectNoServerError(getAllItems(manager, '/incidents'));
 });

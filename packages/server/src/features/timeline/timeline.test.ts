@@ -101,3 +101,21 @@ test('dates the condition of an empty read-out at that read-out', async () => {
     occurredAt: '2024-06-10T08:07:00.000Z',
   });
 });
+
+test('applies the filters to the changes of condition and configuration', async () => {
+  await uploadEvents(manager, tag, [
+    buildEvent(1, 5),
+    buildEvent(2, 7.5),
+    buildEvent(3, 9),
+  ]);
+
+  const { items } = await manager.get(
+    `/tags/${tag.id}/timeline?excludesOrdinaryEvents=true&from=${getTimeAfterSetup(2)}`,
+  );
+
+  expect(items.map(describeEntry)).toEqual([
+    'warning to violation',
+    9,
+    'ok to warning',
+  ]);
+});
