@@ -8,6 +8,7 @@ import { createAppRuntime } from '@app/createAppRuntime';
 import { ROUTE_DESTINATION } from '../demo/demoRoute';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { fakeViews } from '../fakes/fakeViews';
+import { chooseImageFile } from '../fakes/photos/chooseImageFile';
 import { API_PROXY_PATH } from '../server/addresses';
 import { createControlApi } from './controlApi';
 import { NotificationBanners } from './NotificationBanners';
@@ -37,6 +38,7 @@ const services = createFakeServices({
   views: fakeViews,
 });
 services.location.setPosition(ROUTE_DESTINATION);
+services.imagePicker.setUserAction(chooseImageFile);
 restoreRadioSettings(services);
 
 createRootById(parent.document, 'panel').render(

@@ -8,12 +8,18 @@ import {
 } from '@haulfinch/data';
 
 const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
+/** 64 kbit/s, a weak mobile connection. */
+const MIN_TRANSFER_BYTES_PER_MS = 8;
 
 export interface ApiRequest<Data> {
   method?: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   path: string;
   query?: object;
+  /** Sent as JSON, unless it is a `FormData`. */
   body?: object;
+  /** The size of the file that is sent or received. It extends the timeout. */
+  fileSizeBytes?: number;
+  responseType?: 'arraybuffer';
   responseSchema: z.ZodType<Data>;
 }
 
@@ -37,6 +43,11 @@ export const UNREACHABLE_RESULT = { error: { kind: 'unreachable' } } as const;
 export function createApiClient(adapter: AxiosAdapter): ApiClient {
   return {
     async sendRequest({ serverUrl, token }, request) {
+      const { body, fileSizeBytes = 0 } = request;
+      const isJson = body !== undefined && !(body instanceof FormData);
+      const transferTimeMs = Math.ceil(
+        fileSizeBytes / MIN_TRANSFER_BYTES_PER_MS,
+      );
       try {
         const response = await axios.request<unknown>({
           adapter,
@@ -44,13 +55,14 @@ export function createApiClient(adapter: AxiosAdapter): ApiClient {
           url: request.path,
           method: request.method,
           params: request.query,
-          data: request.body,
+          data: body,
           headers: {
             Authorization: token && `Bearer ${token}`,
             // `false` keeps axios from labelling an empty body as a form.
-            'Content-Type': request.body ? 'application/json' : false,
+            'Content-Type': isJson ? 'application/json' : false,
           },
-          timeout: REQUEST_TIMEOUT_MS,
+          responseType: request.responseType,
+          timeout: REQUEST_TIMEOUT_MS + transferTimeMs,
           validateStatus: null,
         });
         return parseResponse(response, request.responseSchema);

@@ -9,12 +9,15 @@ import { baseApi } from '@app/api/baseApi';
 import { incidentsSlice } from '@app/features/alerts/incidentsSlice';
 import { addAlertListeners } from '@app/features/alerts/listeners';
 import { alertsSlice } from '@app/features/alerts/slice';
+import { allTagsSlice } from '@app/features/all-tags/slice';
 import { addAuthListeners } from '@app/features/auth/listeners';
 import { authSlice } from '@app/features/auth/slice';
 import { addNearbyListeners } from '@app/features/nearby/listeners';
 import { nearbySlice } from '@app/features/nearby/slice';
 import { addPermissionListeners } from '@app/features/permissions/listeners';
 import { permissionsSlice } from '@app/features/permissions/slice';
+import { addPhotoListeners } from '@app/features/photos/listeners';
+import { photosSlice } from '@app/features/photos/slice';
 import { bulkReadOutSlice } from '@app/features/read-out/bulkSlice';
 import { addReadOutListeners } from '@app/features/read-out/listeners';
 import { readOutSlice } from '@app/features/read-out/slice';
@@ -56,6 +59,7 @@ export function createSliceReducers(storage: KeyValueStorage) {
 
   return {
     alerts: persistSlice(alertsSlice, ['pushToken', 'displayedDeliveryIds']),
+    allTags: allTagsSlice.reducer,
     auth: authSlice.reducer,
     bulkReadOut: bulkReadOutSlice.reducer,
     device: deviceSlice.reducer,
@@ -66,6 +70,7 @@ export function createSliceReducers(storage: KeyValueStorage) {
     ]),
     nearby: nearbySlice.reducer,
     permissions: persistSlice(permissionsSlice, ['hasRequestedBefore']),
+    photos: persistSlice(photosSlice, ['accountId', 'cachedPhotos']),
     readOut: readOutSlice.reducer,
     scanning: persistSlice(scanningSlice, [
       'isScanEnabled',
@@ -106,6 +111,7 @@ export function createAppStore(dependencies: AppDependencies) {
   addAuthListeners(listeners.startListening);
   addNearbyListeners(listeners.startListening);
   addPermissionListeners(listeners.startListening);
+  addPhotoListeners(listeners.startListening);
   addReadOutListeners(listeners.startListening);
   addScanningListeners(listeners.startListening);
   addSightingListeners(listeners.startListening);

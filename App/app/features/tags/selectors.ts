@@ -91,6 +91,9 @@ function applyUpload(
       );
     case 'events':
       return tag && applyEventSummary(tag, upload.summary);
+    case 'photo':
+    case 'photoDeletion':
+      return tag;
   }
 }
 

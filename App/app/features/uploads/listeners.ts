@@ -8,6 +8,7 @@ import type { AppStartListening } from '@app/redux/types';
 import { waitForTimeout } from '@app/utils/waitForTimeout';
 
 import { addFailureReportListeners } from './failureReportListeners';
+import { deleteOrphanedPhotoFiles } from './photoFiles';
 import { restoreQueue } from './restoreQueue';
 import { selectUploadSchedule } from './selectors';
 import { sendUpload } from './sendUpload';
@@ -25,6 +26,13 @@ import {
 
 export function addUploadListeners(startListening: AppStartListening): void {
   addFailureReportListeners(startListening);
+
+  startListening({
+    // Only at start-up: a repeated restore can run while a photo is being saved.
+    predicate: (action, { uploads }) =>
+      queueRestored.match(action) && uploads.restoreFailureCount === 0,
+    effect: (_action, { dispatch }) => dispatch(deleteOrphanedPhotoFiles()),
+  });
 
   startListening({
     predicate: action => sessionStarted.match(action) || isResumeAction(action),

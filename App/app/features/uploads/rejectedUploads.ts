@@ -1,9 +1,9 @@
 import type { AppThunk } from '@app/redux/types';
 
+import { deleteStoredUpload } from './deleteStoredUpload';
 import { selectRejectedUploads } from './selectors';
-import { rejectedUploadDeleted, rejectedUploadsRequeued } from './slice';
+import { rejectedUploadsRequeued, uploadDiscarded } from './slice';
 import type { PendingUpload } from './types';
-import { deleteUploadRow } from './uploadStorage';
 
 /**
  * Requeues the upload in its original order. The server refuses everything of
@@ -28,11 +28,12 @@ export function retryRejectedUpload(id: string): AppThunk {
 
 /** Rejects, and keeps the upload, if its row could not be deleted. */
 export function deleteRejectedUpload(id: string): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { services }) => {
+  return async (dispatch, getState) => {
     const rejectedUploads = selectRejectedUploads(getState());
-    if (!rejectedUploads.some(({ upload }) => upload.id === id)) return;
-    await deleteUploadRow(services.storage, id);
-    dispatch(rejectedUploadDeleted(id));
+    const target = rejectedUploads.find(({ upload }) => upload.id === id);
+    if (!target) return;
+    await dispatch(deleteStoredUpload(target.upload));
+    dispatch(uploadDiscarded(id));
   };
 }
 

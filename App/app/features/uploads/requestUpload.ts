@@ -16,6 +16,7 @@ import { selectAccountId } from '@app/features/auth/slice';
 import type { AppThunk } from '@app/redux/types';
 import { formatCount } from '@app/utils/formatCount';
 
+import { uploadPhoto, uploadPhotoDeletion } from './photoUploads';
 import { selectHasRejectedEvents, selectServerTagId } from './selectors';
 import { tagAliasesAdded } from './slice';
 import type { UploadPayload, UploadRow } from './types';
@@ -47,6 +48,10 @@ export function requestUpload({ upload, payload }: UploadRow): UploadThunk {
           : upload.body.lastReadAt;
         return dispatch(updateTag(tagId, { ...upload.body, lastReadAt }));
       }
+      case 'photo':
+        return dispatch(uploadPhoto(tagId, upload));
+      case 'photoDeletion':
+        return dispatch(uploadPhotoDeletion(upload.photoId, upload.accountId));
       case 'events':
         return dispatch(
           uploadEvents(tagId, upload.summary.sequenceEpoch, payload),

@@ -65,3 +65,40 @@ test('an upload whose wait exceeds its backoff is due', () => {
     }),
   ).toEqual(['a']);
 });
+
+test("a photo in flight delays neither its tag's events nor those of three others", () => {
+  const kindsById = {
+    a: 'photo',
+    b: 'events',
+    c: 'events',
+    d: 'events',
+    e: 'events',
+  };
+
+  expect(
+    getDueIds(kindsById, ['a'], { b: { tag: { deviceId: 'a' } } }),
+  ).toEqual(['b', 'c', 'd', 'e']);
+});
+
+test('events go before an older photo', () => {
+  expect(getDueIds({ a: 'photo', b: 'events' })).toEqual(['b']);
+});
+
+test("a photo waits for its own tag's registration only", () => {
+  const overridesById = {
+    a: { attempts: 1, nextAttemptAtMs: 1000 },
+    b: { tag: { deviceId: 'a' } },
+  };
+
+  expect(
+    getDueIds({ a: 'registration', b: 'photo', c: 'photo' }, [], overridesById),
+  ).toEqual(['c']);
+});
+
+test('a photo deletion waits for the photo in flight', () => {
+  expect(getDueIds({ a: 'photo', b: 'photoDeletion' }, ['a'])).toEqual([]);
+});
+
+test('a photo deletion goes before an older photo', () => {
+  expect(getDueIds({ a: 'photo', b: 'photoDeletion' })).toEqual(['b']);
+});

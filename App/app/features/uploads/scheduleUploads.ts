@@ -1,5 +1,6 @@
 import { getRetryDelayMs } from '@haulfinch/data';
 
+import { getPhotoCandidates, isPhotoChange } from './schedulePhotos';
 import type { PendingUpload } from './types';
 
 const MAX_CONCURRENT_TAG_UPLOADS = 4;
@@ -18,8 +19,8 @@ interface TagQueue {
 
 /**
  * Each tag's uploads go one at a time, in order; tags do not wait for others.
- * Sightings go one at a time too, outside the concurrency limit, so that they
- * never delay events.
+ * Sightings and photos each go one at a time too, outside the concurrency
+ * limit, so that they never delay events.
  */
 export function scheduleUploads(
   uploads: readonly PendingUpload[],
@@ -35,6 +36,14 @@ export function scheduleUploads(
     .slice(0, Math.max(0, MAX_CONCURRENT_TAG_UPLOADS - sendingCount))
     .map(queue => queue.oldestUpload);
   const nextUploads = idleQueues.map(queue => queue.oldestUpload);
+
+  // A photo would take bandwidth from events, so it starts after them.
+  if (sendingCount === 0 && dueUploads.length === 0) {
+    const photoCandidates = getPhotoCandidates(uploads, sendingIds);
+    nextUploads.push(...photoCandidates);
+    const photoChange = photoCandidates.find(upload => isDue(upload, nowMs));
+    if (photoChange) dueUploads.push(photoChange);
+  }
 
   const sightingUpload = findNextSightingUpload(uploads, sendingIds);
   if (sightingUpload) {
@@ -72,7 +81,7 @@ function getTagQueues(
 ): TagQueue[] {
   const queuesByDeviceId = new Map<string, TagQueue>();
   for (const upload of uploads) {
-    if (upload.kind === 'sightings') continue;
+    if (upload.kind === 'sightings' || isPhotoChange(upload)) continue;
     let queue = queuesByDeviceId.get(upload.tag.deviceId);
     if (!queue) {
       queue = { oldestUpload: upload, hasViolation: false, isSending: false };

@@ -1,5 +1,6 @@
 import type { AppThunk } from '@app/redux/types';
 
+import { deleteStoredUpload } from './deleteStoredUpload';
 import { requestUpload } from './requestUpload';
 import {
   uploadFailed,
@@ -10,7 +11,6 @@ import {
 import type { PendingUpload, UploadRow } from './types';
 import {
   CorruptRowError,
-  deleteUploadRow,
   readUploadRow,
   writeUploadRow,
 } from './uploadStorage';
@@ -87,7 +87,7 @@ function sendRow(row: UploadRow): AppThunk<Promise<UploadOutcome>> {
     const { isRestored } = getState().uploads;
     const { data: tags, error } = await dispatch(requestUpload(row));
     if (!error) {
-      await deleteUploadRow(storage, upload.id);
+      await dispatch(deleteStoredUpload(upload));
       return uploadSent({ upload, tags });
     }
 

@@ -156,7 +156,8 @@ export const uploadsSlice = createSlice({
         })),
       ].sort(compareQueueOrder);
     },
-    rejectedUploadDeleted(state, { payload }: PayloadAction<string>) {
+    uploadDiscarded(state, { payload }: PayloadAction<string>) {
+      removePendingUpload(state, payload);
       state.rejectedUploads = original(state).rejectedUploads.filter(
         ({ upload }) => upload.id !== payload,
       );
@@ -185,7 +186,7 @@ export const {
   uploadFailed,
   uploadRejected,
   rejectedUploadsRequeued,
-  rejectedUploadDeleted,
+  uploadDiscarded,
   retryTimerElapsed,
   immediateRetryRequested,
   tagAliasesAdded,

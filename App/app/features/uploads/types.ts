@@ -3,12 +3,15 @@ import type {
   EvaluatedEvent,
   EventKey,
   EventSummary,
+  Photo,
   SightingBatch,
   Tag,
   UpdateTagBody,
 } from '@haulfinch/data';
 
 export type UploadTarget = Pick<Tag, 'id' | 'deviceId' | 'name'>;
+
+export type PhotoDetails = Pick<Photo, 'id' | 'caption' | 'takenAt'>;
 
 /** What the queue's index holds in memory about an upload. */
 export type UploadContent =
@@ -26,6 +29,14 @@ export type UploadContent =
       tag: UploadTarget;
       eventCount: number;
       summary: EventSummary;
+    }
+  | { kind: 'photo'; tag: UploadTarget; photo: PhotoDetails; sizeBytes: number }
+  | {
+      kind: 'photoDeletion';
+      tag: UploadTarget;
+      photoId: string;
+      /** The photo was unsent, so the server has it only if a response was lost. */
+      wasUnsent: boolean;
     }
   /** The tags that were in range at one time. */
   | { kind: 'sightings'; batchId: string };
@@ -49,6 +60,8 @@ export type PendingUpload = UploadContent & {
   /** Consecutive attempts that could not read the storage row. */
   readFailureCount?: number;
 };
+
+export type PhotoUpload = Extract<PendingUpload, { kind: 'photo' }>;
 
 export interface RejectedUpload {
   upload: PendingUpload;
