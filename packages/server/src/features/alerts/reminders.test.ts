@@ -74,6 +74,16 @@ test('stops on acknowledgement', async () => {
   expect(await readReminders(phone)).toEqual([]);
 });
 
+test('stops when the tag is removed', async () => {
+  await uploadEvents(manager, tag, [buildEvent(1, 9)]);
+  const phone = await registerPhone();
+  await manager.delete(`/tags/${tag.id}`);
+
+  await runReminderJobs(1);
+
+  expect(await readReminders(phone)).toEqual([]);
+});
+
 test.each([
   ['new', buildEvent(60, 9)],
   ['reopened', buildEvent(2, 15)],
