@@ -126,6 +126,23 @@ test('shows a tag as delayed from its due time until it is marked delivered', as
   await waitFor(() => expect(screen.queryByText(/^Delayed/)).toBeNull());
 });
 
+test('starts a new trip when a due time follows the delivery', async () => {
+  await openDistantTag();
+  await pressText('Info');
+  await pressText('Mark delivered');
+  await screen.findByRole('switch', { name: /Mark delivered/, checked: true });
+
+  await pressText('Due');
+  await pickDate('Due time', '2099-06-10 08:00');
+
+  expect(
+    await screen.findByRole('switch', {
+      name: /Mark delivered/,
+      checked: false,
+    }),
+  ).toBeVisible();
+});
+
 test("keeps a removed tag's history for managers", async () => {
   await openDistantTag([buildEvent(1, 4.1)]);
   await pressText('Info');

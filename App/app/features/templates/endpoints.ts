@@ -11,7 +11,7 @@ import {
   sendApiRequest,
 } from '@app/api/sendApiRequest';
 
-import { templatesLoaded } from './slice';
+import { templateDeleted, templateSaved, templatesLoaded } from './slice';
 
 export const templatesApi = baseApi.injectEndpoints({
   endpoints: build => ({
@@ -30,22 +30,34 @@ export const templatesApi = baseApi.injectEndpoints({
       unknown,
       { id: string; isNew: boolean; body: TemplateBody }
     >({
-      query: ({ id, isNew, body }) =>
-        sendApiRequest({
-          method: isNew ? 'POST' : 'PUT',
-          path: isNew ? '/templates' : `/templates/${id}`,
-          body: { ...body, id },
-          responseSchema: profileTemplateSchema,
-        }),
+      query:
+        ({ id, isNew, body }) =>
+        async dispatch => {
+          const result = await dispatch(
+            sendApiRequest({
+              method: isNew ? 'POST' : 'PUT',
+              path: isNew ? '/templates' : `/templates/${id}`,
+              body: { ...body, id },
+              responseSchema: profileTemplateSchema,
+            }),
+          );
+          if (result.data) dispatch(templateSaved(result.data));
+          return result;
+        },
       invalidatesTags: ['Templates'],
     }),
     deleteTemplate: build.mutation<unknown, string>({
-      query: id =>
-        sendApiRequest({
-          method: 'DELETE',
-          path: `/templates/${id}`,
-          responseSchema: emptyResponseSchema,
-        }),
+      query: id => async dispatch => {
+        const result = await dispatch(
+          sendApiRequest({
+            method: 'DELETE',
+            path: `/templates/${id}`,
+            responseSchema: emptyResponseSchema,
+          }),
+        );
+        if (!result.error) dispatch(templateDeleted(id));
+        return result;
+      },
       invalidatesTags: ['Tags', 'Templates'],
     }),
   }),

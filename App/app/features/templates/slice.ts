@@ -19,6 +19,12 @@ const initialState: TemplatesState = {
   lastUsedTemplateId: null,
 };
 
+function sortByName(templates: ProfileTemplate[]): ProfileTemplate[] {
+  return [...templates].sort((left, right) =>
+    left.name.localeCompare(right.name),
+  );
+}
+
 export const templatesSlice = createSlice({
   name: 'templates',
   initialState,
@@ -27,9 +33,14 @@ export const templatesSlice = createSlice({
       state.lastUsedTemplateId = payload;
     },
     templatesLoaded(state, { payload }: PayloadAction<ProfileTemplate[]>) {
-      state.templates = [...payload].sort((left, right) =>
-        left.name.localeCompare(right.name),
-      );
+      state.templates = sortByName(payload);
+    },
+    templateSaved(state, { payload }: PayloadAction<ProfileTemplate>) {
+      const others = state.templates.filter(({ id }) => id !== payload.id);
+      state.templates = sortByName([...others, payload]);
+    },
+    templateDeleted(state, { payload }: PayloadAction<string>) {
+      state.templates = state.templates.filter(({ id }) => id !== payload);
     },
   },
   extraReducers: builder => resetOnAccountChange(builder, initialState),
@@ -40,6 +51,7 @@ export const templatesSlice = createSlice({
   },
 });
 
-export const { templatesLoaded, templateUsed } = templatesSlice.actions;
+export const { templatesLoaded, templateSaved, templateDeleted, templateUsed } =
+  templatesSlice.actions;
 export const { selectTemplates, selectLastUsedTemplate } =
   templatesSlice.selectors;

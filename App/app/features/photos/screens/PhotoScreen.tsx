@@ -48,7 +48,7 @@ function PhotoViewer({ tag, photoId }: { tag: Tag; photoId: string }) {
     );
   }
 
-  const footer = (
+  const footer = !tag.removedAt && (
     <>
       <ApiErrorNotice error={error} />
       <ActionButton

@@ -17,6 +17,15 @@ export function DeliverySection({ tag }: { tag: Tag }) {
   const [pickerDate, setPickerDate] = useState<Date>();
   const { dueAt, deliveredAt } = tag;
 
+  function saveDueTime(newDueAt: string) {
+    // A due time after the delivery belongs to the tag's next trip.
+    const isNextTrip = deliveredAt !== null && newDueAt > deliveredAt;
+    void editTag({
+      tag,
+      body: { dueAt: newDueAt, deliveredAt: isNextTrip ? null : undefined },
+    });
+  }
+
   return (
     <>
       <ListSection
@@ -57,7 +66,7 @@ export function DeliverySection({ tag }: { tag: Tag }) {
           onCancel={() => setPickerDate(undefined)}
           onConfirm={date => {
             setPickerDate(undefined);
-            void editTag({ tag, body: { dueAt: date.toISOString() } });
+            saveDueTime(date.toISOString());
           }}
         />
       )}

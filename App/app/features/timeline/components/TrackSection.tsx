@@ -9,18 +9,26 @@ import { useServices } from '@app/services/ServicesContext';
 import { useGetTrackQuery } from '../endpoints';
 
 const MAP_HEIGHT = 220;
+const EMPTY_TRACK: Track = { path: [], violations: [] };
 
 export function TrackSection({ tag, from, to }: { tag: Tag } & TimeRange) {
   const { TrackMap } = useServices().views;
   const width = useContentWidth();
-  const { currentData } = useGetTrackQuery(
+  const { currentData, isError } = useGetTrackQuery(
     { tagId: tag.id, from, to },
     useSkipUntilRegistered(tag.id),
   );
-  const track = currentData ?? getLastPositionTrack(tag);
+  const track =
+    currentData ?? ((from ?? to) ? EMPTY_TRACK : getLastPositionTrack(tag));
 
   return (
-    <ListSection>
+    <ListSection
+      footer={
+        isError && !currentData
+          ? 'The route appears once you are online.'
+          : undefined
+      }
+    >
       {track.path.length + track.violations.length > 0 ? (
         <TrackMap track={track} width={width} height={MAP_HEIGHT} />
       ) : (

@@ -47,9 +47,14 @@ function getLabel(
   }
 }
 
-function getEditLabel({ name, calibration }: UpdateTagBody): string {
+function getEditLabel({
+  name,
+  calibration,
+  thresholds,
+}: UpdateTagBody): string {
   if (name) return `New name “${name}”`;
-  return calibration ? 'Calibration' : 'Settings';
+  if (calibration) return 'Calibration';
+  return thresholds ? 'Settings' : 'Delivery';
 }
 
 export function getUploadTitle(upload: PendingUpload): string {
