@@ -10,6 +10,7 @@ export * from './contracts/sightings';
 export * from './contracts/tags';
 export * from './contracts/templates';
 export * from './contracts/timeline';
+export * from './contracts/users';
 export * from './rules/applyTagUpdate';
 export * from './rules/backoff';
 export * from './rules/calibration';
