@@ -44,6 +44,6 @@ test('create-organisation refuses an address that has an account', async () => {
     runCreateOrganisation('Second', managerEmail),
   ).rejects.toMatchObject({
     code: 1,
-    stderr: `error: A user with email ${managerEmail} already exists\n`,
+    stderr: `error: ${managerEmail} already has an account\n`,
   });
 });

@@ -1,4 +1,5 @@
 import helmet from '@fastify/helmet';
+import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import Fastify, { type FastifyInstance } from 'fastify';
 import {
@@ -23,10 +24,12 @@ import {
   websocketOptions,
 } from './features/push/routes';
 import { tagRoutes } from './features/tags/routes';
+import { teamRoutes } from './features/team/routes';
 import { templateRoutes } from './features/templates/routes';
 import { timelineRoutes } from './features/timeline/routes';
 import { handleError, handleUnknownRoute } from './http/errors';
 import type { Mailer } from './mail/Mailer';
+import { swaggerOptions } from './openapi/swaggerOptions';
 
 interface ServerOptions {
   database: Database;
@@ -34,6 +37,7 @@ interface ServerOptions {
   pushSender: PushSender;
   photoDirectory: string;
   logLevel: string;
+  trustedProxies?: string[];
   signInLimits?: SignInLimits;
 }
 
@@ -43,11 +47,13 @@ export function buildServer({
   pushSender,
   photoDirectory,
   logLevel,
+  trustedProxies = [],
   signInLimits,
 }: ServerOptions): FastifyInstance {
   const server = Fastify({
     // PostgreSQL's error detail quotes row values, such as positions.
     logger: { level: logLevel, redact: ['err.detail'] },
+    trustProxy: trustedProxies,
     frameworkErrors: handleError,
   });
   server.setValidatorCompiler(validatorCompiler);
@@ -55,6 +61,7 @@ export function buildServer({
   server.setErrorHandler(handleError);
   server.setNotFoundHandler(handleUnknownRoute);
   server.register(helmet);
+  server.register(swagger, swaggerOptions);
   server.register(websocket, websocketOptions);
 
   server.register(healthRoutes, { database });
@@ -65,6 +72,7 @@ export function buildServer({
     requireSession(authenticated, database);
     authenticated.register(sessionRoutes, { database });
     authenticated.register(accountRoutes, { database });
+    authenticated.register(teamRoutes, { database });
     authenticated.register(tagRoutes, { database });
     authenticated.register(eventRoutes, { database });
     authenticated.register(fixRoutes, { database });

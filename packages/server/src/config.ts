@@ -12,10 +12,20 @@ export interface ServerConfig {
   /** 0 selects a free port. */
   port: number;
   logLevel: string;
+  /** Addresses and CIDR ranges whose `X-Forwarded-For` is trusted. */
+  trustedProxies?: string[];
   signInLimits?: SignInLimits;
 }
 
 const PORT_MESSAGE = 'must be an integer in [0, 65535]';
+
+// A /0 range would let every client choose its own address.
+const proxySchema = z
+  .union(
+    [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+    'must be an IP address or CIDR range',
+  )
+  .refine(proxy => !proxy.endsWith('/0'), 'must not be a /0 range');
 
 const databaseEnvironmentSchema = z.object({
   // Not z.url(): the URL of a Unix socket connection has no host.
@@ -27,22 +37,36 @@ const databaseEnvironmentSchema = z.object({
 const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
   SMTP_URL: z.url({
     protocol: /^smtps?$/,
+    hostname: /./,
     error: 'must be an smtp:// or smtps:// URL',
   }),
   MAIL_FROM: z
     .string('must be set')
     .includes('@', 'must contain an e-mail address'),
   PHOTO_DIRECTORY: z.string('must be set').min(1, 'must not be empty'),
-  HOST: z.string().min(1, 'must not be empty').default('127.0.0.1'),
-  PORT: z.coerce
-    .number(PORT_MESSAGE)
-    .int(PORT_MESSAGE)
-    .min(0)
-    .max(65_535)
+  HOST: z
+    .union([z.ipv6(), z.hostname()], 'must be an IP address or host name')
+    .default('127.0.0.1'),
+  PORT: z
+    .string()
+    .trim()
+    .regex(/^\d+$/, PORT_MESSAGE)
+    .transform(Number)
+    .pipe(z.number().max(65_535, PORT_MESSAGE))
     .default(3000),
   LOG_LEVEL: z
     .enum(['silent', 'error', 'warn', 'info', 'debug'])
     .default('info'),
+  TRUSTED_PROXIES: z
+    .string()
+    .default('')
+    .transform(list =>
+      list
+        .split(',')
+        .map(proxy => proxy.trim())
+        .filter(Boolean),
+    )
+    .pipe(z.array(proxySchema)),
 });
 
 export function readServerConfig(environment: NodeJS.ProcessEnv): ServerConfig {
@@ -55,6 +79,7 @@ export function readServerConfig(environment: NodeJS.ProcessEnv): ServerConfig {
     host: settings.HOST,
     port: settings.PORT,
     logLevel: settings.LOG_LEVEL,
+    trustedProxies: settings.TRUSTED_PROXIES,
   };
 }
 
@@ -70,7 +95,7 @@ function parseEnvironment<Settings>(
   const result = schema.safeParse(environment);
   if (result.success) return result.data;
   const issues = result.error.issues.map(
-    ({ path, message }) => `${path.join('.')}: ${message}`,
+    ({ path, message }) => `${String(path[0])}: ${message}`,
   );
   throw new Error(issues.join('; '));
 }

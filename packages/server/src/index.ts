@@ -4,4 +4,5 @@ export { migrateToLatest } from './database/migrateToLatest';
 export { createOrganisation, createUser } from './features/accounts/queries';
 export type { SignInLimits } from './features/auth/signInLimiter';
 export { saveTemplate } from './features/templates/saveTemplate';
+export { createOpenApiDocument } from './openapi/createOpenApiDocument';
 export { type RunningServer, startServer } from './startServer';

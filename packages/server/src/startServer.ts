@@ -24,6 +24,7 @@ export async function startServer(
     pushSender: webSocketPushSender,
     photoDirectory: config.photoDirectory,
     logLevel: config.logLevel,
+    trustedProxies: config.trustedProxies,
     signInLimits: config.signInLimits,
   });
   let stopJobRunner: (() => Promise<void>) | undefined;

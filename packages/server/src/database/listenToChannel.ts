@@ -14,11 +14,11 @@ interface ChannelHandlers {
 }
 
 /** Holds a `LISTEN` connection until the returned function is called. */
-export async function listenToChannel(
+export function listenToChannel(
   database: Database,
   channel: string,
   { onNotification, onListening, onError }: ChannelHandlers,
-): Promise<() => Promise<void>> {
+): () => Promise<void> {
   let client: pg.Client;
   let reconnectTimer: NodeJS.Timeout | undefined;
 
@@ -41,7 +41,7 @@ export async function listenToChannel(
     }
   }
 
-  await connectClient();
+  void connectClient();
   return async () => {
     clearTimeout(reconnectTimer);
     client.off('end', scheduleReconnect);

@@ -57,10 +57,13 @@ export interface Tables {
   users: Omit<User, 'hasNotificationsEnabled' | 'timeZone'> & {
     hasNotificationsEnabled: Generated<boolean>;
     timeZone: Generated<string>;
+    /** A removed user's row remains, because the history refers to it. */
+    removedAt: Timestamp | null;
   };
   signInCodes: {
-    userId: string;
-    orgId: string;
+    emailHash: string;
+    /** Null for an address without an account. */
+    userId: string | null;
     codeHash: string;
     attemptCount: Generated<number>;
     expiresAt: Timestamp;

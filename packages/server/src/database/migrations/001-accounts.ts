@@ -12,21 +12,25 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     CREATE TABLE users (
       id uuid PRIMARY KEY,
       org_id uuid NOT NULL REFERENCES organisations,
-      email text NOT NULL UNIQUE,
+      email text NOT NULL,
       role user_role NOT NULL,
       has_notifications_enabled boolean NOT NULL DEFAULT true,
       time_zone text NOT NULL DEFAULT 'UTC',
-      created_at timestamptz(3) NOT NULL
+      created_at timestamptz(3) NOT NULL,
+      removed_at timestamptz(3),
+      UNIQUE (org_id, email)
     );
-    CREATE INDEX ON users (org_id);
+    CREATE UNIQUE INDEX users_email_unique ON users (email)
+      WHERE removed_at IS NULL;
 
     CREATE TABLE sign_in_codes (
-      user_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
-      org_id uuid NOT NULL,
+      email_hash text PRIMARY KEY,
+      user_id uuid,
       code_hash text NOT NULL,
       attempt_count integer NOT NULL DEFAULT 0,
       expires_at timestamptz(3) NOT NULL
     );
+    CREATE INDEX ON sign_in_codes (user_id);
 
     CREATE TABLE sessions (
       id uuid PRIMARY KEY,
@@ -35,6 +39,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       token_hash text NOT NULL UNIQUE,
       last_used_at timestamptz(3) NOT NULL
     );
+    CREATE INDEX ON sessions (user_id);
+    CREATE INDEX ON sessions (last_used_at);
 
     -- The layout that rate-limiter-flexible requires.
     CREATE TABLE rate_limits (

@@ -57,6 +57,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     CREATE UNIQUE INDEX tags_name_unique ON tags (org_id, name_key)
       WHERE removed_at IS NULL;
     CREATE INDEX ON tags (org_id, created_at, id);
+    CREATE INDEX ON tags (removed_at) WHERE removed_at IS NOT NULL;
 
     -- No foreign keys: each costs a lookup per inserted row, and the only
     -- writer holds the lock on the tag.

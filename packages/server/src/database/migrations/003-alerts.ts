@@ -75,6 +75,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     CREATE INDEX ON alert_deliveries (alert_id);
     CREATE INDEX ON alert_deliveries (push_device_id, received_at);
+    CREATE INDEX ON alert_deliveries (received_at) WHERE received_at IS NOT NULL;
     CREATE INDEX ON alert_deliveries (org_id)
       WHERE kind = 'reminder' AND received_at IS NULL;
 

@@ -9,6 +9,8 @@ import {
 } from '@haulfinch/data';
 
 import type { Queryable } from '../../database/createDatabase';
+import { isConstraintViolation } from '../../database/isConstraintViolation';
+import { HttpError } from '../../http/errors';
 
 const MAX_ORGANISATION_NAME_LENGTH = 100;
 
@@ -38,6 +40,10 @@ export async function createOrganisation(
   });
 }
 
+/**
+ * A user who was removed from this organisation gets the same id back, which
+ * the upload queue on their phone is stored under.
+ */
 export async function createUser(
   database: Queryable,
   { orgId, email, role }: Pick<User, 'orgId' | 'email' | 'role'>,
@@ -51,11 +57,26 @@ export async function createUser(
       role,
       createdAt: getCurrentTimestamp(),
     })
-    .onConflict(conflict => conflict.column('email').doNothing())
+    .onConflict(conflict =>
+      conflict
+        .columns(['orgId', 'email'])
+        .doUpdateSet({ role, removedAt: null, hasNotificationsEnabled: true })
+        .where('users.removedAt', 'is not', null),
+    )
     .returningAll()
-    .executeTakeFirst();
-  if (!user) throw new Error(`A user with email ${email} already exists`);
-  return user;
+    .executeTakeFirst()
+    .catch((error: unknown) => {
+      if (isConstraintViolation(error, 'users_email_unique')) return undefined;
+      throw error;
+    });
+  if (user) return user;
+
+  const message = `${email} already has an account`;
+  throw new HttpError(409, {
+    code: 'emailTaken',
+    message,
+    fieldErrors: { email: message },
+  });
 }
 
 export function getOrganisation(

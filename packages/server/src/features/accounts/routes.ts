@@ -24,14 +24,25 @@ export const accountRoutes: RoutePlugin = async (server, { database }) => {
 
   server.get(
     '/me',
-    { schema: { response: { 200: currentUserSchema } } },
+    {
+      schema: {
+        operationId: 'getCurrentUser',
+        summary: 'Get the signed-in user and their organisation',
+        response: { 200: currentUserSchema },
+      },
+    },
     ({ session }) => attachOrganisation(session.user),
   );
 
   server.patch(
     '/me',
     {
-      schema: { body: updateBodySchema, response: { 200: currentUserSchema } },
+      schema: {
+        operationId: 'updateCurrentUser',
+        summary: 'Change the notification setting or time zone',
+        body: updateBodySchema,
+        response: { 200: currentUserSchema },
+      },
     },
     async ({ session, body }) =>
       attachOrganisation(await updatePreferences(database, session.user, body)),

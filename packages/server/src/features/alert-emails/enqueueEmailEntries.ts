@@ -11,6 +11,7 @@ const INSERT_EMAIL_ENTRIES = `
   WITH recipients AS (
     SELECT id FROM users
     WHERE org_id = $1 AND role = 'manager' AND has_notifications_enabled
+      AND removed_at IS NULL
     FOR KEY SHARE
   ), entries AS (
     INSERT INTO alert_email_entries (org_id, user_id, alert_id, escalation_event_id)

@@ -31,7 +31,7 @@ export async function sendAlertEmail(
   if (!(await hasPendingEntries(database, recipient))) return;
 
   // Committed before the send, so its job is also the retry after a crash. The
-  // job of a killed process stays locked for four hours.
+  // job of a killed process stays locked until `unlockStaleJobs` runs.
   const nextCooldownId = await startCooldown(database, recipient);
   if (!nextCooldownId) return;
 
@@ -63,7 +63,7 @@ function sendDigest(
       .where('orgId', '=', recipient.orgId)
       .where('id', '=', recipient.userId)
       .executeTakeFirstOrThrow();
-    if (!digest || !isAlertRecipient(user)) return;
+    if (!digest || user.removedAt || !isAlertRecipient(user)) return;
     await mailer.sendMail(createAlertMail(user, digest));
   });
 }

@@ -19,6 +19,8 @@ export const alertRoutes: RoutePlugin = async (server, { database }) => {
     '/alerts',
     {
       schema: {
+        operationId: 'listAlerts',
+        summary: 'List alerts, newest first',
         querystring: alertPageQuerySchema,
         response: { 200: createPageSchema(alertSchema) },
       },
@@ -30,6 +32,8 @@ export const alertRoutes: RoutePlugin = async (server, { database }) => {
     '/incidents',
     {
       schema: {
+        operationId: 'listIncidents',
+        summary: 'List incidents, newest alert first',
         querystring: incidentPageQuerySchema,
         response: { 200: incidentPageSchema },
       },
@@ -45,6 +49,8 @@ export const alertRoutes: RoutePlugin = async (server, { database }) => {
     {
       onRequest: requireManager,
       schema: {
+        operationId: 'acknowledgeIncidents',
+        summary: 'Acknowledge the open incidents of a tag',
         params: idParamsSchema,
         body: acknowledgeBodySchema,
         response: { 200: acknowledgeResponseSchema },

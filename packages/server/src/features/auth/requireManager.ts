@@ -6,8 +6,11 @@ import { HttpError } from '../../http/errors';
 export async function requireManager({
   session,
 }: FastifyRequest): Promise<void> {
-  if (session.user.role === 'manager') return;
-  throw new HttpError(403, {
+  if (session.user.role !== 'manager') throw createForbiddenError();
+}
+
+export function createForbiddenError(): HttpError {
+  return new HttpError(403, {
     code: 'forbidden',
     message: 'Only a manager can do this.',
   });

@@ -26,7 +26,19 @@ export const signInRoutes: RoutePlugin<{
 
   server.post(
     '/auth/code',
-    { schema: { body: requestCodeBodySchema } },
+    {
+      schema: {
+        operationId: 'requestSignInCode',
+        summary: 'E-mail a sign-in code',
+        security: [],
+        description:
+          'The response is the same whether or not the address has an account.',
+        errors: {
+          429: 'Too many codes for this address or client. `Retry-After` is the wait in seconds.',
+        },
+        body: requestCodeBodySchema,
+      },
+    },
     async (request, reply) => {
       const { email } = request.body;
       const refusal = await limiter.countRequest(email, request.ip);
@@ -61,6 +73,12 @@ export const signInRoutes: RoutePlugin<{
     '/auth/verify',
     {
       schema: {
+        operationId: 'verifySignInCode',
+        summary: 'Exchange a sign-in code for a session token',
+        security: [],
+        errors: {
+          401: 'The code is wrong, used, expired or past its five attempts.',
+        },
         body: verifyCodeBodySchema,
         response: { 200: verifyCodeResponseSchema },
       },
@@ -84,8 +102,12 @@ export const sessionRoutes: RoutePlugin = async (server, { database }) => {
   server.removeAllContentTypeParsers();
   server.addContentTypeParser('*', { parseAs: 'buffer' }, async () => null);
 
-  server.post('/auth/sign-out', async ({ session }, reply) => {
-    await deleteSession(database, session);
-    return reply.code(204).send();
-  });
+  server.post(
+    '/auth/sign-out',
+    { schema: { operationId: 'signOut', summary: 'End this session' } },
+    async ({ session }, reply) => {
+      await deleteSession(database, session);
+      return reply.code(204).send();
+    },
+  );
 };

@@ -15,7 +15,7 @@ import { notifyOutbox } from '../push/outboxChannel';
 import { computeHash } from './computeHash';
 
 const TOKEN_BYTE_COUNT = 32;
-const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
+export const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
 
 /** Limits how often `lastUsedAt` is written. */
 const LAST_USED_RESOLUTION_MS = HOUR_MS;
@@ -55,6 +55,7 @@ export async function resumeSession(
     .innerJoin('users', 'users.id', 'sessions.userId')
     .selectAll('users')
     .select(['sessions.id as sessionId', 'lastUsedAt'])
+    .where('users.removedAt', 'is', null)
     .where('tokenHash', '=', computeHash(token))
     .where('lastUsedAt', '>', toTimestamp(nowMs - SESSION_IDLE_TIMEOUT_MS))
     .executeTakeFirst();

@@ -17,8 +17,8 @@ const CODE_LIFETIME_MS = 10 * MINUTE_MS;
 const MAX_ATTEMPT_COUNT = 5;
 
 /**
- * Replaces the user's code. Returns null if `email` has no account, after the
- * same single statement as for one that has.
+ * Replaces the code of `email`. Returns null if it has no account, but stores a
+ * code all the same, so that issuing and redeeming take equally long for both.
  */
 export async function issueSignInCode(
   database: Queryable,
@@ -31,28 +31,20 @@ export async function issueSignInCode(
   const codeHash = hashCode({ email, code });
   const expiresAt = toTimestamp(Date.now() + CODE_LIFETIME_MS);
 
+  const userId = database
+    .selectFrom('users')
+    .select('id')
+    .where('email', '=', email)
+    .where('removedAt', 'is', null);
+  const row = { userId, codeHash, expiresAt, attemptCount: 0 };
+
   const storedCode = await database
     .insertInto('signInCodes')
-    .columns(['userId', 'orgId', 'codeHash', 'expiresAt'])
-    .expression(
-      database
-        .selectFrom('users')
-        .select(({ val }) => [
-          'id',
-          'orgId',
-          val(codeHash).as('codeHash'),
-          val(expiresAt).as('expiresAt'),
-        ])
-        .where('email', '=', email),
-    )
-    .onConflict(conflict =>
-      conflict
-        .column('userId')
-        .doUpdateSet({ codeHash, expiresAt, attemptCount: 0 }),
-    )
+    .values({ emailHash: computeHash(email), ...row })
+    .onConflict(conflict => conflict.column('emailHash').doUpdateSet(row))
     .returning('userId')
-    .executeTakeFirst();
-  return storedCode ? code : null;
+    .executeTakeFirstOrThrow();
+  return storedCode.userId ? code : null;
 }
 
 /** Uses up one attempt. If the code matches, deletes it and returns its user. */
@@ -60,26 +52,27 @@ export async function redeemSignInCode(
   database: Queryable,
   attempt: VerifyCodeBody,
 ): Promise<User | null> {
+  const emailHash = computeHash(attempt.email);
   // Counting before comparing keeps parallel attempts within the limit.
-  const user = await database
+  const { numUpdatedRows } = await database
     .updateTable('signInCodes')
-    .from('users')
     .set(builder => ({ attemptCount: builder('attemptCount', '+', 1) }))
-    .whereRef('users.id', '=', 'signInCodes.userId')
-    .where('users.email', '=', attempt.email)
+    .where('emailHash', '=', emailHash)
     .where('attemptCount', '<', MAX_ATTEMPT_COUNT)
     .where('expiresAt', '>', getCurrentTimestamp())
+    .executeTakeFirst();
+  if (numUpdatedRows === 0n) return null;
+
+  const user = await database
+    .deleteFrom('signInCodes')
+    .using('users')
+    .whereRef('users.id', '=', 'signInCodes.userId')
+    .where('users.removedAt', 'is', null)
+    .where('emailHash', '=', emailHash)
+    .where('codeHash', '=', hashCode(attempt))
     .returningAll('users')
     .executeTakeFirst();
-  if (!user) return null;
-
-  const { numDeletedRows } = await database
-    .deleteFrom('signInCodes')
-    .where('orgId', '=', user.orgId)
-    .where('userId', '=', user.id)
-    .where('codeHash', '=', hashCode(attempt))
-    .executeTakeFirst();
-  return numDeletedRows > 0 ? user : null;
+  return user ?? null;
 }
 
 export function createSignInMail(email: string, code: string): Mail {

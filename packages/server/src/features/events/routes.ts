@@ -8,6 +8,7 @@ import {
   eventInputSchema,
   eventPageQuerySchema,
   idParamsSchema,
+  MAX_BATCH_SIZE,
   parseBatch,
   sensorEventSchema,
   uploadEventsBodySchema,
@@ -25,6 +26,13 @@ export const eventRoutes: RoutePlugin = async (server, { database }) => {
     '/tags/:id/events',
     {
       schema: {
+        operationId: 'uploadEvents',
+        summary: 'Store events and raise their alerts',
+        description:
+          'An event whose `tagSeq` is already stored counts as a duplicate. An invalid one is listed in `rejected`, and the rest are stored.',
+        documentedBody: uploadEventsBodySchema.extend({
+          events: eventInputSchema.array().max(MAX_BATCH_SIZE),
+        }),
         params: idParamsSchema,
         body: uploadEventsBodySchema,
         response: { 200: batchResponseSchema },
@@ -45,6 +53,8 @@ export const eventRoutes: RoutePlugin = async (server, { database }) => {
     '/tags/:id/events',
     {
       schema: {
+        operationId: 'listEvents',
+        summary: 'List the events of a tag, newest first',
         params: idParamsSchema,
         querystring: eventPageQuerySchema,
         response: { 200: createPageSchema(sensorEventSchema) },
@@ -60,6 +70,8 @@ export const eventRoutes: RoutePlugin = async (server, { database }) => {
     '/tags/:id/events/detail',
     {
       schema: {
+        operationId: 'getEventDetail',
+        summary: 'Get the details of one event',
         params: idParamsSchema,
         querystring: eventDetailQuerySchema,
         response: { 200: eventDetailSchema },
@@ -75,6 +87,8 @@ export const eventRoutes: RoutePlugin = async (server, { database }) => {
     '/tags/:id/chart',
     {
       schema: {
+        operationId: 'getChart',
+        summary: 'Get the chart points of one sensor',
         params: idParamsSchema,
         querystring: chartQuerySchema,
         response: { 200: chartSchema },

@@ -2,6 +2,7 @@ import {
   batchResponseSchema,
   fixInputSchema,
   idParamsSchema,
+  MAX_BATCH_SIZE,
   parseBatch,
   sightingBatchResponseSchema,
   sightingBatchSchema,
@@ -17,6 +18,8 @@ export const fixRoutes: RoutePlugin = async (server, { database }) => {
     '/sightings',
     {
       schema: {
+        operationId: 'uploadSightings',
+        summary: 'Report the tags that a phone had in range',
         body: sightingBatchSchema,
         response: { 200: sightingBatchResponseSchema },
       },
@@ -28,6 +31,13 @@ export const fixRoutes: RoutePlugin = async (server, { database }) => {
     '/tags/:id/fixes',
     {
       schema: {
+        operationId: 'uploadFixes',
+        summary: 'Store location fixes',
+        description:
+          'An invalid fix is listed in `rejected`, and the rest are stored.',
+        documentedBody: uploadFixesBodySchema.extend({
+          fixes: fixInputSchema.array().max(MAX_BATCH_SIZE),
+        }),
         params: idParamsSchema,
         body: uploadFixesBodySchema,
         response: { 200: batchResponseSchema },

@@ -9,7 +9,14 @@ const healthSchema = z.object({ status: z.literal('ok') });
 export const healthRoutes: RoutePlugin = async (server, { database }) => {
   server.get(
     '/health',
-    { schema: { response: { 200: healthSchema } } },
+    {
+      schema: {
+        operationId: 'getHealth',
+        summary: 'Check that the server can query its database',
+        security: [],
+        response: { 200: healthSchema },
+      },
+    },
     async request => {
       try {
         await sql`SELECT 1`.execute(database);

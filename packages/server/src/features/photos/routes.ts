@@ -2,11 +2,14 @@ import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 
 import multipart from '@fastify/multipart';
+import { z } from 'zod';
 
 import {
   createPageSchema,
   idParamsSchema,
+  MAX_PHOTO_BYTES,
   pageQuerySchema,
+  photoFieldsSchema,
   photoSchema,
 } from '@haulfinch/data';
 
@@ -19,6 +22,21 @@ import { getReadablePhoto, listPhotos } from './queries';
 import { readPhotoUpload } from './readPhotoUpload';
 import { storePhoto } from './storePhoto';
 
+const IMAGE_OPERATIONS = {
+  file: { operationId: 'getPhotoFile', summary: 'Download a photo' },
+  thumbnail: {
+    operationId: 'getPhotoThumbnail',
+    summary: 'Download the thumbnail of a photo',
+  },
+};
+
+const JPEG_RESPONSE = {
+  200: {
+    description: 'The image.',
+    content: { 'image/jpeg': { schema: z.file() } },
+  },
+};
+
 export const photoRoutes: RoutePlugin<{ photoDirectory: string }> = async (
   server,
   { database, photoDirectory },
@@ -27,7 +45,22 @@ export const photoRoutes: RoutePlugin<{ photoDirectory: string }> = async (
 
   server.post(
     '/tags/:id/photos',
-    { schema: { params: idParamsSchema, response: { 200: photoSchema } } },
+    {
+      schema: {
+        operationId: 'uploadPhoto',
+        summary: 'Add a photo to a tag',
+        consumes: ['multipart/form-data'],
+        documentedBody: photoFieldsSchema.extend({
+          file: z.file().max(MAX_PHOTO_BYTES),
+        }),
+        errors: {
+          409: 'The id belongs to a photo of another tag.',
+          410: 'The photo with this id has been deleted.',
+        },
+        params: idParamsSchema,
+        response: { 200: photoSchema },
+      },
+    },
     async request => {
       const { user } = request.session;
       const tag = await getTag(database, user.orgId, request.params.id);
@@ -44,6 +77,8 @@ export const photoRoutes: RoutePlugin<{ photoDirectory: string }> = async (
     '/tags/:id/photos',
     {
       schema: {
+        operationId: 'listPhotos',
+        summary: 'List the photos of a tag, newest first',
         params: idParamsSchema,
         querystring: pageQuerySchema,
         response: { 200: createPageSchema(photoSchema) },
@@ -58,7 +93,13 @@ export const photoRoutes: RoutePlugin<{ photoDirectory: string }> = async (
   for (const variant of PHOTO_VARIANTS) {
     server.get(
       `/photos/:id/${variant}`,
-      { schema: { params: idParamsSchema } },
+      {
+        schema: {
+          ...IMAGE_OPERATIONS[variant],
+          params: idParamsSchema,
+          documentedResponse: JPEG_RESPONSE,
+        },
+      },
       async ({ session, params }, reply) => {
         const photo = await getReadablePhoto(database, session.user, params.id);
         const filePath = getFilePath(photoDirectory, photo, variant);
@@ -74,7 +115,13 @@ export const photoRoutes: RoutePlugin<{ photoDirectory: string }> = async (
 
   server.delete(
     '/photos/:id',
-    { schema: { params: idParamsSchema } },
+    {
+      schema: {
+        operationId: 'deletePhoto',
+        summary: 'Delete a photo and its files',
+        params: idParamsSchema,
+      },
+    },
     async ({ session, params }, reply) => {
       const key = { orgId: session.user.orgId, id: params.id };
       await deletePhoto(database, photoDirectory, key);

@@ -1,7 +1,10 @@
 import type { WebsocketPluginOptions } from '@fastify/websocket';
 import type { FastifyInstance } from 'fastify';
+import { z } from 'zod';
 
 import {
+  PUSH_CLOSE_CODES,
+  PUSH_HEARTBEAT_INTERVAL_MS,
   PUSH_SOCKET_PATH,
   pushTestBodySchema,
   SECOND_MS,
@@ -32,6 +35,20 @@ export const websocketOptions: WebsocketPluginOptions = {
   },
 };
 
+const socketSchema = {
+  operationId: 'openPushSocket',
+  summary: 'Open the WebSocket that delivers alerts',
+  description: [
+    'Messages are JSON text: `PushClientMessageInput` and `PushServerMessage`.',
+    "Send `register` with a manager's session token first, then a `receipt` for the deliveries that you have displayed.",
+    'Deliveries without a receipt are sent again on the next connection.',
+    `A heartbeat arrives every ${PUSH_HEARTBEAT_INTERVAL_MS / SECOND_MS} s.`,
+    `Close codes: ${PUSH_CLOSE_CODES.invalidMessage} invalid message, ${PUSH_CLOSE_CODES.unauthenticated} no session, ${PUSH_CLOSE_CODES.forbidden} not an alert recipient.`,
+  ].join(' '),
+  security: [],
+  documentedResponse: { 101: z.null() },
+};
+
 export const pushRoutes: RoutePlugin<{ pushSender: PushSender }> = async (
   server,
   { database, pushSender },
@@ -50,8 +67,8 @@ export const pushRoutes: RoutePlugin<{ pushSender: PushSender }> = async (
     }
   }
 
-  server.addHook('onReady', async () => {
-    stopListening = await listenToChannel(database, OUTBOX_CHANNEL, {
+  server.addHook('onListen', async () => {
+    stopListening = listenToChannel(database, OUTBOX_CHANNEL, {
       onNotification: handleNotification,
       onListening: () => void dispatcher.dispatchToAll(),
       onError: error => server.log.warn(error, 'The LISTEN connection failed'),
@@ -66,20 +83,30 @@ export const pushRoutes: RoutePlugin<{ pushSender: PushSender }> = async (
     await stopListening?.();
   });
 
-  server.get(PUSH_SOCKET_PATH, { websocket: true }, async (socket, request) => {
-    try {
-      await serveSocket(database, dispatcher, socket);
-    } catch (error) {
-      request.log.warn(error, 'The push socket failed');
-      socket.close(STANDARD_CLOSE_CODES.internalError);
-    }
-  });
+  server.get(
+    PUSH_SOCKET_PATH,
+    { websocket: true, schema: socketSchema },
+    async (socket, request) => {
+      try {
+        await serveSocket(database, dispatcher, socket);
+      } catch (error) {
+        request.log.warn(error, 'The push socket failed');
+        socket.close(STANDARD_CLOSE_CODES.internalError);
+      }
+    },
+  );
 };
 
 export const pushTestRoutes: RoutePlugin = async (server, { database }) => {
   server.post(
     '/push/test',
-    { schema: { body: pushTestBodySchema } },
+    {
+      schema: {
+        operationId: 'sendTestDelivery',
+        summary: 'Send a test notification to one of your own devices',
+        body: pushTestBodySchema,
+      },
+    },
     async ({ session, body }, reply) => {
       await enqueueTestDelivery(database, session.user, body.pushToken);
       return reply.code(204).send();

@@ -24,6 +24,10 @@ export const tagRoutes: RoutePlugin = async (server, { database }) => {
     '/tags',
     {
       schema: {
+        operationId: 'listTags',
+        summary: 'List tags, newest first',
+        description:
+          'Only managers can list removed tags with `isRemoved`; a driver gets 403.',
         querystring: tagPageQuerySchema,
         response: { 200: createPageSchema(tagSchema) },
       },
@@ -38,6 +42,8 @@ export const tagRoutes: RoutePlugin = async (server, { database }) => {
     '/tags/revisions',
     {
       schema: {
+        operationId: 'getTagRevisions',
+        summary: 'Get the revision of every tag',
         querystring: tagRevisionsQuerySchema,
         response: { 200: tagRevisionsSchema },
       },
@@ -50,6 +56,8 @@ export const tagRoutes: RoutePlugin = async (server, { database }) => {
     '/tags/availability',
     {
       schema: {
+        operationId: 'getTagAvailability',
+        summary: 'Check whether a tag can be registered',
         querystring: tagAvailabilityQuerySchema,
         response: { 200: tagAvailabilitySchema },
       },
@@ -60,13 +68,32 @@ export const tagRoutes: RoutePlugin = async (server, { database }) => {
 
   server.get(
     '/tags/:id',
-    { schema: { params: idParamsSchema, response: { 200: tagSchema } } },
+    {
+      schema: {
+        operationId: 'getTag',
+        summary: 'Get a tag',
+        params: idParamsSchema,
+        response: { 200: tagSchema },
+      },
+    },
     ({ session, params }) => getReadableTag(database, session.user, params.id),
   );
 
   server.post(
     '/tags',
-    { schema: { body: createTagBodySchema, response: { 200: tagSchema } } },
+    {
+      schema: {
+        operationId: 'registerTag',
+        summary: 'Register a tag',
+        description:
+          'If the organisation already has this `deviceId`, that tag is returned.',
+        errors: {
+          409: 'The tag conflicts with another tag; `code` names the cause.',
+        },
+        body: createTagBodySchema,
+        response: { 200: tagSchema },
+      },
+    },
     ({ session, body }) => registerTag(database, session.user, body),
   );
 
@@ -74,6 +101,9 @@ export const tagRoutes: RoutePlugin = async (server, { database }) => {
     '/tags/:id',
     {
       schema: {
+        operationId: 'updateTag',
+        summary: 'Change the details or configuration of a tag',
+        errors: { 409: 'Another tag has this name.' },
         params: idParamsSchema,
         body: updateTagBodySchema,
         response: { 200: tagSchema },
@@ -85,7 +115,14 @@ export const tagRoutes: RoutePlugin = async (server, { database }) => {
 
   server.delete(
     '/tags/:id',
-    { onRequest: requireManager, schema: { params: idParamsSchema } },
+    {
+      onRequest: requireManager,
+      schema: {
+        operationId: 'removeTag',
+        summary: 'Remove a tag, keeping its history for 90 days',
+        params: idParamsSchema,
+      },
+    },
     async ({ session, params }, reply) => {
       await removeTag(database, session.user, params.id);
       return reply.code(204).send();

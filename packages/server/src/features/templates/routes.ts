@@ -18,6 +18,8 @@ export const templateRoutes: RoutePlugin = async (server, { database }) => {
     '/templates',
     {
       schema: {
+        operationId: 'listTemplates',
+        summary: 'List templates',
         querystring: pageQuerySchema,
         response: { 200: createPageSchema(profileTemplateSchema) },
       },
@@ -30,6 +32,9 @@ export const templateRoutes: RoutePlugin = async (server, { database }) => {
     {
       onRequest: requireManager,
       schema: {
+        operationId: 'createTemplate',
+        summary: 'Create a template',
+        errors: { 409: 'Another template has this name.' },
         body: createTemplateBodySchema,
         response: { 200: profileTemplateSchema },
       },
@@ -42,6 +47,9 @@ export const templateRoutes: RoutePlugin = async (server, { database }) => {
     {
       onRequest: requireManager,
       schema: {
+        operationId: 'updateTemplate',
+        summary: 'Replace a template',
+        errors: { 409: 'Another template has this name.' },
         params: idParamsSchema,
         body: templateBodySchema,
         response: { 200: profileTemplateSchema },
@@ -53,7 +61,14 @@ export const templateRoutes: RoutePlugin = async (server, { database }) => {
 
   server.delete(
     '/templates/:id',
-    { onRequest: requireManager, schema: { params: idParamsSchema } },
+    {
+      onRequest: requireManager,
+      schema: {
+        operationId: 'deleteTemplate',
+        summary: 'Delete a template; its tags keep their thresholds',
+        params: idParamsSchema,
+      },
+    },
     async ({ session, params }, reply) => {
       await deleteTemplate(database, session.user.orgId, params.id);
       return reply.code(204).send();

@@ -18,6 +18,8 @@ export const timelineRoutes: RoutePlugin = async (server, { database }) => {
     '/tags/:id/timeline',
     {
       schema: {
+        operationId: 'listTimelineEntries',
+        summary: 'List the timeline of a tag, newest first',
         params: idParamsSchema,
         querystring: timelineQuerySchema,
         response: { 200: createPageSchema(timelineEntrySchema) },
@@ -33,6 +35,8 @@ export const timelineRoutes: RoutePlugin = async (server, { database }) => {
     '/tags/:id/track',
     {
       schema: {
+        operationId: 'getTrack',
+        summary: 'Get the path and violation positions of a tag',
         params: idParamsSchema,
         querystring: timeRangeSchema,
         response: { 200: trackSchema },
