@@ -92,7 +92,7 @@ export function createFakeServices({
     },
     sharing: new FakeSharing(),
     views,
-    buildSettings: { serverUrl },
+    buildSettings: { serverUrl, allowsCleartext: true },
     device,
     lifecycle,
     bleCentral,

@@ -15,7 +15,14 @@ const dispatchRequest: BaseQueryFn<
 /** Each feature injects its endpoints. */
 export const baseApi = createApi({
   baseQuery: dispatchRequest,
-  tagTypes: ['CurrentUser', 'Incidents', 'TagHistory', 'Tags', 'Templates'],
+  tagTypes: [
+    'CurrentUser',
+    'Incidents',
+    'TagHistory',
+    'Tags',
+    'Templates',
+    'Users',
+  ],
   refetchOnFocus: true,
   refetchOnReconnect: true,
   refetchOnMountOrArgChange: true,

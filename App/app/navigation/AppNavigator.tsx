@@ -9,7 +9,11 @@ import { useAppSelector } from '@app/redux/hooks';
 import { FONTS } from '@app/theme';
 
 import { Navigator, Screen } from './AppStack';
-import { renderModalScreens, renderStackScreens } from './signedInScreens';
+import {
+  renderManagerScreens,
+  renderModalScreens,
+  renderStackScreens,
+} from './signedInScreens';
 
 export function AppNavigator() {
   const isSessionRestored = useAppSelector(selectIsSessionRestored);
@@ -40,6 +44,7 @@ export function AppNavigator() {
       <>
         {renderStackScreens()}
         {renderModalScreens()}
+        {session.user.role === 'manager' && renderManagerScreens()}
       </>
     );
   }

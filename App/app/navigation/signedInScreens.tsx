@@ -10,6 +10,8 @@ import { AddPhotoScreen } from '@app/features/photos/screens/AddPhotoScreen';
 import { PhotoScreen } from '@app/features/photos/screens/PhotoScreen';
 import { BulkReadOutScreen } from '@app/features/read-out/screens/BulkReadOutScreen';
 import { RenameScreen } from '@app/features/tags/screens/RenameScreen';
+import { MemberScreen } from '@app/features/team/screens/MemberScreen';
+import { TeamScreen } from '@app/features/team/screens/TeamScreen';
 import { EditTemplateScreen } from '@app/features/templates/screens/EditTemplateScreen';
 import { TemplateScreen } from '@app/features/templates/screens/TemplateScreen';
 import { UploadsScreen } from '@app/features/uploads/screens/UploadsScreen';
@@ -20,6 +22,11 @@ import { TagDetailScreen } from '@app/screens/tag-detail/TagDetailScreen';
 
 import { Group, Screen } from './AppStack';
 import { MainTabs } from './MainTabs';
+
+const MODAL_OPTIONS = {
+  presentation: 'modal',
+  headerLeft: () => <CloseButton />,
+} as const;
 
 export function renderStackScreens() {
   return (
@@ -44,11 +51,6 @@ export function renderStackScreens() {
         component={BulkReadOutScreen}
         options={{ title: 'Read out all' }}
       />
-      <Screen
-        name="RemovedTags"
-        component={RemovedTagsScreen}
-        options={{ title: 'Removed tags' }}
-      />
       <Screen name="Photo" component={PhotoScreen} />
       <Screen name="Template" component={TemplateScreen} />
       <Screen name="Uploads" component={UploadsScreen} />
@@ -59,12 +61,7 @@ export function renderStackScreens() {
 
 export function renderModalScreens() {
   return (
-    <Group
-      screenOptions={{
-        presentation: 'modal',
-        headerLeft: () => <CloseButton />,
-      }}
-    >
+    <Group screenOptions={MODAL_OPTIONS}>
       <Screen
         name="Setup"
         component={SetupScreen}
@@ -89,14 +86,38 @@ export function renderModalScreens() {
         component={AllTagsFilterScreen}
         options={{ title: 'Filters' }}
       />
-      <Screen
-        name="EditTemplate"
-        component={EditTemplateScreen}
-        options={({ route }) => ({
-          title: route.params.template ? 'Edit template' : 'New template',
-        })}
-      />
     </Group>
+  );
+}
+
+/** They close by themselves when the user loses the role. */
+export function renderManagerScreens() {
+  return (
+    <>
+      <Screen
+        name="RemovedTags"
+        component={RemovedTagsScreen}
+        options={{ title: 'Removed tags' }}
+      />
+      <Screen name="Team" component={TeamScreen} />
+      <Group screenOptions={MODAL_OPTIONS}>
+        
+        <Screen
+          name="EditTemplate"
+          component={EditTemplateScreen}
+          options={({ route }) => ({
+            title: route.params.template ? 'Edit template' : 'New template',
+          })}
+        />
+        <Screen
+          name="Member"
+          component={MemberScreen}
+          options={({ route }) => ({
+            title: route.params.user ? 'Member' : 'New member',
+          })}
+        />
+      </Group>
+    </>
   );
 }
 

@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { ProfileTemplate } from '@haulfinch/data';
+import type { ProfileTemplate, User } from '@haulfinch/data';
 
 import type { EventTarget } from '@app/features/events/eventTarget';
 
@@ -33,6 +33,8 @@ export type AppStackParamList = {
   Photo: { tagId: string; photoId: string };
   Template: { template: ProfileTemplate };
   EditTemplate: { template?: ProfileTemplate };
+  Team: undefined;
+  Member: { user?: User };
   Log: undefined;
 };
 

@@ -60,7 +60,7 @@ export function createSliceReducers(storage: KeyValueStorage) {
   return {
     alerts: persistSlice(alertsSlice, ['pushToken', 'displayedDeliveryIds']),
     allTags: allTagsSlice.reducer,
-    auth: authSlice.reducer,
+    auth: persistSlice(authSlice, ['chosenServerUrl']),
     bulkReadOut: bulkReadOutSlice.reducer,
     device: deviceSlice.reducer,
     incidents: persistSlice(incidentsSlice, [

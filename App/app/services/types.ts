@@ -16,6 +16,8 @@ import type { PhotoServices } from './photoServices';
 export interface BuildSettings {
   /** The API's base URL. Empty when the build has none. */
   serverUrl: string;
+  /** Only a development build may use HTTP. */
+  allowsCleartext: boolean;
 }
 
 export interface DeviceDetails {

@@ -15,7 +15,7 @@ export interface QueryState {
 interface Props {
   query: QueryState;
   /** Shown when the list has loaded and really is empty. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 export function QueryPlaceholder({ query, children }: Props) {

@@ -13,14 +13,22 @@ interface AuthState {
   isRestored: boolean;
   hasKeystoreFailed: boolean;
   session: Session | null;
+  /** The address last used on Sign-in. It overrides the build's. */
+  chosenServerUrl: string | null;
 }
 
 const initialState: AuthState = {
   isRestored: false,
   hasKeystoreFailed: false,
   session: null,
+  chosenServerUrl: null,
 };
-const SIGNED_OUT_STATE: AuthState = { ...initialState, isRestored: true };
+
+function setSession(state: AuthState, session: Session | null): void {
+  state.isRestored = true;
+  state.hasKeystoreFailed = false;
+  state.session = session;
+}
 
 /** Identifies a user of a server: the owner of an upload queue and a cache. */
 export function getAccountId({ serverUrl, user }: Session): string {
@@ -31,18 +39,23 @@ export const authSlice = createSlice({
   name: 'auth',
   initialState,
   reducers: {
-    sessionStarted: (_state, { payload }: PayloadAction<Session>) => ({
-      ...SIGNED_OUT_STATE,
-      session: payload,
-    }),
+    serverUrlChosen(state, { payload }: PayloadAction<string>) {
+      state.chosenServerUrl = payload;
+    },
+    sessionStarted: (state, { payload }: PayloadAction<Session>) =>
+      setSession(state, payload),
     /** Unlike `sessionEnded` it keeps the caches, and the read is retried. */
-    keystoreFailed: () => ({ ...SIGNED_OUT_STATE, hasKeystoreFailed: true }),
+    keystoreFailed(state) {
+      state.isRestored = true;
+      state.hasKeystoreFailed = true;
+    },
     userUpdated(state, { payload }: PayloadAction<User>) {
       if (state.session) state.session.user = payload;
     },
-    sessionEnded: () => SIGNED_OUT_STATE,
+    sessionEnded: state => setSession(state, null),
   },
   selectors: {
+    selectChosenServerUrl: state => state.chosenServerUrl,
     selectIsSessionRestored: state => state.isRestored,
     selectSession: state => state.session,
     selectAccountId: state => state.session && getAccountId(state.session),
@@ -50,9 +63,15 @@ export const authSlice = createSlice({
   },
 });
 
-export const { sessionStarted, keystoreFailed, userUpdated, sessionEnded } =
-  authSlice.actions;
 export const {
+  serverUrlChosen,
+  sessionStarted,
+  keystoreFailed,
+  userUpdated,
+  sessionEnded,
+} = authSlice.actions;
+export const {
+  selectChosenServerUrl,
   selectIsSessionRestored,
   selectSession,
   selectAccountId,

@@ -2,14 +2,16 @@ import { useForm } from 'react-hook-form';
 
 import { zodResolver } from '@hookform/resolvers/zod';
 
-import { verifyCodeBodySchema } from '@haulfinch/data';
+import { signInCodeSchema, verifyCodeBodySchema } from '@haulfinch/data';
 
 import { ActionButton } from '@app/components/ActionButton';
 import { ApiErrorNotice } from '@app/components/ApiErrorNotice';
 import { FormTextField } from '@app/components/FormTextField';
 import { IntroLayout } from '@app/components/IntroLayout';
+import { Stack } from '@app/components/Stack';
 
 import { useVerifyCodeMutation } from '../endpoints';
+import { ResendCodeButton } from './ResendCodeButton';
 
 interface Props {
   serverUrl: string;
@@ -48,13 +50,20 @@ export function CodeForm({ serverUrl, email, onBack }: Props) {
         keyboardType="number-pad"
         autoComplete="one-time-code"
         autoFocus
+        onChangeText={text => {
+          if (!isLoading && signInCodeSchema.safeParse(text).success)
+            void submitForm();
+        }}
         onSubmitEditing={() => submitForm()}
       />
-      <ActionButton
-        variant="text"
-        label="Request a new code"
-        onPress={onBack}
-      />
+      <Stack gap={4}>
+        <ResendCodeButton serverUrl={serverUrl} email={email} />
+        <ActionButton
+          variant="text"
+          label="Use another address"
+          onPress={onBack}
+        />
+      </Stack>
     </IntroLayout>
   );
 }

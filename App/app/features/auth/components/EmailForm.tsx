@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -8,26 +9,47 @@ import { ActionButton } from '@app/components/ActionButton';
 import { ApiErrorNotice } from '@app/components/ApiErrorNotice';
 import { FormTextField } from '@app/components/FormTextField';
 import { IntroLayout } from '@app/components/IntroLayout';
+import { ListRow } from '@app/components/ListRow';
+import { ListSection } from '@app/components/ListSection';
+import { useServices } from '@app/services/ServicesContext';
 
 import { useRequestCodeMutation } from '../endpoints';
+import { createServerUrlSchema } from '../serverUrl';
 
-interface Props {
+interface EmailFormValues {
+  email: string;
   serverUrl: string;
-  initialEmail: string;
-  onCodeSent(email: string): void;
 }
 
-export function EmailForm({ serverUrl, initialEmail, onCodeSent }: Props) {
+interface Props {
+  defaultValues: EmailFormValues;
+  onCodeSent(values: EmailFormValues): void;
+}
+
+export function EmailForm({ defaultValues, onCodeSent }: Props) {
+  const { buildSettings } = useServices();
   const [requestCode, { error, isLoading }] = useRequestCodeMutation();
+  const [isEditingServer, setIsEditingServer] = useState(
+    defaultValues.serverUrl === '',
+  );
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(requestCodeBodySchema),
-    defaultValues: { email: initialEmail },
+    resolver: zodResolver(
+      requestCodeBodySchema.extend({
+        serverUrl: createServerUrlSchema(buildSettings),
+      }),
+    ),
+    defaultValues,
   });
 
-  const submitForm = handleSubmit(async body => {
-    const result = await requestCode({ serverUrl, body });
-    if (!result.error) onCodeSent(body.email);
-  });
+  const submitForm = handleSubmit(
+    async ({ email, serverUrl }) => {
+      const result = await requestCode({ serverUrl, body: { email } });
+      if (!result.error) onCodeSent({ email, serverUrl });
+    },
+    errors => {
+      if (errors.serverUrl) setIsEditingServer(true);
+    },
+  );
 
   return (
     <IntroLayout
@@ -55,6 +77,25 @@ export function EmailForm({ serverUrl, initialEmail, onCodeSent }: Props) {
         returnKeyType="send"
         onSubmitEditing={() => submitForm()}
       />
+      {isEditingServer ? (
+        <FormTextField
+          control={control}
+          name="serverUrl"
+          label="Your company's server"
+          placeholder="haulfinch.company.com"
+          keyboardType="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+      ) : (
+        <ListSection>
+          <ListRow
+            title="Server"
+            subtitle={defaultValues.serverUrl}
+            onPress={() => setIsEditingServer(true)}
+          />
+        </ListSection>
+      )}
     </IntroLayout>
   );
 }

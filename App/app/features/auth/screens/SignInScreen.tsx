@@ -1,12 +1,17 @@
 import { useState } from 'react';
 
+import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 import { useServices } from '@app/services/ServicesContext';
 
 import { CodeForm } from '../components/CodeForm';
 import { EmailForm } from '../components/EmailForm';
+import { selectChosenServerUrl, serverUrlChosen } from '../slice';
 
 export function SignInScreen() {
-  const { serverUrl } = useServices().buildSettings;
+  const dispatch = useAppDispatch();
+  const { buildSettings } = useServices();
+  const serverUrl =
+    useAppSelector(selectChosenServerUrl) ?? buildSettings.serverUrl;
   const [email, setEmail] = useState('');
   const [isCodeSent, setIsCodeSent] = useState(false);
 
@@ -21,10 +26,10 @@ export function SignInScreen() {
   }
   return (
     <EmailForm
-      serverUrl={serverUrl}
-      initialEmail={email}
-      onCodeSent={address => {
-        setEmail(address);
+      defaultValues={{ email, serverUrl }}
+      onCodeSent={values => {
+        dispatch(serverUrlChosen(values.serverUrl));
+        setEmail(values.email);
         setIsCodeSent(true);
       }}
     />

@@ -22,7 +22,7 @@ export function TagGuard({ tagId, children }: Props) {
   if (tag) return children(tag);
   return (
     <ScreenScrollView>
-      <QueryPlaceholder query={query}>{null}</QueryPlaceholder>
+      <QueryPlaceholder query={query} />
     </ScreenScrollView>
   );
 }

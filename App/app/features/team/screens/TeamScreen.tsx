@@ -1,0 +1,49 @@
+import { ActionButton } from '@app/components/ActionButton';
+import { ListRow } from '@app/components/ListRow';
+import { QueryPlaceholder } from '@app/components/QueryPlaceholder';
+import { ScreenLayout } from '@app/components/ScreenLayout';
+import { ScreenList } from '@app/components/ScreenList';
+import { ROLE_LABELS } from '@app/consts/roleLabels';
+import { selectSession } from '@app/features/auth/slice';
+import type { AppScreenProps } from '@app/navigation/types';
+import { useAppSelector } from '@app/redux/hooks';
+
+import { useGetUsersQuery } from '../endpoints';
+
+export function TeamScreen({ navigation }: AppScreenProps<'Team'>) {
+  const query = useGetUsersQuery();
+  const ownId = useAppSelector(selectSession)?.user.id;
+  const users = [...(query.data ?? [])].sort(
+    (left, right) =>
+      right.role.localeCompare(left.role) ||
+      left.email.localeCompare(right.email),
+  );
+
+  return (
+    <ScreenLayout
+      footer={
+        <ActionButton
+          icon="account-plus"
+          label="Add member"
+          onPress={() => navigation.navigate('Member', {})}
+        />
+      }
+    >
+      <ScreenList
+        items={users}
+        getKey={user => user.id}
+        getSectionTitle={user => `${ROLE_LABELS[user.role]}s`}
+        renderRow={user => (
+          <ListRow
+            icon={user.role === 'manager' ? 'account-tie' : 'truck-outline'}
+            title={user.email}
+            subtitle={user.id === ownId ? 'You' : undefined}
+            onPress={() => navigation.navigate('Member', { user })}
+          />
+        )}
+        emptyState={<QueryPlaceholder query={query} />}
+        onRefresh={query.refetch}
+      />
+    </ScreenLayout>
+  );
+}
