@@ -101,7 +101,6 @@ export function renderManagerScreens() {
       />
       <Screen name="Team" component={TeamScreen} />
       <Group screenOptions={MODAL_OPTIONS}>
-        
         <Screen
           name="EditTemplate"
           component={EditTemplateScreen}

@@ -25,7 +25,7 @@ export function IncidentRow({ incident }: { incident: Incident }) {
     >
       <AppText variant="bodyMedium">{describeMeasurement(worstEvent)}</AppText>
       <AppText variant="bodyMedium" tone="muted">
-        {formatDateTime(incident.startedAt)} ·
+        {formatDateTime(incident.startedAt)} ·{' '}
         {formatCount(incident.alertCount, 'alert')}
       </AppText>
       {isOpen ? (

@@ -20,8 +20,13 @@ interface Props {
 }
 
 export function CodeForm({ serverUrl, email, onBack }: Props) {
-  const [verifyCode, { error, isLoading }] = useVerifyCodeMutation();
-  const { control, handleSubmit } = useForm({
+  const [verifyCode, { error, isLoading, reset: resetError }] =
+    useVerifyCodeMutation();
+  const {
+    control,
+    handleSubmit,
+    reset: resetForm,
+  } = useForm({
     resolver: zodResolver(verifyCodeBodySchema),
     defaultValues: { email, code: '' },
   });
@@ -57,7 +62,14 @@ export function CodeForm({ serverUrl, email, onBack }: Props) {
         onSubmitEditing={() => submitForm()}
       />
       <Stack gap={4}>
-        <ResendCodeButton serverUrl={serverUrl} email={email} />
+        <ResendCodeButton
+          serverUrl={serverUrl}
+          email={email}
+          onCodeSent={() => {
+            resetForm();
+            resetError();
+          }}
+        />
         <ActionButton
           variant="text"
           label="Use another address"

@@ -14,9 +14,11 @@ const RESEND_DELAY_S = 30;
 export function ResendCodeButton({
   serverUrl,
   email,
+  onCodeSent,
 }: {
   serverUrl: string;
   email: string;
+  onCodeSent(): void;
 }) {
   const [requestCode, { error, isLoading, isSuccess, fulfilledTimeStamp }] =
     useRequestCodeMutation();
@@ -37,7 +39,10 @@ export function ResendCodeButton({
         }
         isDisabled={remainingS > 0}
         isBusy={isLoading}
-        onPress={() => requestCode({ serverUrl, body: { email } })}
+        onPress={async () => {
+          const result = await requestCode({ serverUrl, body: { email } });
+          if (!result.error) onCodeSent();
+        }}
       />
       {isSuccess && (
         <Notice

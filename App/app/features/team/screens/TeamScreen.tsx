@@ -15,7 +15,7 @@ export function TeamScreen({ navigation }: AppScreenProps<'Team'>) {
   const ownId = useAppSelector(selectSession)?.user.id;
   const users = [...(query.data ?? [])].sort(
     (left, right) =>
-      right.role.localeCompare(left.role) ||
+      Number(right.role === 'manager') - Number(left.role === 'manager') ||
       left.email.localeCompare(right.email),
   );
 
