@@ -1,11 +1,14 @@
 import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
+import underPressure from '@fastify/under-pressure';
 import websocket from '@fastify/websocket';
 import Fastify, { type FastifyInstance } from 'fastify';
 import {
   serializerCompiler,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
+
+import { SECOND_MS } from '@haulfinch/data';
 
 import type { Database } from './database/createDatabase';
 import { accountRoutes } from './features/accounts/routes';
@@ -27,9 +30,17 @@ import { tagRoutes } from './features/tags/routes';
 import { teamRoutes } from './features/team/routes';
 import { templateRoutes } from './features/templates/routes';
 import { timelineRoutes } from './features/timeline/routes';
+import { closeConnectionsOnShutdown } from './http/closeConnectionsOnShutdown';
 import { handleError, handleUnknownRoute } from './http/errors';
+import { LOGGER_OPTIONS } from './loggerOptions';
 import type { Mailer } from './mail/Mailer';
 import { swaggerOptions } from './openapi/swaggerOptions';
+
+/** The delay is the mean of a sample, so one slow request is no overload. */
+const OVERLOAD_OPTIONS = {
+  maxEventLoopDelay: SECOND_MS,
+  sampleInterval: 5 * SECOND_MS,
+};
 
 interface ServerOptions {
   database: Database;
@@ -51,8 +62,9 @@ export function buildServer({
   signInLimits,
 }: ServerOptions): FastifyInstance {
   const server = Fastify({
-    // PostgreSQL's error detail quotes row values, such as positions.
-    logger: { level: logLevel, redact: ['err.detail'] },
+    logger: { level: logLevel, ...LOGGER_OPTIONS },
+    // Fastify's own 503 body is no `ErrorResponse`, so these requests are served.
+    return503OnClosing: false,
     trustProxy: trustedProxies,
     frameworkErrors: handleError,
   });
@@ -60,9 +72,11 @@ export function buildServer({
   server.setSerializerCompiler(serializerCompiler);
   server.setErrorHandler(handleError);
   server.setNotFoundHandler(handleUnknownRoute);
+  closeConnectionsOnShutdown(server);
   server.register(helmet);
   server.register(swagger, swaggerOptions);
   server.register(websocket, websocketOptions);
+  server.register(underPressure, OVERLOAD_OPTIONS);
 
   server.register(healthRoutes, { database });
   server.register(signInRoutes, { database, mailer, signInLimits });

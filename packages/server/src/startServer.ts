@@ -1,3 +1,5 @@
+import type { FastifyBaseLogger } from 'fastify';
+
 import { buildServer } from './buildServer';
 import type { ServerConfig } from './config';
 import { createDatabase } from './database/createDatabase';
@@ -9,6 +11,7 @@ import { createSmtpMailer } from './mail/Mailer';
 
 export interface RunningServer {
   url: string;
+  logger: FastifyBaseLogger;
   close(): Promise<void>;
 }
 
@@ -37,13 +40,9 @@ export async function startServer(
   try {
     await preparePhotoDirectory(config.photoDirectory);
     await migrateToLatest(database);
-    stopJobRunner = await startJobRunner(
-      config.databaseUrl,
-      mailer,
-      server.log,
-    );
+    stopJobRunner = await startJobRunner(config, mailer, server.log);
     const url = await server.listen({ host: config.host, port: config.port });
-    return { url, close };
+    return { url, logger: server.log, close };
   } catch (error) {
     await close();
     throw error;

@@ -22,6 +22,9 @@ export function createDatabase(url: string): Database {
   const pool = new pg.Pool({
     connectionString: url,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Detects a database host that disappears without closing its connections.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
     types: createTypeParsers(),
   });
   // A lost connection fails its queries and leaves the pool. Without these

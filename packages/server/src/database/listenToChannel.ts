@@ -27,7 +27,7 @@ export function listenToChannel(
   }
 
   async function connectClient() {
-    client = new pg.Client({ ...database.pool.options, keepAlive: true });
+    client = new pg.Client(database.pool.options);
     client.on('notification', ({ payload = '' }) => onNotification(payload));
     client.on('error', onError);
     client.once('end', scheduleReconnect);

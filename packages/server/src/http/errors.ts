@@ -8,6 +8,8 @@ import type { z } from 'zod';
 
 import type { ErrorResponse } from '@haulfinch/data';
 
+import { isDatabaseUnavailable } from '../database/isDatabaseUnavailable';
+
 /** A refusal whose message the app shows to its user. */
 export class HttpError extends Error {
   constructor(
@@ -24,7 +26,7 @@ export function handleError(
   reply: FastifyReply,
 ): void {
   const { statusCode, body } = toHttpError(error);
-  if (statusCode >= 500) request.log.error(error);
+  if (statusCode >= 500) request.log.error(error, 'The request failed');
   reply.code(statusCode).send(body);
 }
 
@@ -40,6 +42,13 @@ export function createNameTakenError(message: string): HttpError {
     code: 'nameTaken',
     message,
     fieldErrors: { name: message },
+  });
+}
+
+export function createDatabaseUnavailableError(): HttpError {
+  return new HttpError(503, {
+    code: 'databaseUnavailable',
+    message: 'The server cannot reach its database. Try again shortly.',
   });
 }
 
@@ -75,6 +84,13 @@ function toHttpError(error: FastifyError): HttpError {
       message: 'The server could not read this request.',
     });
   }
+  if (statusCode === 503) {
+    return new HttpError(statusCode, {
+      code: 'overloaded',
+      message: 'The server is busy. Try again shortly.',
+    });
+  }
+  if (isDatabaseUnavailable(error)) return createDatabaseUnavailableError();
   return new HttpError(500, {
     code: 'internalError',
     message: 'Something went wrong on the server. Try again shortly.',

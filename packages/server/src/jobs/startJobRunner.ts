@@ -1,21 +1,31 @@
 import type { FastifyBaseLogger } from 'fastify';
-import { Logger, run, type RunnerOptions } from 'graphile-worker';
+import { Logger, type RunnerOptions } from 'graphile-worker';
 
 import { SECOND_MS } from '@haulfinch/data';
 
+import type { ServerConfig } from '../config';
 import { createDatabase } from '../database/createDatabase';
 import { sendAlertEmail } from '../features/alert-emails/sendAlertEmail';
 import { markAlertsFailed } from '../features/alerts/alertStatus';
 import { sendReminder } from '../features/alerts/reminders';
+import { purgeExpiredData } from '../features/retention/purgeExpiredData';
 import type { Mailer } from '../mail/Mailer';
+import { superviseRunner } from './superviseRunner';
 import { payloadSchemas } from './types';
+import { unlockStaleJobs } from './unlockStaleJobs';
 
 const CONCURRENT_JOB_COUNT = 3;
 const POLL_INTERVAL_MS = SECOND_MS;
 
+/** graphile-worker adds each job once, however many processes run. */
+const CRONTAB = `
+0 * * * * purgeExpiredData ?jobKey=purgeExpiredData
+*/5 * * * * unlockStaleJobs ?jobKey=unlockStaleJobs
+`;
+
 /** Runs due jobs until the returned function is called. */
 export async function startJobRunner(
-  databaseUrl: string,
+  { databaseUrl, photoDirectory }: ServerConfig,
   mailer: Mailer,
   logger: FastifyBaseLogger,
 ): Promise<() => Promise<void>> {
@@ -26,14 +36,16 @@ export async function startJobRunner(
     concurrency: CONCURRENT_JOB_COUNT,
     pollInterval: POLL_INTERVAL_MS,
     noHandleSignals: true,
-    parsedCronItems: [],
     logger: new Logger(() => (level, message) => {
       if (['error', 'warning'].includes(level)) logger.warn(message);
     }),
   };
-  const timerRunner = await run({
+  const stopTimerRunner = superviseRunner(logger, {
     ...options,
+    crontab: CRONTAB,
     taskList: {
+      purgeExpiredData: () => purgeExpiredData(database, photoDirectory),
+      unlockStaleJobs: () => unlockStaleJobs(database),
       markAlertsFailed(payload) {
         const { orgId, alertIds } =
           payloadSchemas.markAlertsFailed.parse(payload);
@@ -44,8 +56,9 @@ export async function startJobRunner(
     },
   });
   // Workers of its own, so that a slow SMTP server delays no reminder.
-  const emailRunner = await run({
+  const stopEmailRunner = superviseRunner(logger, {
     ...options,
+    parsedCronItems: [],
     taskList: {
       sendAlertEmail: payload =>
         sendAlertEmail(
@@ -55,9 +68,9 @@ export async function startJobRunner(
     },
   });
   return async () => {
-    // A second call would reject in both the runner and the pool.
+    // A second call would reject in the pool.
     if (database.pool.ending) return;
-    await Promise.all([timerRunner.stop(), emailRunner.stop()]);
+    await Promise.all([stopTimerRunner(), stopEmailRunner()]);
     await database.pool.end();
   };
 }

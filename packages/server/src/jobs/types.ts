@@ -11,6 +11,7 @@ export const payloadSchemas = {
     /** The cooldown that this job ends. */
     cooldownId: idSchema.optional(),
   }),
+  purgeExpiredData: z.object({}),
 };
 
 type TaskName = keyof typeof payloadSchemas;

@@ -162,6 +162,49 @@ test.each(['codesPerDay', 'codesPerClientPerHour'])(
   },
 );
 
+test('states the daily wait when the hourly limit is also reached', async () => {
+  const limitedApi = await startSecondServer({
+    signInLimits: {
+      ...server.config.signInLimits,
+      codesPerHour: 1,
+      codesPerDay: 1,
+    },
+  });
+  const { email } = await requestCode();
+
+  await expect(limitedApi.post('/auth/code', { email })).rejects.toMatchObject({
+    body: { message: 'Too many codes were requested. Try again in 1 d.' },
+  });
+});
+
+test.for([
+  { trustedProxies: ['127.0.0.1'], status: 204, retryAfter: null },
+  { trustedProxies: [], status: 429, retryAfter: '3600' },
+])(
+  'answers $status to a new forwarded client with trustedProxies $trustedProxies',
+  async ({ trustedProxies, status, retryAfter }) => {
+    const limitedServer = await startServer({
+      ...server.config,
+      trustedProxies,
+      signInLimits: { ...server.config.signInLimits, codesPerClientPerHour: 1 },
+    });
+    onTestFinished(limitedServer.close);
+    const { email } = await requestCode();
+
+    const response = await fetch(`${limitedServer.url}/auth/code`, {
+      method: 'POST',
+      headers: {
+        'content-type': 'application/json',
+        'x-forwarded-for': '192.0.2.1',
+      },
+      body: JSON.stringify({ email }),
+    });
+
+    expect(response.status).toBe(status);
+    expect(response.headers.get('retry-after')).toBe(retryAfter);
+  },
+);
+
 test('sign-out ends the session', async () => {
   const manager = await signInAsNewManager(server);
 

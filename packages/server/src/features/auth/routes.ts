@@ -23,6 +23,8 @@ export const signInRoutes: RoutePlugin<{
   signInLimits?: SignInLimits;
 }> = async (server, { database, mailer, signInLimits }) => {
   const limiter = createSignInLimiter(database, signInLimits);
+  const pendingSends = new Set<Promise<unknown>>();
+  server.addHook('onClose', () => Promise.all(pendingSends));
 
   server.post(
     '/auth/code',
@@ -53,9 +55,10 @@ export const signInRoutes: RoutePlugin<{
       }
 
       const code = await issueSignInCode(database, email);
+      // Before the send, whose delay or failure would reveal that the account exists.
+      reply.code(204).send();
       if (code) {
-        // Not awaited: SMTP's delay or failure would reveal that the account exists.
-        mailer
+        const pendingSend: Promise<unknown> = mailer
           .sendMail(createSignInMail(email, code))
           .catch((error: NodeJS.ErrnoException) => {
             // The error's message can quote the recipient's address.
@@ -63,9 +66,11 @@ export const signInRoutes: RoutePlugin<{
               { errorCode: error.code },
               'Sending a sign-in code over SMTP failed',
             );
-          });
+          })
+          .finally(() => pendingSends.delete(pendingSend));
+        pendingSends.add(pendingSend);
       }
-      return reply.code(204).send();
+      return reply;
     },
   );
 

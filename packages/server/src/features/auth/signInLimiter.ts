@@ -29,6 +29,8 @@ export function createSignInLimiter(
       storeType: 'pool',
       tableName: 'rate_limits',
       tableCreated: true,
+      // `purgeExpiredData` deletes them in batches.
+      clearExpiredByTimeout: false,
       keyPrefix: name,
       points: limits[name],
       duration: durationMs / SECOND_MS,
@@ -38,6 +40,11 @@ export function createSignInLimiter(
   const clientLimiter = createLimiter('codesPerClientPerHour', HOUR_MS);
   const hourlyLimiter = createLimiter('codesPerHour', HOUR_MS);
   const dailyLimiter = createLimiter('codesPerDay', DAY_MS);
+
+  async function getDailyWaitMs(email: string): Promise<number> {
+    const quota = await dailyLimiter.get(computeHash(email));
+    return quota?.remainingPoints === 0 ? quota.msBeforeNext : 0;
+  }
 
   return {
     /** Counts one request for a code. Returns the wait if it is past a limit. */
@@ -52,9 +59,9 @@ export function createSignInLimiter(
         await dailyLimiter.consume(computeHash(email));
         return null;
       } catch (error) {
-        if (error instanceof RateLimiterRes)
-          return { waitMs: error.msBeforeNext };
-        throw error;
+        if (!(error instanceof RateLimiterRes)) throw error;
+        const dailyWaitMs = await getDailyWaitMs(email);
+        return { waitMs: Math.max(error.msBeforeNext, dailyWaitMs) };
       }
     },
   };

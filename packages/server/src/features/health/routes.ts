@@ -1,8 +1,11 @@
-import { sql } from 'kysely';
 import { z } from 'zod';
 
-import { HttpError } from '../../http/errors';
+import { SECOND_MS } from '@haulfinch/data';
+
+import { createDatabaseUnavailableError } from '../../http/errors';
 import type { RoutePlugin } from '../../http/RoutePlugin';
+
+const HEALTH_QUERY = { text: 'SELECT 1', query_timeout: 5 * SECOND_MS };
 
 const healthSchema = z.object({ status: z.literal('ok') });
 
@@ -19,13 +22,10 @@ export const healthRoutes: RoutePlugin = async (server, { database }) => {
     },
     async request => {
       try {
-        await sql`SELECT 1`.execute(database);
+        await database.pool.query(HEALTH_QUERY);
       } catch (error) {
         request.log.error(error);
-        throw new HttpError(503, {
-          code: 'databaseUnavailable',
-          message: 'The server cannot reach its database.',
-        });
+        throw createDatabaseUnavailableError();
       }
       return { status: 'ok' as const };
     },

@@ -56,6 +56,7 @@ export const photoRoutes: RoutePlugin<{ photoDirectory: string }> = async (
         errors: {
           409: 'The id belongs to a photo of another tag.',
           410: 'The photo with this id has been deleted.',
+          415: 'The file is not a readable image.',
         },
         params: idParamsSchema,
         response: { 200: photoSchema },

@@ -104,6 +104,7 @@ export const pushTestRoutes: RoutePlugin = async (server, { database }) => {
       schema: {
         operationId: 'sendTestDelivery',
         summary: 'Send a test notification to one of your own devices',
+        errors: { 409: 'The device is not registered.' },
         body: pushTestBodySchema,
       },
     },
