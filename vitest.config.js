@@ -8,6 +8,8 @@ export default defineConfig({
     include: ['**/*.test.ts'],
     // The adapters load React Native, so Jest runs their tests.
     exclude: ['**/node_modules/**', 'App/app/modules/**'],
+    // Each test server opens up to 21 of PostgreSQL's default 100 connections.
+    maxWorkers: 3,
     testTimeout: 30_000,
     hookTimeout: 60_000,
   },

@@ -31,7 +31,11 @@ const databaseEnvironmentSchema = z.object({
   // Not z.url(): the URL of a Unix socket connection has no host.
   DATABASE_URL: z
     .string('must be set')
-    .regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
+    .regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL')
+    .refine(
+      url => URL.canParse(url.replace('@/', '@localhost/')),
+      'must be a valid URL; percent-encode the password',
+    ),
 });
 
 const serverEnvironmentSchema = databaseEnvironmentSchema.extend({

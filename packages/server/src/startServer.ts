@@ -40,7 +40,7 @@ export async function startServer(
   try {
     await preparePhotoDirectory(config.photoDirectory);
     await migrateToLatest(database);
-    stopJobRunner = await startJobRunner(config, mailer, server.log);
+    stopJobRunner = startJobRunner(config, mailer, server.log);
     const url = await server.listen({ host: config.host, port: config.port });
     return { url, logger: server.log, close };
   } catch (error) {

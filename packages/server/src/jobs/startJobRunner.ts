@@ -24,11 +24,11 @@ const CRONTAB = `
 `;
 
 /** Runs due jobs until the returned function is called. */
-export async function startJobRunner(
+export function startJobRunner(
   { databaseUrl, photoDirectory }: ServerConfig,
   mailer: Mailer,
   logger: FastifyBaseLogger,
-): Promise<() => Promise<void>> {
+): () => Promise<void> {
   // A pool of its own: a job holds a connection while it waits for SMTP.
   const database = createDatabase(databaseUrl);
   const options: RunnerOptions = {
@@ -37,7 +37,7 @@ export async function startJobRunner(
     pollInterval: POLL_INTERVAL_MS,
     noHandleSignals: true,
     logger: new Logger(() => (level, message) => {
-      if (['error', 'warning'].includes(level)) logger.warn(message);
+      if (['error', 'warning'].includes(level)) logger.error(message);
     }),
   };
   const stopTimerRunner = superviseRunner(logger, {

@@ -27,7 +27,7 @@ export function superviseRunner(
         await Promise.race([runner.promise, stopRequest]);
         if (controller.signal.aborted) await runner.stop();
       } catch (error) {
-        logger.warn(error, 'The job runner failed');
+        logger.error(error, 'The job runner failed');
       }
       await Promise.race([sleep(RESTART_DELAY_MS), stopRequest]);
     }

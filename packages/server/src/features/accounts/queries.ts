@@ -48,6 +48,17 @@ export async function createUser(
   database: Queryable,
   { orgId, email, role }: Pick<User, 'orgId' | 'email' | 'role'>,
 ): Promise<User> {
+  // A sign-in that raced with the member's removal can have left a session.
+  const removedUser = database
+    .selectFrom('users')
+    .select('id')
+    .where(({ and }) => and({ orgId, email }))
+    .where('removedAt', 'is not', null);
+  await database
+    .deleteFrom('sessions')
+    .where('userId', 'in', removedUser)
+    .execute();
+
   const user = await database
     .insertInto('users')
     .values({

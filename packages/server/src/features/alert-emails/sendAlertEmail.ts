@@ -38,7 +38,7 @@ export async function sendAlertEmail(
   await sendDigest(database, mailer, recipient).catch(
     (error: NodeJS.ErrnoException) => {
       // The error's message can quote the recipient's address.
-      logger.warn({ errorCode: error.code }, 'Sending an alert e-mail failed');
+      logger.error({ errorCode: error.code }, 'Sending an alert e-mail failed');
       return scheduleCooldownEnd(
         database,
         recipient,

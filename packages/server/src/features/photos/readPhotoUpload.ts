@@ -41,6 +41,11 @@ async function readForm(request: FastifyRequest) {
   let data: Buffer | undefined;
   for await (const part of request.parts({ limits: FORM_LIMITS })) {
     if (part.type === 'file') {
+      // `toBuffer` reports the limit only once the part ends.
+      const { RequestFileTooLargeError } = request.server.multipartErrors;
+      part.file.once('limit', () =>
+        part.file.destroy(new RequestFileTooLargeError()),
+      );
       data = await part.toBuffer();
     } else {
       // FormData sends every line break as CRLF.

@@ -29,7 +29,8 @@ export async function purgeRemovedTag(
     .selectFrom('tags')
     .select(['id', 'orgId'])
     .where('removedAt', '<', toTimestamp(Date.now() - TAG_RETENTION_MS))
-    .orderBy('removedAt')
+    // Random, so that a tag with an undeletable file does not block the others.
+    .orderBy(sql`random()`)
     .limit(1)
     .forUpdate()
     .skipLocked()

@@ -102,6 +102,19 @@ test('removal frees the address for another organisation', async () => {
   expect(user.orgId).toBe(otherManager.user.orgId);
 });
 
+test('adding a removed member again does not revive a session', async () => {
+  // The state after a sign-in that raced with the removal.
+  await server.database
+    .updateTable('users')
+    .set({ removedAt: getTimeAfterSetup(0) })
+    .where('id', '=', member.user.id)
+    .execute();
+
+  await addDriver(manager, member.user.email);
+
+  await expect(member.get('/me')).rejects.toMatchObject({ status: 401 });
+});
+
 test('adding a removed member again restores the id', async () => {
   await removeUser(manager, member);
 
