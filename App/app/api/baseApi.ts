@@ -3,6 +3,7 @@ import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
 import type { AppDispatch, AppThunk } from '@app/redux/types';
 
 import type { ApiError, ApiResult } from './createApiClient';
+import { SAVE_FAILED_MESSAGE } from './describeApiError';
 
 /** An endpoint's `query` returns a thunk, usually `sendApiRequest(…)`. */
 const dispatchRequest: BaseQueryFn<
@@ -49,5 +50,19 @@ export function provideTagHistory(
 export function toLocalRequest(
   thunk: AppThunk<Promise<unknown>>,
 ): AppThunk<Promise<ApiResult<unknown>>> {
-  return async dispatch => ({ data: (await dispatch(thunk)) ?? null });
+  return async (dispatch, _getState, { logger }) => {
+    try {
+      return { data: (await dispatch(thunk)) ?? null };
+    } catch (error) {
+      logger.error(`Storage failed: ${String(error)}`, error);
+      return {
+        error: {
+          kind: 'rejected',
+          status: 507,
+          code: 'saveFailed',
+          message: SAVE_FAILED_MESSAGE,
+        },
+      };
+    }
+  };
 }

@@ -84,7 +84,11 @@ export async function startPhone(options: PhoneOptions) {
 }
 
 export function stopPhones(): void {
-  runningRuntimes.forEach(stopRuntime);
+  for (const runtime of runningRuntimes) {
+    stopRuntime(runtime);
+    // Ends redux-persist's write timer.
+    void runtime.flushState();
+  }
 }
 
 function stopRuntime(runtime: AppRuntime): void {
