@@ -17,7 +17,26 @@ jest.mock('react-native-keychain', () => ({
   setGenericPassword: jest.fn(),
 }));
 
+const mockFilePaths = new Set();
+
+jest.mock('@dr.pogodin/react-native-fs', () => ({
+  DocumentDirectoryPath: '/documents',
+  exists: async path => mockFilePaths.has(path),
+  writeFile: async path => void mockFilePaths.add(path),
+}));
+
 const service = 'com.haulfinch.app.session';
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  mockFilePaths.clear();
+});
+
+async function storeSecret(password) {
+  setGenericPassword.mockResolvedValue({ service });
+  getGenericPassword.mockResolvedValue({ password });
+  await keystore.write(password);
+}
 
 test('writes a secret that is readable after the first unlock', async () => {
   setGenericPassword.mockResolvedValue({ service });
@@ -38,16 +57,25 @@ test('rejects when the library reports a failed write', async () => {
 });
 
 test('reads the stored secret', async () => {
-  getGenericPassword.mockResolvedValue({ password: 'token' });
+  await storeSecret('token');
 
   expect(await keystore.read()).toBe('token');
   expect(getGenericPassword).toHaveBeenCalledWith({ service });
 });
 
-test('reads null when no secret is stored', async () => {
+test('reads null when the secret has been cleared', async () => {
+  await storeSecret('token');
   getGenericPassword.mockResolvedValue(false);
 
   expect(await keystore.read()).toBeNull();
+});
+
+test('discards the secret of an earlier installation', async () => {
+  await storeSecret('token');
+  mockFilePaths.clear();
+
+  expect(await keystore.read()).toBeNull();
+  expect(resetGenericPassword).toHaveBeenCalledWith({ service });
 });
 
 test('clears the entry of its own service', async () => {
