@@ -1,4 +1,5 @@
 <resources>
-    <!-- The primary colour of app/theme.ts, for the date and time dialogs. -->
+    <!-- The dark palette of app/theme.ts. -->
     <color name="accent">#7CC4F2</color>
+    <color name="window_background">#0C1014</color>
 </resources>

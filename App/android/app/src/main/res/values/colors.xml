@@ -1,4 +1,5 @@
 <resources>
-    <!-- The primary colour of app/theme.ts, for the date and time dialogs. -->
+    <!-- The light palette of app/theme.ts. -->
     <color name="accent">#0B5C8A</color>
+    <color name="window_background">#F1F4F7</color>
 </resources>
