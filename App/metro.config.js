@@ -9,4 +9,7 @@ const config = mergeConfig(getDefaultConfig(__dirname), {
 });
 
 // Adds the debug id that links a bundle to its source map.
-module.exports = withSentryConfig(config);
+module.exports = withSentryConfig(config, {
+  includeWebFeedback: false,
+  includeWebReplay: false,
+});

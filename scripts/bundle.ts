@@ -1,6 +1,7 @@
-import { execFileSync } from 'node:child_process';
+import { execFile } from 'node:child_process';
 import { mkdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
+import { promisify } from 'node:util';
 
 import { z } from 'zod';
 
@@ -15,10 +16,11 @@ const HERMESC_BY_HOST: Partial<Record<NodeJS.Platform, string>> = {
   win32: 'win64-bin/hermesc.exe',
 };
 
+const execFileAsync = promisify(execFile);
 const sourceMapSchema = z.object({ sources: z.array(z.string()).min(1) });
 
-function runMetro(platform: string, bundlePath: string): void {
-  execFileSync(
+async function runMetro(platform: string, bundlePath: string): Promise<void> {
+  const { stderr } = await execFileAsync(
     process.execPath,
     [
       path.join(MODULES_DIRECTORY, 'react-native/cli.js'),
@@ -32,8 +34,9 @@ function runMetro(platform: string, bundlePath: string): void {
       `--sourcemap-output=${bundlePath}.map`,
       `--assets-dest=${path.dirname(bundlePath)}`,
     ],
-    { cwd: APP_DIRECTORY, stdio: ['ignore', 'ignore', 'inherit'] },
+    { cwd: APP_DIRECTORY },
   );
+  process.stderr.write(stderr);
 }
 
 function assertReleaseSources(sourceMapPath: string): void {
@@ -48,29 +51,43 @@ function assertReleaseSources(sourceMapPath: string): void {
   }
 }
 
-function compileBytecode(bundlePath: string, bytecodePath: string): void {
+async function compileBytecode(
+  bundlePath: string,
+  bytecodePath: string,
+): Promise<void> {
   const executable = HERMESC_BY_HOST[process.platform];
   if (!executable) {
     throw new Error(`hermesc has no build for platform ${process.platform}`);
   }
-  execFileSync(
+  // As in the native builds, -output-source-map moves the debug information
+  // out of the bytecode.
+  await execFileAsync(
     path.join(MODULES_DIRECTORY, 'hermes-compiler/hermesc', executable),
-    ['-emit-binary', '-O', '-w', '-out', bytecodePath, bundlePath],
-    { stdio: 'inherit' },
+    [
+      '-emit-binary',
+      '-O',
+      '-w',
+      '-output-source-map',
+      '-out',
+      bytecodePath,
+      bundlePath,
+    ],
   );
 }
 
-for (const platform of ['android', 'ios']) {
+async function buildBundle(platform: string): Promise<void> {
   const outputDirectory = path.join(APP_DIRECTORY, 'build', platform);
   const bundlePath = path.join(outputDirectory, 'index.bundle');
   const bytecodePath = path.join(outputDirectory, 'index.hbc');
   rmSync(outputDirectory, { recursive: true, force: true });
   mkdirSync(outputDirectory, { recursive: true });
 
-  runMetro(platform, bundlePath);
+  await runMetro(platform, bundlePath);
   assertReleaseSources(`${bundlePath}.map`);
-  compileBytecode(bundlePath, bytecodePath);
+  await compileBytecode(bundlePath, bytecodePath);
 
   const sizeMb = (statSync(bytecodePath).size / 1e6).toFixed(1);
   console.log(`${path.relative(ROOT_DIRECTORY, bytecodePath)}: ${sizeMb} MB`);
 }
+
+await Promise.all([buildBundle('android'), buildBundle('ios')]);
