@@ -37,8 +37,8 @@ test('shows that both thresholds were crossed, in one alert of four readings', a
   await pressText(/· 1 alert$/);
 
   expect(await screen.findByText('4 readings')).toBeVisible();
-  expect(screen.getByText('Highest, above max')).toBeVisible();
-  expect(screen.getByText('Lowest, below min')).toBeVisible();
+  expect(screen.getByText('Highest reading')).toBeVisible();
+  expect(screen.getByText('Lowest reading')).toBeVisible();
 });
 
 test('lets a manager acknowledge with a note', async () => {

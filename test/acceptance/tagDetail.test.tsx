@@ -170,7 +170,7 @@ test('lists the tags that need attention first', async () => {
   await openTab('All tags');
 
   const titles = await screen.findAllByText(/^Load /);
-  expect(titles.map(title => title.props.children)).toEqual([
+  expect(titles.flatMap(title => title.props.children)).toEqual([
     'Load C',
     'Load B',
     'Load A',

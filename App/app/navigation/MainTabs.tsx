@@ -41,6 +41,8 @@ export function MainTabs() {
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: tones.muted.color,
+        // Beside the icon, a tablet's default, the badge covers the label.
+        tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { fontSize: 11, lineHeight: 16 },
         tabBarStyle: { height: ROW_HEIGHT + insets.bottom },
       }}

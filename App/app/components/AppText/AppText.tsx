@@ -1,8 +1,10 @@
-import type { ComponentProps } from 'react';
+import { Children, type ComponentProps } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { type Tone, useAppTheme } from '@app/theme';
+
+import { joinUnits } from './joinUnits';
 
 type Props = ComponentProps<typeof Text> & {
   tone?: Tone;
@@ -15,6 +17,7 @@ export function AppText({
   tone,
   isTabular,
   style,
+  children,
   ...textProps
 }: Props) {
   const { tones } = useAppTheme();
@@ -27,7 +30,11 @@ export function AppText({
         isTabular && styles.tabular,
         style,
       ]}
-    />
+    >
+      {Children.map(children, child =>
+        typeof child === 'string' ? joinUnits(child) : child,
+      )}
+    </Text>
   );
 }
 

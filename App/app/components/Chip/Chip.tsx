@@ -33,7 +33,7 @@ export function Chip({ role = 'checkbox', ...props }: Props) {
         )}
         <AppText
           variant="labelMedium"
-          style={{ color: color ?? colors.onSurface }}
+          style={[styles.label, { color: color ?? colors.onSurface }]}
         >
           {label}
         </AppText>
@@ -43,13 +43,20 @@ export function Chip({ role = 'checkbox', ...props }: Props) {
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
+  label: { flexShrink: 1 },
+  target: {
+    maxWidth: '100%',
+    minHeight: MIN_TARGET_SIZE,
+    justifyContent: 'center',
+  },
   chip: {
     minHeight: 38,
+    minWidth: MIN_TARGET_SIZE,
+    justifyContent: 'center',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: 12,
+    gap: 4,
+    paddingHorizontal: 10,
     borderRadius: 10,
   },
 });

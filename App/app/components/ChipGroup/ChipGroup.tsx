@@ -25,7 +25,7 @@ export function ChipGroup<Value extends string | null>(props: Props<Value>) {
   if (options.length === 0) return null;
   return (
     <View>
-      <SectionHeader title={header} />
+      <SectionHeader title={header} isInset={false} />
       <Stack isHorizontal gap={8}>
         {options.map(({ value, label, icon, tone }) => (
           <Chip

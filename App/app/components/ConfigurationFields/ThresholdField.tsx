@@ -45,6 +45,7 @@ export function ThresholdField({ sensor, bound }: Props) {
   const {
     field: { ref, value: text, onChange, onBlur },
     fieldState,
+    formState,
   } = useController<ConfigurationFormValues, typeof name>({
     name,
     rules: getThresholdRules(sensor),
@@ -93,6 +94,7 @@ export function ThresholdField({ sensor, bound }: Props) {
       value={text}
       onChangeText={onChange}
       onBlur={onBlur}
+      submitCount={formState.submitCount}
       errorMessage={fieldState.error?.message}
       accessory={slider}
     />

@@ -25,7 +25,11 @@ export function FormTextField<Values extends FieldValues, Output>({
       control={control}
       name={name}
       rules={rules}
-      render={({ field: { ref, value, onChange, onBlur }, fieldState }) => (
+      render={({
+        field: { ref, value, onChange, onBlur },
+        fieldState,
+        formState,
+      }) => (
         <TextField
           {...fieldProps}
           ref={ref}
@@ -35,6 +39,7 @@ export function FormTextField<Values extends FieldValues, Output>({
             fieldProps.onChangeText?.(text);
           }}
           onBlur={onBlur}
+          submitCount={formState.submitCount}
           errorMessage={fieldState.error?.message}
         />
       )}

@@ -31,22 +31,26 @@ export function ListRow(props: ListRowProps) {
   const content = (
     <>
       {icon && <IconTile icon={icon} tone={props.iconTone} />}
-      <View style={styles.text}>
-        <AppText variant="titleSmall" tone={props.titleTone}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="bodyMedium" tone="muted">
-            {subtitle}
+      <View style={styles.body}>
+        <View
+          style={value === undefined ? styles.text : styles.textBesideValue}
+        >
+          <AppText variant="titleSmall" tone={props.titleTone}>
+            {title}
           </AppText>
-        ) : null}
-        {props.children}
+          {subtitle ? (
+            <AppText variant="bodyMedium" tone="muted">
+              {subtitle}
+            </AppText>
+          ) : null}
+          {props.children}
+        </View>
+        {value !== undefined && (
+          <AppText tone="muted" style={styles.value}>
+            {value}
+          </AppText>
+        )}
       </View>
-      {value !== undefined && (
-        <AppText tone="muted" style={styles.value}>
-          {value}
-        </AppText>
-      )}
       {accessory}
     </>
   );
@@ -73,6 +77,17 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_MARGIN,
     paddingVertical: 10,
   },
-  text: { flex: 1, gap: 2 },
-  value: { maxWidth: '60%', textAlign: 'right' },
+  // A value that does not fit beside the title wraps below it.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 12,
+    rowGap: 2,
+  },
+  text: { width: '100%', gap: 2 },
+  textBesideValue: { maxWidth: '100%', gap: 2 },
+  value: { maxWidth: '100%' },
 });

@@ -35,13 +35,19 @@ export function ListSection({ header, footer, children }: Props) {
   );
 }
 
-export function SectionHeader({ title }: { title: string }) {
+interface HeaderProps {
+  title: string;
+  /** Aligns the title with the text of a card's rows. */
+  isInset?: boolean;
+}
+
+export function SectionHeader({ title, isInset = true }: HeaderProps) {
   return (
     <AppText
       role="heading"
       variant="labelSmall"
       tone="muted"
-      style={styles.header}
+      style={[styles.header, isInset && styles.inset]}
     >
       {title}
     </AppText>
@@ -49,8 +55,8 @@ export function SectionHeader({ title }: { title: string }) {
 }
 
 const styles = StyleSheet.create({
+  inset: { paddingHorizontal: SCREEN_MARGIN },
   header: {
-    paddingHorizontal: SCREEN_MARGIN,
     paddingTop: 4,
     paddingBottom: 8,
     letterSpacing: 0.6,

@@ -7,18 +7,19 @@ import { CORNER_RADIUS, useAppTheme } from '@app/theme';
 
 interface Props {
   label: string;
+  placeholder: string;
   text: string;
   onChange(text: string): void;
 }
 
-export function SearchField({ label, text, onChange }: Props) {
+export function SearchField({ label, placeholder, text, onChange }: Props) {
   const { colors } = useAppTheme();
   return (
     <View style={[styles.field, { backgroundColor: colors.surface }]}>
       <Icon name="magnify" />
       <TextInput
         aria-label={label}
-        placeholder={label}
+        placeholder={placeholder}
         placeholderTextColor={colors.onSurfaceVariant}
         value={text}
         onChangeText={onChange}
@@ -41,6 +42,8 @@ export function SearchField({ label, text, onChange }: Props) {
 
 const styles = StyleSheet.create({
   field: {
+    flex: 1,
+    minWidth: 200,
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: 14,

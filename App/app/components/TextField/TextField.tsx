@@ -1,4 +1,11 @@
-import { type ReactNode, type Ref, useState } from 'react';
+import {
+  type ReactNode,
+  type Ref,
+  use,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import {
   StyleSheet,
   TextInput,
@@ -8,6 +15,7 @@ import {
 } from 'react-native';
 
 import { AppText } from '@app/components/AppText';
+import { ScrollIntoViewContext } from '@app/components/ScreenScrollView';
 import { FONTS, MIN_TARGET_SIZE, useAppTheme } from '@app/theme';
 
 export const INPUT_STYLE: TextStyle = {
@@ -25,6 +33,8 @@ export interface TextFieldProps extends TextInputProps {
   label: string;
   unit?: string;
   errorMessage?: string;
+  /** The form's. Each submission scrolls the focused field's error into view. */
+  submitCount?: number;
   /** Shown beside the input. */
   accessory?: ReactNode;
   ref?: Ref<TextInput>;
@@ -34,6 +44,7 @@ export function TextField({
   label,
   unit,
   errorMessage,
+  submitCount,
   accessory,
   onBlur,
   style,
@@ -47,8 +58,17 @@ export function TextField({
     borderColor: errorMessage ? colors.error : validBorderColor,
   };
 
+  const fieldRef = useRef<View>(null);
+  const scrollIntoView = use(ScrollIntoViewContext);
+  // react-hook-form focuses the first invalid field of a submitted form.
+  useEffect(() => {
+    if (isFocused && errorMessage && fieldRef.current) {
+      scrollIntoView?.(fieldRef.current);
+    }
+  }, [isFocused, errorMessage, submitCount, scrollIntoView]);
+
   return (
-    <View style={styles.field}>
+    <View ref={fieldRef} style={styles.field}>
       <AppText aria-hidden variant="labelMedium" tone="muted">
         {label}
       </AppText>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 
 import type { Tag } from '@haulfinch/data';
 
@@ -10,6 +10,7 @@ import { ReadOutControls } from '@app/features/read-out/components/ReadOutContro
 import { TagGuard } from '@app/features/tags/components/TagGuard';
 import { TimelineList } from '@app/features/timeline/components/TimelineList';
 import { UploadBanner } from '@app/features/uploads/components/UploadBanner';
+import { useAppNavigation } from '@app/hooks/useAppNavigation';
 import type { AppScreenProps } from '@app/navigation/types';
 
 import { TagDetailHeader } from './TagDetailHeader';
@@ -33,9 +34,14 @@ export function TagDetailScreen({ route }: AppScreenProps<'TagDetail'>) {
 }
 
 function TagDetail({ tag }: { tag: Tag }) {
+  const navigation = useAppNavigation();
   const [tabTitle, setTabTitle] =
     useState<(typeof TAB_TITLES)[number]>('Timeline');
   const TabComponent = TAB_COMPONENTS[tabTitle];
+
+  useLayoutEffect(() => {
+    navigation.setOptions({ title: tag.name });
+  }, [navigation, tag.name]);
 
   // The header scrolls with each tab's list, which leaves room on a small phone.
   const header = (

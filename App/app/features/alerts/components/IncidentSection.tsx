@@ -26,13 +26,13 @@ export function IncidentSection({ incident }: { incident: Incident }) {
       />
       {thresholdMax !== null && highestValue > thresholdMax && (
         <ListRow
-          title="Highest, above max"
+          title="Highest reading"
           value={formatSensorValue(sensor, highestValue)}
         />
       )}
       {thresholdMin !== null && lowestValue < thresholdMin && (
         <ListRow
-          title="Lowest, below min"
+          title="Lowest reading"
           value={formatSensorValue(sensor, lowestValue)}
         />
       )}

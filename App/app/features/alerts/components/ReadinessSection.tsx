@@ -1,3 +1,5 @@
+import { StyleSheet, View } from 'react-native';
+
 import { type Action, ActionButton } from '@app/components/ActionButton';
 import { ListRow } from '@app/components/ListRow';
 import { ListSection } from '@app/components/ListSection';
@@ -111,12 +113,14 @@ function CheckRow({
   if (isPassed)
     return <ListRow icon="check-bold" iconTone="ok" title={passedText} />;
   return (
-    <ListRow
-      icon="alert"
-      iconTone="warning"
-      title={failedText}
-      subtitle={hint}
-      accessory={<ActionButton variant="text" {...action} />}
-    />
+    <ListRow icon="alert" iconTone="warning" title={failedText} subtitle={hint}>
+      <View style={styles.action}>
+        <ActionButton variant="tonal" {...action} />
+      </View>
+    </ListRow>
   );
 }
+
+const styles = StyleSheet.create({
+  action: { alignSelf: 'flex-start', paddingTop: 6 },
+});

@@ -36,7 +36,7 @@ export function AcknowledgeScreen({ route }: AppScreenProps<'Acknowledge'>) {
             control={control}
             name="note"
             label="Note (optional)"
-            placeholder="For example, Called the driver"
+            placeholder="What you did about it"
             multiline
           />
         </FieldRow>

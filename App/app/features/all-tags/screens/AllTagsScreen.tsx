@@ -1,4 +1,6 @@
-import { Chip } from '@app/components/Chip';
+import { useLayoutEffect } from 'react';
+
+import { ActionButton } from '@app/components/ActionButton';
 import { EmptyState } from '@app/components/EmptyState';
 import { QueryPlaceholder } from '@app/components/QueryPlaceholder';
 import { ScreenLayout } from '@app/components/ScreenLayout';
@@ -24,21 +26,17 @@ export function AllTagsScreen() {
   const rows = filterTagItems(items, filter);
   const matchCountText = describeMatchCount(rows.length, items.length);
 
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      headerRight: isManager ? () => <RemovedTagsButton /> : undefined,
+    });
+  }, [navigation, isManager]);
+
   const header = (
     <TagFilterBar
       {...filterProps}
       onOpenFilters={() => navigation.navigate('AllTagsFilter')}
-    >
-      {isManager && (
-        <Chip
-          role="button"
-          icon="tag-off-outline"
-          label="Removed tags"
-          isSelected={false}
-          onPress={() => navigation.navigate('RemovedTags')}
-        />
-      )}
-    </TagFilterBar>
+    />
   );
   const emptyState =
     items.length > 0 ? (
@@ -65,5 +63,16 @@ export function AllTagsScreen() {
         onRefresh={query.refetch}
       />
     </ScreenLayout>
+  );
+}
+
+function RemovedTagsButton() {
+  const navigation = useAppNavigation();
+  return (
+    <ActionButton
+      variant="text"
+      label="Removed tags"
+      onPress={() => navigation.navigate('RemovedTags')}
+    />
   );
 }

@@ -115,7 +115,7 @@ function ConfigureForm({ tag }: { tag: Tag }) {
             subtitle={describeThresholds(tag.thresholds)}
           />
         </ListSection>
-        <ProfileFields />
+        <ProfileFields isInitiallyCollapsed={!template} />
       </FormModal>
     </FormProvider>
   );

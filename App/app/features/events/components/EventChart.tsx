@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 import {
   VictoryArea,
   VictoryAxis,
+  VictoryBar,
   VictoryChart,
   VictoryLine,
   VictoryScatter,
@@ -28,7 +29,7 @@ interface Props {
   width: number;
 }
 
-/** The readings as a line, over the band between the thresholds. */
+/** The readings, over the band between the thresholds. */
 export function EventChart({ points, event, width }: Props) {
   const { colors, tones } = useAppTheme();
   const { thresholdMin, thresholdMax } = event;
@@ -90,10 +91,22 @@ export function EventChart({ points, event, width }: Props) {
           }}
         />
       ))}
-      <VictoryLine
-        data={points.map(toCoordinates)}
-        style={{ data: { stroke: colors.primary, strokeWidth: 2 } }}
-      />
+      {/* Shocks are separate impacts: a line would suggest values between them. */}
+      {event.sensor === 'shockG' ? (
+        <VictoryBar
+          data={points.map(point => ({
+            ...toCoordinates(point),
+            y0: domain.y[0],
+          }))}
+          barWidth={3}
+          style={{ data: { fill: colors.primary } }}
+        />
+      ) : (
+        <VictoryLine
+          data={points.map(toCoordinates)}
+          style={{ data: { stroke: colors.primary, strokeWidth: 2 } }}
+        />
+      )}
       <VictoryScatter
         data={[toCoordinates(event)]}
         size={6}

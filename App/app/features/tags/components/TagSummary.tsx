@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { describeThresholds, type Tag } from '@haulfinch/data';
+import type { Tag } from '@haulfinch/data';
 import type { Advertisement } from '@haulfinch/tag-client';
 
 import { AppText } from '@app/components/AppText';
@@ -25,7 +25,7 @@ interface Props {
   advertisement: Advertisement | undefined;
 }
 
-/** The tag's name and limits, and its condition with the reason and age. */
+/** The tag's name, and its condition with the reason and age. */
 export function TagSummary({ tag, advertisement }: Props) {
   const { tones } = useAppTheme();
   const navigation = useAppNavigation();
@@ -37,14 +37,15 @@ export function TagSummary({ tag, advertisement }: Props) {
     <ListSection>
       <ListRow
         title={tag.name}
-        subtitle={describeThresholds(tag.thresholds)}
         accessory={
           !tag.removedAt && (
-            <IconButton
-              icon="pencil-outline"
-              label="Rename"
-              onPress={() => navigation.navigate('Rename', { tagId: tag.id })}
-            />
+            <View style={styles.renameButton}>
+              <IconButton
+                icon="pencil-outline"
+                label="Rename"
+                onPress={() => navigation.navigate('Rename', { tagId: tag.id })}
+              />
+            </View>
           )
         }
       />
@@ -67,5 +68,7 @@ export function TagSummary({ tag, advertisement }: Props) {
 }
 
 const styles = StyleSheet.create({
-  condition: { gap: 4, padding: SCREEN_MARGIN },
+  // Takes up the row's padding, so that the button does not heighten the row.
+  renameButton: { margin: -10 },
+  condition: { gap: 2, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 10 },
 });

@@ -1,5 +1,3 @@
-import type { ReactNode } from 'react';
-
 import { Chip } from '@app/components/Chip';
 import { ChipRow } from '@app/components/ChipRow';
 import { SearchField } from '@app/components/SearchField';
@@ -20,7 +18,7 @@ export interface TagFilterProps {
 
 /** The search field, the way to all filters, and shortcuts to tags in trouble. */
 export function TagFilterBar(
-  props: TagFilterProps & { onOpenFilters(): void; children?: ReactNode },
+  props: TagFilterProps & { onOpenFilters(): void },
 ) {
   const { items, filter, onChange } = props;
   const delayedCount = items.filter(item => item.isDelayed).length;
@@ -28,12 +26,13 @@ export function TagFilterBar(
 
   return (
     <Stack gap={6}>
-      <SearchField
-        label="Search by name or device ID"
-        text={filter.searchText}
-        onChange={searchText => onChange({ searchText })}
-      />
-      <ChipRow>
+      <Stack isHorizontal gap={8}>
+        <SearchField
+          label="Search by name or device ID"
+          placeholder="Name or device ID"
+          text={filter.searchText}
+          onChange={searchText => onChange({ searchText })}
+        />
         <Chip
           role="button"
           icon="filter-variant"
@@ -42,6 +41,8 @@ export function TagFilterBar(
           isSelected={activeCount > 0}
           onPress={props.onOpenFilters}
         />
+      </Stack>
+      <ChipRow>
         {SHORTCUT_CONDITIONS.map(condition => {
           const { label, icon, tone } = STATUS_DISPLAY[condition];
           const tagCount = items.filter(
@@ -71,7 +72,6 @@ export function TagFilterBar(
             onPress={() => onChange({ requiresDelay: !filter.requiresDelay })}
           />
         )}
-        {props.children}
       </ChipRow>
     </Stack>
   );

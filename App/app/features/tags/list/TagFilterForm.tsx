@@ -4,6 +4,7 @@ import { LOW_BATTERY_PCT, type ProfileTemplate } from '@haulfinch/data';
 
 import { ActionButton } from '@app/components/ActionButton';
 import { ChipGroup } from '@app/components/ChipGroup';
+import { EqualColumns } from '@app/components/EqualColumns';
 import { ListSection } from '@app/components/ListSection';
 import { ScreenLayout } from '@app/components/ScreenLayout';
 import { ScreenScrollView } from '@app/components/ScreenScrollView';
@@ -33,17 +34,17 @@ export function TagFilterForm(props: Props) {
   const models = new Set([...items.map(item => item.model), ...filter.models]);
 
   const footer = (
-    <>
+    <EqualColumns>
+      <ActionButton
+        variant="tonal"
+        label="Clear filters"
+        onPress={() => onChange(EMPTY_TAG_FILTER)}
+      />
       <ActionButton
         label={`Show ${formatCount(matchCount, 'tag')}`}
         onPress={navigation.goBack}
       />
-      <ActionButton
-        variant="text"
-        label="Clear filters"
-        onPress={() => onChange(EMPTY_TAG_FILTER)}
-      />
-    </>
+    </EqualColumns>
   );
 
   return (

@@ -35,7 +35,6 @@ export function TeamScreen({ navigation }: AppScreenProps<'Team'>) {
         getSectionTitle={user => `${ROLE_LABELS[user.role]}s`}
         renderRow={user => (
           <ListRow
-            icon={user.role === 'manager' ? 'account-tie' : 'truck-outline'}
             title={user.email}
             subtitle={user.id === ownId ? 'You' : undefined}
             onPress={() => navigation.navigate('Member', { user })}

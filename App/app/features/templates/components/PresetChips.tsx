@@ -13,7 +13,7 @@ export function PresetChips({
 }) {
   return (
     <View>
-      <SectionHeader title="Start from a preset" />
+      <SectionHeader title="Start from a preset" isInset={false} />
       <Stack isHorizontal gap={8}>
         {TEMPLATE_PRESETS.map(preset => (
           <Chip
