@@ -96,7 +96,7 @@ export const DEMO_SHIPMENTS: DemoShipment[] = [
     lastReadAgeHours: 0,
     baselineTempC: 17.5,
     baselineHumidityPct: 46,
-    impact: { ageHours: 27.4, shockG: 7.8 },
+    impact: { ageHours: 27.1, shockG: 7.8 },
     acknowledgementNote:
       'Crate slipped off the forklift. No visible damage; the consignee will test the scanner before signing.',
   },

@@ -3,6 +3,7 @@ import type { AxiosInstance } from 'axios';
 import {
   type CreateTagBody,
   type EventInput,
+  type FixInput,
   getEventPosition,
   type Page,
   type ProfileTemplate,
@@ -12,7 +13,6 @@ import {
 } from '@haulfinch/data';
 
 import { FakeTag } from '../fakes/bluetooth';
-import { getRoutePosition } from './demoRoute';
 import type { DemoShipment } from './demoShipments';
 import {
   generateEvents,
@@ -33,21 +33,12 @@ export async function seedShipment(
   const events = generateEvents(shipment, nowMs);
 
   const lastReadAt = getTimestampAtAge(shipment.lastReadAgeHours, nowMs);
-  const readPosition = getRoutePosition(shipment.lastReadAgeHours);
+  const fixes = generateFixes(shipment, nowMs);
   const readEvents = events
     .filter(event => event.occurredAt <= lastReadAt)
-    .map(event => ({
-      ...event,
-      ...getEventPosition(
-        event.occurredAt,
-        readPosition,
-        Date.parse(lastReadAt),
-      ),
-    }));
+    .map(event => addPosition(event, fixes));
   await driverApi.post(`/tags/${tag.id}/events`, { events: readEvents });
-  await driverApi.post(`/tags/${tag.id}/fixes`, {
-    fixes: generateFixes(shipment, nowMs),
-  });
+  await driverApi.post(`/tags/${tag.id}/fixes`, { fixes });
   const getOptionalTimestamp = (ageHours?: number) =>
     ageHours === undefined ? null : getTimestampAtAge(ageHours, nowMs);
   await driverApi.patch(`/tags/${tag.id}`, {
@@ -63,6 +54,16 @@ export async function seedShipment(
   }
 
   return createFakeTag(shipment, tag, events);
+}
+
+/** Simulates a read-out at each of `fixes`, which are sorted oldest first. */
+function addPosition(event: EventInput, fixes: FixInput[]): EventInput {
+  const fix = fixes.find(({ recordedAt }) => recordedAt >= event.occurredAt);
+  if (!fix) return event;
+  return {
+    ...event,
+    ...getEventPosition(event.occurredAt, fix, Date.parse(fix.recordedAt)),
+  };
 }
 
 async function registerTag(
