@@ -63,6 +63,14 @@ test.each(['application', 'activity'])('has the class of its %s', tagName => {
   ).toBe(true);
 });
 
+test('keeps the activity when the font scale changes', () => {
+  const [activity] = findElements(manifest, 'activity');
+
+  const configChanges = activity.getAttribute('android:configChanges');
+
+  expect(configChanges.split('|')).toContain('fontScale');
+});
+
 test("leaves cleartext to React Native's plugin, which allows it only in debug builds", () => {
   expect(application.getAttribute('android:usesCleartextTraffic')).toBe(
     '${usesCleartextTraffic}',
