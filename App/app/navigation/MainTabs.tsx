@@ -55,7 +55,11 @@ export function MainTabs() {
       <Tabs.Screen
         name="AllTagsTab"
         component={AllTagsTab}
-        options={getTabOptions('All tags', 'tag-multiple-outline')}
+        options={{
+          ...getTabOptions('All tags', 'tag-multiple-outline'),
+          // Hidden, it would still sort thousands of tags on every scan cycle.
+          freezeOnBlur: true,
+        }}
       />
       <Tabs.Screen
         name="AlertsTab"

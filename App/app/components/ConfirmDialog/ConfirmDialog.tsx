@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
 import { ActionButton } from '@app/components/ActionButton';
@@ -18,10 +18,12 @@ export function ConfirmDialog({ cancelLabel = 'Cancel', ...props }: Props) {
   return (
     <Portal>
       <Dialog visible onDismiss={props.onCancel} style={styles.dialog}>
-        <Dialog.Title>{props.title}</Dialog.Title>
-        <Dialog.Content>
-          <AppText>{props.message}</AppText>
-        </Dialog.Content>
+        <ScrollView alwaysBounceVertical={false}>
+          <Dialog.Title style={styles.title}>{props.title}</Dialog.Title>
+          <Dialog.Content>
+            <AppText>{props.message}</AppText>
+          </Dialog.Content>
+        </ScrollView>
         <Dialog.Actions style={styles.actions}>
           <ActionButton
             variant="text"
@@ -41,6 +43,12 @@ export function ConfirmDialog({ cancelLabel = 'Cancel', ...props }: Props) {
 }
 
 const styles = StyleSheet.create({
-  dialog: { alignSelf: 'center', width: '88%', maxWidth: 420 },
+  dialog: {
+    alignSelf: 'center',
+    width: '88%',
+    maxWidth: 420,
+    maxHeight: '85%',
+  },
+  title: { marginTop: 0 },
   actions: { flexWrap: 'wrap', paddingBottom: 12, paddingHorizontal: 12 },
 });

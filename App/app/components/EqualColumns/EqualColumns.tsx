@@ -1,12 +1,12 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.3;
+import { useIsTextLarge } from '@app/hooks/useIsTextLarge';
 
 /** Lays its children out side by side, or below each other with large text. */
 export function EqualColumns({ children }: { children: ReactNode }) {
-  const { fontScale } = useWindowDimensions();
-  if (fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE) {
+  const isTextLarge = useIsTextLarge();
+  if (isTextLarge) {
     return <View style={styles.stack}>{children}</View>;
   }
   return (

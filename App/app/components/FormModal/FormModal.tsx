@@ -30,9 +30,10 @@ export function FormModal({
 }: Props) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-  usePreventRemove(hasUnsavedChanges, ({ data }) =>
-    setBlockedAction(data.action),
-  );
+  usePreventRemove(hasUnsavedChanges, ({ data }) => {
+    Keyboard.dismiss();
+    setBlockedAction(data.action);
+  });
   useEffect(() => {
     if (isSaving) Keyboard.dismiss();
   }, [isSaving]);
@@ -42,7 +43,7 @@ export function FormModal({
     <Portal.Host>
       <ScreenLayout footer={footer}>
         <ScreenScrollView>
-          <View style={isSaving && styles.lockedFields}>
+          <View collapsable={false} style={isSaving && styles.lockedFields}>
             <Stack gap={SECTION_GAP}>{children}</Stack>
           </View>
         </ScreenScrollView>

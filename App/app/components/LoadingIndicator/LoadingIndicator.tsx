@@ -6,7 +6,8 @@ export function LoadingIndicator() {
   const { colors } = useAppTheme();
   return (
     <ActivityIndicator
-      aria-label="Loading"
+      accessible
+      accessibilityLabel="Loading"
       size="large"
       color={colors.primary}
       style={styles.indicator}

@@ -1,9 +1,10 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { type Action, ActionButton } from '@app/components/ActionButton';
 import { AppText } from '@app/components/AppText';
 import { Icon, type IconName } from '@app/components/Icon';
+import { useAnnouncement } from '@app/hooks/useAnnouncement';
+import { useIsTextLarge } from '@app/hooks/useIsTextLarge';
 import { CORNER_RADIUS, type Tone, useAppTheme } from '@app/theme';
 
 export const TONE_ICONS: Record<Tone, IconName> = {
@@ -25,9 +26,11 @@ interface Props {
 /** A result or a problem, in place. Screen readers announce it. */
 export function Notice({ tone, message, detail, icon, action }: Props) {
   const { tones } = useAppTheme();
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  const isTextLarge = useIsTextLarge();
+  useAnnouncement(message);
+  const button = action && (
+    <ActionButton {...action} variant="text" tone={tone} />
+  );
 
   return (
     <View style={[styles.notice, { backgroundColor: tones[tone].container }]}>
@@ -37,8 +40,9 @@ export function Notice({ tone, message, detail, icon, action }: Props) {
           {message}
         </AppText>
         {detail ? <AppText variant="bodyMedium">{detail}</AppText> : null}
+        {isTextLarge && button}
       </View>
-      {action && <ActionButton {...action} variant="text" tone={tone} />}
+      {!isTextLarge && button}
     </View>
   );
 }

@@ -13,7 +13,9 @@ export function ProgressBar({ fraction, tone = 'primary' }: Props) {
   const percent = Math.round(fraction * 100);
   return (
     <View
+      accessible
       role="progressbar"
+      aria-label="Progress"
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}

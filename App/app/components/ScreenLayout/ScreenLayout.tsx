@@ -1,6 +1,7 @@
 import { Children, type ReactNode, use, useState } from 'react';
 import {
   KeyboardAvoidingView,
+  ScrollView,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -40,13 +41,21 @@ export function ScreenLayout({ children, footer }: Props) {
       {/* An edge-to-edge Android window does not resize for the keyboard. */}
       <KeyboardAvoidingView
         behavior="padding"
-        keyboardVerticalOffset={windowHeight - screenHeight - tabBarHeight}
+        keyboardVerticalOffset={
+          windowHeight - screenHeight - tabBarHeight - footerStyle.paddingBottom
+        }
         style={styles.fill}
       >
         {children}
         {Children.toArray(footer).length > 0 && (
           <View style={[styles.footer, footerStyle]}>
-            <View style={styles.footerContent}>{footer}</View>
+            <ScrollView
+              alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.footerContent}
+            >
+              {footer}
+            </ScrollView>
           </View>
         )}
       </KeyboardAvoidingView>
@@ -56,7 +65,8 @@ export function ScreenLayout({ children, footer }: Props) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  footer: { borderTopWidth: StyleSheet.hairlineWidth },
+  // With large text, a notice and a button can be taller than the screen.
+  footer: { maxHeight: '60%', borderTopWidth: StyleSheet.hairlineWidth },
   footerContent: {
     alignSelf: 'center',
     width: '100%',

@@ -7,6 +7,7 @@ import {
   useState,
 } from 'react';
 import {
+  Keyboard,
   StyleSheet,
   TextInput,
   type TextInputProps,
@@ -16,6 +17,7 @@ import {
 
 import { AppText } from '@app/components/AppText';
 import { ScrollIntoViewContext } from '@app/components/ScreenScrollView';
+import { useAnnouncement } from '@app/hooks/useAnnouncement';
 import { FONTS, MIN_TARGET_SIZE, useAppTheme } from '@app/theme';
 
 export const INPUT_STYLE: TextStyle = {
@@ -67,6 +69,16 @@ export function TextField({
     }
   }, [isFocused, errorMessage, submitCount, scrollIntoView]);
 
+  // iOS would reveal the field above the keyboard, but behind the screen's footer.
+  useEffect(() => {
+    if (!isFocused) return;
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      if (fieldRef.current) scrollIntoView?.(fieldRef.current);
+    });
+    return () => subscription.remove();
+  }, [isFocused, scrollIntoView]);
+  useAnnouncement(errorMessage);
+
   return (
     <View ref={fieldRef} style={styles.field}>
       <AppText aria-hidden variant="labelMedium" tone="muted">
@@ -96,7 +108,7 @@ export function TextField({
       {errorMessage ? (
         <AppText
           role="alert"
-          aria-live="polite"
+
           variant="bodyMedium"
           tone="violation"
         >

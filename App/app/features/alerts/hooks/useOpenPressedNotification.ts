@@ -12,7 +12,15 @@ export function useOpenPressedNotification(): void {
 
   useEffect(() => {
     if (!target) return;
-    navigation.navigate('EventDetail', target);
+    // A screen pushed over a modal would be a modal too, with no way back.
+    const mainKey = navigation.getState().routes[0]?.key;
+    navigation.reset({
+      index: 1,
+      routes: [
+        { name: 'Main', key: mainKey },
+        { name: 'EventDetail', params: target },
+      ],
+    });
     dispatch(pressedTargetChanged(null));
   }, [dispatch, navigation, target]);
 }

@@ -1,6 +1,6 @@
 import { useForm } from 'react-hook-form';
 
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 
 import { acknowledgeBodySchema } from '@haulfinch/data';
 
@@ -16,7 +16,7 @@ export function AcknowledgeScreen({ route }: AppScreenProps<'Acknowledge'>) {
   const { tagId, tagName } = route.params;
   const [acknowledgeIncidents, mutation] = useAcknowledgeIncidentsMutation();
   const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(acknowledgeBodySchema),
+    resolver: standardSchemaResolver(acknowledgeBodySchema),
     defaultValues: { note: '' },
   });
 

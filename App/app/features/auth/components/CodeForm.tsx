@@ -1,6 +1,8 @@
+import { useEffect } from 'react';
+import { BackHandler, Platform } from 'react-native';
 import { useForm } from 'react-hook-form';
 
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 
 import { signInCodeSchema, verifyCodeBodySchema } from '@haulfinch/data';
 
@@ -27,9 +29,22 @@ export function CodeForm({ serverUrl, email, onBack }: Props) {
     handleSubmit,
     reset: resetForm,
   } = useForm({
-    resolver: zodResolver(verifyCodeBodySchema),
+    resolver: standardSchemaResolver(verifyCodeBodySchema),
     defaultValues: { email, code: '' },
   });
+
+  // This step is no route of its own, so Android's Back would leave the app.
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        onBack();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, [onBack]);
 
   const submitForm = handleSubmit(body => verifyCode({ serverUrl, body }));
 

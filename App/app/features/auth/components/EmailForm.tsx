@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 
 import { requestCodeBodySchema } from '@haulfinch/data';
 
@@ -33,7 +33,7 @@ export function EmailForm({ defaultValues, onCodeSent }: Props) {
     defaultValues.serverUrl === '',
   );
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(
+    resolver: standardSchemaResolver(
       requestCodeBodySchema.extend({
         serverUrl: createServerUrlSchema(buildSettings),
       }),

@@ -7,6 +7,7 @@ import { Icon } from '@app/components/Icon';
 import { ListSection } from '@app/components/ListSection';
 import { ProgressBar } from '@app/components/ProgressBar';
 import { Stack } from '@app/components/Stack';
+import { useAnnouncement } from '@app/hooks/useAnnouncement';
 
 interface Props {
   remainingMs: number;
@@ -15,6 +16,8 @@ interface Props {
 
 export function SamplingCountdown({ remainingMs, isStill }: Props) {
   const tone = isStill ? 'ok' : 'warning';
+  const statusText = isStill ? 'The tag is still' : 'The tag is moving';
+  useAnnouncement(statusText);
   return (
     <ListSection>
       <View style={styles.card}>
@@ -28,8 +31,8 @@ export function SamplingCountdown({ remainingMs, isStill }: Props) {
         />
         <Stack isHorizontal gap={8}>
           <Icon name={isStill ? 'check-circle' : 'vibrate'} tone={tone} />
-          <AppText variant="titleMedium" tone={tone} aria-live="polite">
-            {isStill ? 'The tag is still' : 'The tag is moving'}
+          <AppText variant="titleMedium" tone={tone}>
+            {statusText}
           </AppText>
         </Stack>
       </View>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 
 import {
   describeThresholds,
@@ -46,7 +46,7 @@ function ConfigureForm({ tag }: { tag: Tag }) {
     other => other.id === tag.profileId && isSameConfiguration(other, tag),
   );
   const form = useForm({
-    resolver: zodResolver(profileFormSchema),
+    resolver: standardSchemaResolver(profileFormSchema),
     mode: 'onChange',
     defaultValues: {
       ...toConfigurationFormValues(tag),

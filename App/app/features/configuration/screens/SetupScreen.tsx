@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 
 import { nameSchema } from '@haulfinch/data';
 
@@ -19,7 +19,10 @@ import { selectSighting } from '@app/features/scanning/selectors';
 import { OperationControls } from '@app/features/tag-operations/components/OperationControls';
 import { useCancelOnClose } from '@app/features/tag-operations/hooks/useCancelOnClose';
 import { FAILURE_MESSAGES } from '@app/features/tag-operations/operationText';
-import { selectIsConfigurationUnconfirmed } from '@app/features/tag-operations/slice';
+import {
+  selectIsConfigurationUnconfirmed,
+  selectOperationProgress,
+} from '@app/features/tag-operations/slice';
 import { NAME_TAKEN_MESSAGE } from '@app/features/tags/editing/isNameTaken';
 import { selectLastUsedTemplate } from '@app/features/templates/slice';
 import type { AppScreenProps } from '@app/navigation/types';
@@ -47,9 +50,12 @@ export function SetupScreen({ route, navigation }: AppScreenProps<'Setup'>) {
   const isWriteUnconfirmed = useAppSelector(state =>
     selectIsConfigurationUnconfirmed(state, deviceId),
   );
+  const isWriting = useAppSelector(
+    state => selectOperationProgress(state, deviceId) !== undefined,
+  );
   const template = useAppSelector(selectLastUsedTemplate);
   const form = useForm({
-    resolver: zodResolver(setupFormSchema),
+    resolver: standardSchemaResolver(setupFormSchema),
     mode: 'onTouched',
     defaultValues: {
       ...toConfigurationFormValues(template ?? DEFAULT_CONFIGURATION),
@@ -107,7 +113,7 @@ export function SetupScreen({ route, navigation }: AppScreenProps<'Setup'>) {
   return (
     <FormProvider {...form}>
       <FormModal
-        isSaving={isSubmitting}
+        isSaving={isWriting}
         hasUnsavedChanges={isDirty && !tagId}
         footer={footer}
       >

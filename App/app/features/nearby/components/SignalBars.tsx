@@ -12,6 +12,7 @@ export function SignalBars({ level }: { level: number }) {
 
   return (
     <View
+      collapsable={false}
       aria-label={
         isWeak ? 'Weak signal' : `Signal ${level} of ${SIGNAL_LEVELS.length}`
       }

@@ -43,7 +43,8 @@ export function PhotoImage({ photo, variant }: Props) {
   if (!isError || isFetching) {
     return (
       <ActivityIndicator
-        aria-label="Loading"
+        accessible
+        accessibilityLabel="Loading"
         color={colors.primary}
         style={styles.image}
       />

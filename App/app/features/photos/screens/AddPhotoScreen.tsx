@@ -1,7 +1,7 @@
 import { Image, StyleSheet } from 'react-native';
 import { useForm } from 'react-hook-form';
 
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { z } from 'zod';
 
 import { captionSchema, type Tag } from '@haulfinch/data';
@@ -35,7 +35,7 @@ function AddPhotoForm({ tag }: { tag: Tag }) {
   const { image, failure, pickImage, reportMissingImage } = usePickedImage();
   const [addPhoto, mutation] = useAddPhotoMutation();
   const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: standardSchemaResolver(formSchema),
     defaultValues: { caption: '' },
   });
   const submitForm = handleSubmit(({ caption }) =>

@@ -3,6 +3,7 @@ import { AppText } from '@app/components/AppText';
 import { ProgressBar } from '@app/components/ProgressBar';
 import { ScreenLayout } from '@app/components/ScreenLayout';
 import { ScreenList } from '@app/components/ScreenList';
+import { useAnnouncement } from '@app/hooks/useAnnouncement';
 import type { AppScreenProps } from '@app/navigation/types';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 import { formatCount } from '@app/utils/formatCount';
@@ -25,6 +26,9 @@ export function BulkReadOutScreen({
   const violatingTagCount = items.filter(
     item => item.result?.violationCount,
   ).length;
+
+  const progressText = `${readCount} of ${formatCount(items.length, 'tag')} read`;
+  useAnnouncement(progressText);
 
   function renderAction() {
     if (isRunning) {
@@ -50,8 +54,8 @@ export function BulkReadOutScreen({
 
   const footer = (
     <>
-      <AppText variant="titleMedium" isTabular aria-live="polite">
-        {readCount} of {formatCount(items.length, 'tag')} read
+      <AppText variant="titleMedium" isTabular>
+        {progressText}
         {violatingTagCount > 0 && (
           <AppText variant="titleMedium" tone="violation">
             {` · ${violatingTagCount} outside the limits`}

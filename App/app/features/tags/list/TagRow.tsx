@@ -36,11 +36,13 @@ export function TagRow({ item, note, isGreyedOut, indicator, onPress }: Props) {
       accessory={
         <View style={styles.indicators}>
           {indicator}
-          <View
-            aria-label={`Battery ${item.batteryPct} %`}
-            style={styles.battery}
-          >
-            <AppText variant="bodySmall" tone={batteryTone} isTabular>
+          <View style={styles.battery}>
+            <AppText
+              variant="bodySmall"
+              aria-label={`Battery ${item.batteryPct} %`}
+              tone={batteryTone}
+              isTabular
+            >
               {item.batteryPct} %
             </AppText>
             <Icon

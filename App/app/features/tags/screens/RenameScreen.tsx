@@ -1,6 +1,6 @@
 import { useForm } from 'react-hook-form';
 
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { z } from 'zod';
 
 import { nameSchema, type Tag } from '@haulfinch/data';
@@ -29,7 +29,7 @@ function RenameForm({ tag }: { tag: Tag }) {
   const tags = useAppSelector(selectTagsByDeviceId);
   const [editTag, mutation] = useEditTagMutation();
   const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(
+    resolver: standardSchemaResolver(
       z.object({
         name: nameSchema.refine(
           name => !isNameTaken(tags, name, tag.deviceId),

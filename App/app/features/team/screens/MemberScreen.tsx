@@ -1,6 +1,6 @@
 import { useController, useForm } from 'react-hook-form';
 
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 
 import { createUserBodySchema, type Role, roleSchema } from '@haulfinch/data';
 
@@ -35,7 +35,7 @@ export function MemberScreen({ route }: AppScreenProps<'Member'>) {
   const [updateUser, update] = useUpdateUserMutation();
   const [removeUser, removal] = useRemoveUserMutation();
   const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(createUserBodySchema),
+    resolver: standardSchemaResolver(createUserBodySchema),
     defaultValues: { email: user?.email ?? '', role: user?.role ?? 'driver' },
   });
   const { value: selectedRole, onChange: selectRole } = useController({

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { v7 as createUuid } from 'uuid';
 
 import {
@@ -32,7 +32,7 @@ export function EditTemplateScreen({ route }: AppScreenProps<'EditTemplate'>) {
   const [saveTemplate, saving] = useSaveTemplateMutation();
   const [deleteTemplate, deletion] = useDeleteTemplateMutation();
   const form = useForm({
-    resolver: zodResolver(templateFormSchema),
+    resolver: standardSchemaResolver(templateFormSchema),
     mode: 'onTouched',
     defaultValues: toTemplateFormValues(template ?? DEFAULT_CONFIGURATION),
   });
