@@ -9,6 +9,12 @@ import { webSocketPushSender } from './features/push/PushSender';
 import { startJobRunner } from './jobs/startJobRunner';
 import { createSmtpMailer } from './mail/Mailer';
 
+/**
+ * Holds a fleet that reconnects at once. Past Node's default of 511, an upload's
+ * connection waits for TCP retransmissions. Linux caps it at `net.core.somaxconn`.
+ */
+const LISTEN_BACKLOG = 16_384;
+
 export interface RunningServer {
   url: string;
   logger: FastifyBaseLogger;
@@ -41,7 +47,11 @@ export async function startServer(
     await preparePhotoDirectory(config.photoDirectory);
     await migrateToLatest(database);
     stopJobRunner = startJobRunner(config, mailer, server.log);
-    const url = await server.listen({ host: config.host, port: config.port });
+    const url = await server.listen({
+      host: config.host,
+      port: config.port,
+      backlog: LISTEN_BACKLOG,
+    });
     return { url, logger: server.log, close };
   } catch (error) {
     await close();

@@ -1,5 +1,6 @@
 import type { WebsocketPluginOptions } from '@fastify/websocket';
 import type { FastifyInstance } from 'fastify';
+import pLimit from 'p-limit';
 import { z } from 'zod';
 
 import {
@@ -17,13 +18,15 @@ import { OUTBOX_CHANNEL, parseOutboxPayload } from './outboxChannel';
 import { OutboxDispatcher } from './OutboxDispatcher';
 import type { PushSender } from './PushSender';
 import { serveSocket } from './serveSocket';
-import { STANDARD_CLOSE_CODES } from './socket';
 
 /** Fits a receipt for `MAX_DELIVERIES_PER_MESSAGE` deliveries. */
 const MAX_MESSAGE_BYTES = 32 * 1024;
 
 /** Covers a `LISTEN` connection that has failed without an error. */
 const POLL_INTERVAL_MS = 5 * SECOND_MS;
+
+/** Leaves most of the database pool to uploads while a fleet reconnects. */
+const MAX_CONCURRENT_REGISTRATION_COUNT = 2;
 
 export const websocketOptions: WebsocketPluginOptions = {
   options: { maxPayload: MAX_MESSAGE_BYTES },
@@ -54,6 +57,12 @@ export const pushRoutes: RoutePlugin<{ pushSender: PushSender }> = async (
   { database, pushSender },
 ) => {
   const dispatcher = new OutboxDispatcher(database, pushSender, server.log);
+  const socketDependencies = {
+    database,
+    dispatcher,
+    limitRegistration: pLimit(MAX_CONCURRENT_REGISTRATION_COUNT),
+    logger: server.log,
+  };
   let stopListening: (() => Promise<void>) | undefined;
   let pollTimer: NodeJS.Timeout | undefined;
 
@@ -86,14 +95,7 @@ export const pushRoutes: RoutePlugin<{ pushSender: PushSender }> = async (
   server.get(
     PUSH_SOCKET_PATH,
     { websocket: true, schema: socketSchema },
-    async (socket, request) => {
-      try {
-        await serveSocket(database, dispatcher, socket);
-      } catch (error) {
-        request.log.warn(error, 'The push socket failed');
-        socket.close(STANDARD_CLOSE_CODES.internalError);
-      }
-    },
+    socket => serveSocket(socketDependencies, socket),
   );
 };
 

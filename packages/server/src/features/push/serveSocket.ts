@@ -1,8 +1,12 @@
-import { on } from 'node:events';
-
+import type { FastifyBaseLogger } from 'fastify';
+import type { LimitFunction } from 'p-limit';
 import type { WebSocket } from 'ws';
 
-import { PUSH_CLOSE_CODES, SECOND_MS } from '@haulfinch/data';
+import {
+  PUSH_CLOSE_CODES,
+  type PushClientMessage,
+  SECOND_MS,
+} from '@haulfinch/data';
 
 import type { Database } from '../../database/createDatabase';
 import { resumeSession } from '../auth/sessions';
@@ -11,7 +15,7 @@ import type { PushConnection } from './PushSender';
 import { recordReceipts } from './recordReceipts';
 import { registerPushDevice } from './registerPushDevice';
 import {
-  parseMessage,
+  receiveMessages,
   sendMessage,
   STANDARD_CLOSE_CODES,
   startHeartbeat,
@@ -19,41 +23,47 @@ import {
 
 const REGISTRATION_TIMEOUT_MS = 15 * SECOND_MS;
 
-/** The socket is paused while more messages than this wait to be handled. */
-const MAX_BUFFERED_MESSAGE_COUNT = 16;
+interface SocketDependencies {
+  database: Database;
+  dispatcher: OutboxDispatcher;
+  /** Shared by all sockets of the process. */
+  limitRegistration: LimitFunction;
+  logger: FastifyBaseLogger;
+}
 
 /** Handles one `register` message and then receipts, until `socket` closes. */
-export async function serveSocket(
-  database: Database,
-  dispatcher: OutboxDispatcher,
+export function serveSocket(
+  { database, dispatcher, limitRegistration, logger }: SocketDependencies,
   socket: WebSocket,
-): Promise<void> {
+): void {
   startHeartbeat(socket);
   const registrationTimer = setTimeout(
     () => socket.close(STANDARD_CLOSE_CODES.policyViolation),
     REGISTRATION_TIMEOUT_MS,
   );
   socket.once('close', () => clearTimeout(registrationTimer));
-
-  const messages = on(socket, 'message', {
-    close: ['close'],
-    highWaterMark: MAX_BUFFERED_MESSAGE_COUNT,
-  });
   let connection: PushConnection | null = null;
-  for await (const [data] of messages) {
-    const message = parseMessage(data);
+
+  async function handleMessage(message: PushClientMessage | null) {
     if (message?.type === 'register' && !connection) {
       clearTimeout(registrationTimer);
-      connection = await registerConnection(database, socket, message);
+      connection = await limitRegistration(() =>
+        registerConnection(database, socket, message),
+      );
       if (!connection) return;
       sendMessage(socket, { type: 'registered' });
       dispatcher.addConnection(connection);
     } else if (message?.type === 'receipt' && connection) {
       await recordReceipts(database, connection, message.deliveryIds);
     } else {
-      return socket.close(PUSH_CLOSE_CODES.invalidMessage);
+      socket.close(PUSH_CLOSE_CODES.invalidMessage);
     }
   }
+
+  receiveMessages(socket, handleMessage, error => {
+    logger.warn(error, 'The push socket failed');
+    socket.close(STANDARD_CLOSE_CODES.internalError);
+  });
 }
 
 /** Closes `socket` and returns null unless the session's user receives alerts. */
@@ -62,6 +72,8 @@ async function registerConnection(
   socket: WebSocket,
   { sessionToken, pushToken }: { sessionToken: string; pushToken: string },
 ): Promise<PushConnection | null> {
+  // A socket that closed in the queue must not replace the phone's next one.
+  if (socket.readyState !== socket.OPEN) return null;
   const session = await resumeSession(database, sessionToken);
   if (!session) {
     socket.close(PUSH_CLOSE_CODES.unauthenticated);

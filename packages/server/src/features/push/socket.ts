@@ -14,6 +14,9 @@ export const STANDARD_CLOSE_CODES = {
   internalError: 1011,
 } as const;
 
+/** The socket is paused while more messages than this wait to be handled. */
+const MAX_PENDING_MESSAGE_COUNT = 16;
+
 export function sendMessage(
   socket: WebSocket,
   message: PushServerMessage,
@@ -22,7 +25,31 @@ export function sendMessage(
   socket.send(JSON.stringify(message), onWritten);
 }
 
-export function parseMessage(data: unknown): PushClientMessage | null {
+/**
+ * Calls `handleMessage` for one message at a time, with null for an invalid one.
+ * Not `events.on`, which allocates 32 KiB of queues per socket.
+ */
+export function receiveMessages(
+  socket: WebSocket,
+  handleMessage: (message: PushClientMessage | null) => Promise<void>,
+  handleError: (error: unknown) => void,
+): void {
+  let lastHandling = Promise.resolve();
+  let pendingCount = 0;
+  socket.on('message', data => {
+    pendingCount += 1;
+    if (pendingCount > MAX_PENDING_MESSAGE_COUNT) socket.pause();
+    lastHandling = lastHandling
+      .then(() => handleMessage(parseMessage(data)))
+      .catch(handleError)
+      .finally(() => {
+        pendingCount -= 1;
+        if (pendingCount === 0) socket.resume();
+      });
+  });
+}
+
+function parseMessage(data: unknown): PushClientMessage | null {
   try {
     return pushClientMessageSchema.parse(JSON.parse(String(data)));
   } catch {
