@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 
 import {
   EVENT_POSITION_WINDOW_MS,
@@ -10,6 +10,10 @@ import {
 
 import type { Queryable } from '../../database/createDatabase';
 import { isWithinRange } from '../../database/isWithinRange';
+
+/** Larger than the path, because thinning evens out a sample's random spacing. */
+const FIX_SAMPLE_SIZE = 2 * MAX_PATH_POINT_COUNT;
+const EVENT_SAMPLE_SIZE = MAX_PATH_POINT_COUNT;
 
 /**
  * The fixes, and the position of each read-out that has no fix near its time.
@@ -24,25 +28,31 @@ export async function getTrackPath(
   const isOfTag = sql`org_id = ${tag.orgId} AND tag_id = ${tag.id}`;
   const positionWindow = sql`${EVENT_POSITION_WINDOW_MS} * interval '1 millisecond'`;
   const lastSampleIndex = MAX_PATH_POINT_COUNT - 1;
+  const fixPositions = sql`(
+    SELECT id, recorded_at, lat, lng FROM fixes
+    WHERE ${isOfTag} AND ${isWithinRange('recordedAt', range)}
+  )`;
+  const eventPositions = sql`(
+    SELECT id, occurred_at AS recorded_at, lat, lng FROM events
+    WHERE ${isOfTag} AND ${isWithinRange('occurredAt', range)}
+      AND lat IS NOT NULL AND NOT has_invalid_clock
+  )`;
 
   const { rows } = await sql<Position>`
     WITH event_points AS (
-      SELECT occurred_at, lat, lng,
+      SELECT recorded_at AS occurred_at, lat, lng,
         lead(lat) OVER by_time AS next_lat, lead(lng) OVER by_time AS next_lng
-      FROM events
-      WHERE ${isOfTag} AND ${isWithinRange('occurredAt', range)}
-        AND lat IS NOT NULL AND NOT has_invalid_clock
-      WINDOW by_time AS (ORDER BY occurred_at)
+      FROM ${selectSample(eventPositions, EVENT_SAMPLE_SIZE)} AS event_sample
+      WINDOW by_time AS (ORDER BY recorded_at)
     ), points AS (
-      SELECT recorded_at, lat, lng FROM fixes
-      WHERE ${isOfTag} AND ${isWithinRange('recordedAt', range)}
+      SELECT recorded_at, lat, lng
+      FROM ${selectSample(fixPositions, FIX_SAMPLE_SIZE)} AS fix_sample
       UNION ALL
       SELECT occurred_at, lat, lng FROM event_points
       WHERE (lat, lng) IS DISTINCT FROM (next_lat, next_lng) AND (
         -- Not NOT EXISTS, which PostgreSQL can plan as a scan of all fixes per event.
-        SELECT min(recorded_at) FROM fixes
-        WHERE ${isOfTag} AND ${isWithinRange('recordedAt', range)}
-          AND recorded_at >= occurred_at - ${positionWindow}
+        SELECT min(recorded_at) FROM ${fixPositions} AS fix_positions
+        WHERE recorded_at >= occurred_at - ${positionWindow}
           AND recorded_at <= occurred_at + ${positionWindow}
       ) IS NULL
     ), indexed_points AS (
@@ -57,4 +67,17 @@ export async function getTrackPath(
     ORDER BY point_index
   `.execute(database);
   return rows;
+}
+
+/**
+ * The first and the last of `positions`, and up to `sampleSize` in the order of
+ * their ids' hashes. That order is indexed, so the cost does not grow with the
+ * history. Unlike steps in time, it spends no points on the gaps between trips.
+ */
+function selectSample(positions: RawBuilder<unknown>, sampleSize: number) {
+  return sql`(
+    (${positions} ORDER BY uuid_hash(id) LIMIT ${sampleSize})
+    UNION (${positions} ORDER BY recorded_at LIMIT 1)
+    UNION (${positions} ORDER BY recorded_at DESC LIMIT 1)
+  )`;
 }

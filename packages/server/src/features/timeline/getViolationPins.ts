@@ -34,7 +34,9 @@ export function getViolationPins(
     .selectFrom('events')
     .distinctOn(['lat', 'lng'])
     .select(['id', SEVERITY.as('severity')])
-    .where(({ and }) => and({ orgId, tagId, isViolation: true }))
+    .where(({ and }) => and({ orgId, tagId }))
+    // `and` would write IS TRUE, which no partial index matches.
+    .where('isViolation', '=', true)
     .where('lat', 'is not', null)
     .where(isWithinRange('occurredAt', range))
     .orderBy('lat')
