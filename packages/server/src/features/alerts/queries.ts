@@ -42,7 +42,10 @@ export async function listIncidents(
     .innerJoin('tags', 'tags.id', 'incidents.tagId')
     .selectAll('incidents')
     .select('tags.name as tagName')
-    .where(({ and }) => and({ 'incidents.orgId': user.orgId, isOpen }))
+    .where('incidents.orgId', '=', user.orgId)
+    .$call(incidents =>
+      isOpen === undefined ? incidents : incidents.where('isOpen', '=', isOpen),
+    )
     .where(hasReadableTag(database, user));
   const rows = await applyKeyset(query, page, {
     timeColumn: 'incidents.lastAlertAt',
