@@ -63,8 +63,11 @@ export function createPage<Row>(
   const items = rows.slice(0, limit);
   const lastItem = items.at(-1);
   if (!lastItem || rows.length <= limit) return { items, nextCursor: null };
-  const sortKey = getSortKey(lastItem).join(CURSOR_SEPARATOR);
-  return { items, nextCursor: Buffer.from(sortKey).toString('base64url') };
+  return { items, nextCursor: createCursor(getSortKey(lastItem)) };
+}
+
+export function createCursor(sortKey: SortKey): string {
+  return Buffer.from(sortKey.join(CURSOR_SEPARATOR)).toString('base64url');
 }
 
 function parseCursor(cursor: string): SortKey {
