@@ -1,4 +1,4 @@
-import type { Sensor } from '../schemas/sensor';
+import { type Sensor, SENSORS } from '../schemas/sensor';
 import { MINUTE_MS } from '../time';
 import type { AlertRecord, Violation, ViolationSummary } from './types';
 import { mergeSummaries, summarizeViolation } from './violationSummary';
@@ -17,7 +17,7 @@ interface AlertWindow {
  * Windows by sensor and 15 min bucket. The centres of one sensor's windows are
  * over 15 min apart, so a bucket holds at most one.
  */
-type WindowIndex = Map<string, AlertWindow>;
+type WindowIndex = Map<number, AlertWindow>;
 
 /** The violations of one batch that belong to one alert. */
 interface AlertAssignment extends AlertWindow {
@@ -56,9 +56,9 @@ export function assignToAlerts(
       assignment.summary = mergeSummaries(assignment.summary, summary);
     } else {
       assignments.set(alertWindow, {
-        ...alertWindow,
         violations: [violation],
         summary,
+        ...alertWindow,
       });
     }
   }
@@ -92,6 +92,7 @@ function findEarliestWindow(
     );
 }
 
-function getBucketKey(sensor: Sensor, timeMs: number): string {
-  return `${sensor}:${Math.floor(timeMs / ALERT_WINDOW_MS)}`;
+function getBucketKey(sensor: Sensor, timeMs: number): number {
+  const bucketIndex = Math.floor(timeMs / ALERT_WINDOW_MS);
+  return bucketIndex * SENSORS.length + SENSORS.indexOf(sensor);
 }

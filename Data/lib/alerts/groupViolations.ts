@@ -1,3 +1,4 @@
+import type { Sensor } from '../schemas/sensor';
 import { type Timestamp, toTimestamp } from '../time';
 import { assignToAlerts } from './assignToAlerts';
 import { getIncidentGapMs } from './incidentRules';
@@ -48,11 +49,11 @@ export function getGroupingRange(
   const timesMs = violations.map(violation =>
     Date.parse(getGroupingTime(violation, nowMs)),
   );
-  return addIncidentGap(
-    Math.min(...timesMs),
-    Math.max(...timesMs),
-    loggingIntervalS,
-  );
+  const gapMs = getIncidentGapMs(loggingIntervalS);
+  return {
+    from: toTimestamp(Math.min(...timesMs) - gapMs),
+    to: toTimestamp(Math.max(...timesMs) + gapMs),
+  };
 }
 
 /** Groups one tag's newly stored `violations` into alerts and incidents. */
@@ -91,10 +92,20 @@ export function groupViolations(
     violationsByAlertId.set(storedAlert.id, assignment.violations);
   }
 
+  const gapMs = getIncidentGapMs(context.loggingIntervalS);
+  let candidates = Array.from(incidents.values());
   for (const assignment of assignments) {
     const { storedAlert, eventId, summary } = assignment;
     if (storedAlert) continue;
-    const incident = joinOrOpenIncident(summary, incidents.values(), context);
+    const fromMs = Date.parse(summary.startedAt) - gapMs;
+    const toMs = Date.parse(summary.endedAt) + gapMs;
+    // Assignments are in time order, so no later one can join those dropped.
+    candidates = candidates.filter(
+      ({ endedAt }) => Date.parse(endedAt) >= fromMs,
+    );
+    const earliest = findEarliestIncident(candidates, summary.sensor, toMs);
+    const incident = joinOrOpenIncident(summary, earliest, context);
+    candidates = [...candidates.filter(other => other !== earliest), incident];
     incidents.set(incident.id, incident);
     const alertId = createId();
     alerts.push({
@@ -122,43 +133,36 @@ export function groupViolations(
   };
 }
 
-/** Returns the incident of the new alert whose violations are `summary`. */
-function joinOrOpenIncident(
-  summary: ViolationSummary,
-  incidents: Iterable<IncidentRecord>,
-  { loggingIntervalS, nowMs, createId }: GroupingContext,
-): IncidentRecord {
-  const { from, to } = addIncidentGap(
-    Date.parse(summary.startedAt),
-    Date.parse(summary.endedAt),
-    loggingIntervalS,
-  );
-  const [earliest] = Array.from(incidents)
+function findEarliestIncident(
+  incidents: readonly IncidentRecord[],
+  sensor: Sensor,
+  latestStartMs: number,
+): IncidentRecord | undefined {
+  const [earliest] = incidents
     .filter(
-      ({ sensor, startedAt, endedAt }) =>
-        sensor === summary.sensor && endedAt >= from && startedAt <= to,
+      incident =>
+        incident.sensor === sensor &&
+        Date.parse(incident.startedAt) <= latestStartMs,
     )
     .sort(
       (left, right) => Date.parse(left.startedAt) - Date.parse(right.startedAt),
     );
+  return earliest;
+}
 
+/** Returns the incident of the new alert whose violations are `summary`. */
+function joinOrOpenIncident(
+  summary: ViolationSummary,
+  earliest: IncidentRecord | undefined,
+  { nowMs, createId }: GroupingContext,
+): IncidentRecord {
   const lastAlertAt = toTimestamp(nowMs);
   if (!earliest)
-    return { ...summary, id: createId(), alertCount: 1, lastAlertAt };
+    return { id: createId(), alertCount: 1, lastAlertAt, ...summary };
   return {
-    ...mergeSummaries(earliest, summary),
     id: earliest.id,
     alertCount: earliest.alertCount + 1,
     lastAlertAt,
+    ...mergeSummaries(earliest, summary),
   };
-}
-
-/** Widens a period by the longest gap that one incident can contain. */
-function addIncidentGap(
-  startMs: number,
-  endMs: number,
-  loggingIntervalS: number,
-) {
-  const gapMs = getIncidentGapMs(loggingIntervalS);
-  return { from: toTimestamp(startMs - gapMs), to: toTimestamp(endMs + gapMs) };
 }

@@ -63,6 +63,8 @@ describe('timestampSchema', () => {
     '2024-06-10T08:00:00Z',
     '2024-06-10T20:00:00+12:00',
     '2024-06-10T08:00:00.000400Z',
+    '2024-06-10T08:00:00.000Z',
+    '2024-06-10T10:00:00.000+02:00',
   ])('normalises %s to UTC with milliseconds', text => {
     expect(timestampSchema.parse(text)).toBe('2024-06-10T08:00:00.000Z');
   });

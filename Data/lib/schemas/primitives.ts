@@ -8,6 +8,7 @@ export const MAX_NAME_LENGTH = 40;
 
 const MAX_EMAIL_LENGTH = 254;
 export const MAX_EPOCH_MS = Date.UTC(9999, 11, 31);
+const NORMALIZED_TIME_PATTERN = /\.\d{3}Z$/;
 
 export const idSchema = z.guid().toLowerCase();
 
@@ -20,7 +21,7 @@ export const timestampSchema = z.iso
     error: 'must be between 1970 and 9999',
     abort: true,
   })
-  .overwrite(text => toTimestamp(Date.parse(text)));
+  .overwrite(normalizeTimestamp);
 
 export const emailSchema = z
   .string()
@@ -48,6 +49,13 @@ export const nameSchema = createTextSchema(MAX_NAME_LENGTH)
 function isSupportedTime(text: string): boolean {
   const epochMs = Date.parse(text);
   return epochMs >= 0 && epochMs <= MAX_EPOCH_MS;
+}
+
+/** Skips the formatting, the slowest step of validating an event, where it can. */
+function normalizeTimestamp(text: string): string {
+  return NORMALIZED_TIME_PATTERN.test(text)
+    ? text
+    : toTimestamp(Date.parse(text));
 }
 
 function hasAtMostCodePoints(text: string, maxCount: number): boolean {

@@ -12,6 +12,11 @@ import type { Tables } from './tables';
 
 const CONNECTION_TIMEOUT_MS = 10 * SECOND_MS;
 
+/** Shared by all transactions, because it caches the names that it converts. */
+const CAMEL_CASE_PLUGIN = new CamelCasePlugin({
+  maintainNestedObjectKeys: true,
+});
+
 /** The database or a transaction. */
 export type Queryable = Kysely<Tables>;
 
@@ -52,7 +57,7 @@ export async function runTransactionWithClient<Result>(
 function createKysely(pool: PostgresPool): Queryable {
   return new Kysely<Tables>({
     dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    plugins: [CAMEL_CASE_PLUGIN],
   });
 }
 

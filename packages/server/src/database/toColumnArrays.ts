@@ -1,7 +1,15 @@
-/** Transposes `rows` into one array per key: the parameters of an `unnest`. */
+/**
+ * Transposes `rows` into one PostgreSQL array literal per key: the parameters
+ * of an `unnest`. JSON's element syntax is also the literal's, and encoding it is
+ * several times faster than pg's encoder. Not for free text: PostgreSQL does not
+ * decode JSON's escapes of control characters.
+ */
 export function toColumnArrays<Row>(
   rows: readonly Row[],
   keys: readonly (keyof Row)[],
-): unknown[][] {
-  return keys.map(key => rows.map(row => row[key]));
+): string[] {
+  return keys.map(key => {
+    const jsonArray = JSON.stringify(rows.map(row => row[key]));
+    return `{${jsonArray.slice(1, -1)}}`;
+  });
 }

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import {
   batchResponseSchema,
   chartQuerySchema,
@@ -21,6 +23,9 @@ import { getEventDetail } from './getEventDetail';
 import { ingestEvents } from './ingest/ingestEvents';
 import { listEvents } from './queries';
 
+/** Validates twice as fast. Not in `Data`, because compiling needs `new Function`. */
+const compiledEventSchema = z.compile(eventInputSchema);
+
 export const eventRoutes: RoutePlugin = async (server, { database }) => {
   server.post(
     '/tags/:id/events',
@@ -39,7 +44,10 @@ export const eventRoutes: RoutePlugin = async (server, { database }) => {
       },
     },
     async ({ session, params, body }) => {
-      const { accepted, rejected } = parseBatch(eventInputSchema, body.events);
+      const { accepted, rejected } = parseBatch(
+        compiledEventSchema,
+        body.events,
+      );
       const result = await ingestEvents(database, session.user, {
         ...body,
         tagId: params.id,

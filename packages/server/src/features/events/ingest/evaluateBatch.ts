@@ -1,7 +1,6 @@
-import { v7 as createId } from 'uuid';
-
 import { evaluateEvent, type EventInput } from '@haulfinch/data';
 
+import { createIdGenerator } from '../../../database/createIdGenerator';
 import type { BatchEvent, IngestContext } from './types';
 
 /**
@@ -16,9 +15,13 @@ export function evaluateBatch(
   for (const event of events) {
     if (!eventsBySeq.has(event.tagSeq)) eventsBySeq.set(event.tagSeq, event);
   }
+  const createId = createIdGenerator(context.nowMs);
+  // A spread in place of `Object.assign` would copy every event.
   return [...eventsBySeq.values()]
     .sort(compareEvents)
-    .map(event => ({ ...evaluateEvent(event, context), id: createId() }));
+    .map(event =>
+      Object.assign(evaluateEvent(event, context), { id: createId() }),
+    );
 }
 
 function compareEvents(left: EventInput, right: EventInput): number {

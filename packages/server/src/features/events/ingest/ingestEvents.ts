@@ -21,7 +21,7 @@ export function ingestEvents(
   return runTransactionWithClient(database, async (transaction, client) => {
     const tag = await lockTag(transaction, user.orgId, batch.tagId);
     const { sequenceEpoch, storedSeqs } = await resolveBatchEpoch(
-      transaction,
+      client,
       tag,
       batch,
     );

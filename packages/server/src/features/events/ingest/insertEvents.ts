@@ -9,18 +9,21 @@ const INSERT_EVENTS = `
     id, tag_seq, sensor, value, threshold_min, threshold_max,
     is_violation, occurred_at, has_invalid_clock, lat, lng
   )
-  SELECT $1, $2, $3, $4, $5, $6, * FROM unnest(
-    $7::uuid[], $8::bigint[], $9::sensor[], $10::float8[], $11::float8[], $12::float8[],
-    $13::boolean[], $14::timestamptz[], $15::boolean[], $16::float8[], $17::float8[]
-  )
-  ON CONFLICT (tag_id, sequence_epoch, tag_seq) DO NOTHING
-  RETURNING tag_seq`;
+  SELECT $1, $2, $3, $4, $5, $6,
+    unnest($7::uuid[]), unnest($8::bigint[]), unnest($9::sensor[]),
+    unnest($10::float8[]), unnest($11::float8[]), unnest($12::float8[]),
+    unnest($13::boolean[]), unnest($14::timestamptz[]), unnest($15::boolean[]),
+    unnest($16::float8[]), unnest($17::float8[])`;
 
-/** Returns those of `events` that were not already stored. */
+/**
+ * `events` must be new: a stored `tagSeq` violates the unique constraint.
+ * `ON CONFLICT` would search that index a second time for every row.
+ */
 export async function insertEvents(
   { client, tag, user, sequenceEpoch, nowMs }: IngestContext,
   events: readonly BatchEvent[],
-): Promise<BatchEvent[]> {
+): Promise<void> {
+  if (events.length === 0) return;
   const columns = toColumnArrays(events, [
     'id',
     'tagSeq',
@@ -34,7 +37,7 @@ export async function insertEvents(
     'lat',
     'lng',
   ]);
-  const { rows } = await client.query<{ tag_seq: number }>({
+  await client.query({
     name: 'insert_events',
     text: INSERT_EVENTS,
     values: [
@@ -47,6 +50,4 @@ export async function insertEvents(
       ...columns,
     ],
   });
-  const insertedSeqs = new Set(rows.map(row => row.tag_seq));
-  return events.filter(event => insertedSeqs.has(event.tagSeq));
 }

@@ -1,5 +1,3 @@
-import { v7 as createId } from 'uuid';
-
 import {
   findEscalations,
   getGroupingRange,
@@ -7,6 +5,7 @@ import {
   planNotifications,
 } from '@haulfinch/data';
 
+import { createIdGenerator } from '../../../database/createIdGenerator';
 import { notifyManagers } from './notifyManagers';
 import { reopenIncidents } from './reopenIncidents';
 import type { BatchEvent, IngestContext } from './types';
@@ -52,7 +51,7 @@ export async function raiseAlerts(
     storedIncidents,
     loggingIntervalS,
     nowMs,
-    createId,
+    createId: createIdGenerator(nowMs),
   });
   await upsertIncidents(context, grouping.incidents);
   await upsertAlerts(context, grouping.alerts);

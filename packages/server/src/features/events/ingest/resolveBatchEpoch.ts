@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import type pg from 'pg';
 
 import {
   type EpochResolution,
@@ -6,37 +6,52 @@ import {
   type Tag,
 } from '@haulfinch/data';
 
-import type { Queryable } from '../../../database/createDatabase';
+import { findStoredEvents } from './findStoredEvents';
 import type { EventBatch } from './types';
 
 /** No phone's tag record is more counter resets behind than this. */
 const MAX_COMPARED_EPOCH_COUNT = 16;
 
-/** A batch without an anchor is deduplicated by its epoch and `tagSeq` alone. */
+/**
+ * Finds the batch's epoch and all of its duplicates, which cannot change while
+ * `tag` is locked. A batch without an anchor is deduplicated by its epoch and
+ * `tagSeq` alone.
+ */
 export async function resolveBatchEpoch(
-  transaction: Queryable,
+  client: pg.ClientBase,
   tag: Tag,
   { anchorEvent, events, ...batch }: EventBatch,
 ): Promise<EpochResolution> {
-  const sequenceEpoch = batch.sequenceEpoch ?? tag.sequenceEpoch;
-  if (!anchorEvent) return { sequenceEpoch, storedSeqs: new Set() };
-
-  const epochs = Array.from(
-    { length: Math.min(tag.sequenceEpoch + 1, MAX_COMPARED_EPOCH_COUNT) },
-    (_, index) => tag.sequenceEpoch - index,
+  const requestedEpoch = batch.sequenceEpoch ?? tag.sequenceEpoch;
+  const comparedEpochs = anchorEvent ? getLatestEpochs(tag) : [];
+  const storedEvents = await findStoredEvents(
+    client,
+    tag,
+    new Set([requestedEpoch, ...comparedEpochs]),
+    anchorEvent ? [anchorEvent, ...events] : events,
   );
-  const seqs = [anchorEvent, ...events].map(event => event.tagSeq);
-  const storedEvents = await transaction
-    .selectFrom('events')
-    .select(['sequenceEpoch', 'tagSeq', 'occurredAt'])
-    .where('orgId', '=', tag.orgId)
-    .where('tagId', '=', tag.id)
-    .where('sequenceEpoch', 'in', epochs)
-    .where('tagSeq', '=', sql<number>`any(${seqs}::bigint[])`)
-    .execute();
-  return resolveSequenceEpoch(
-    { sequenceEpoch, anchorEvent, events },
-    storedEvents,
-    Date.now(),
+
+  const { sequenceEpoch, storedSeqs } = anchorEvent
+    ? resolveSequenceEpoch(
+        { sequenceEpoch: requestedEpoch, anchorEvent, events },
+        storedEvents.filter(event =>
+          comparedEpochs.includes(event.sequenceEpoch),
+        ),
+        Date.now(),
+      )
+    : { sequenceEpoch: requestedEpoch, storedSeqs: [] };
+  const seqsInEpoch = storedEvents
+    .filter(event => event.sequenceEpoch === sequenceEpoch)
+    .map(event => event.tagSeq);
+  return {
+    sequenceEpoch,
+    storedSeqs: new Set([...storedSeqs, ...seqsInEpoch]),
+  };
+}
+
+function getLatestEpochs({ sequenceEpoch }: Tag): number[] {
+  return Array.from(
+    { length: Math.min(sequenceEpoch + 1, MAX_COMPARED_EPOCH_COUNT) },
+    (_, index) => sequenceEpoch - index,
   );
 }

@@ -8,17 +8,18 @@ import { insertEvents } from './insertEvents';
 import { raiseAlerts } from './raiseAlerts';
 import type { IngestContext } from './types';
 
-/** Evaluates and inserts `inputs`, and raises their alerts. The caller saves `tag`. */
+/**
+ * Evaluates and inserts `inputs`, and raises their alerts. `storedSeqs` must
+ * include every input that is already stored. The caller saves `tag`.
+ */
 export async function storeEvents(
   context: IngestContext,
   inputs: readonly EventInput[],
   storedSeqs: ReadonlySet<number> = new Set(),
 ): Promise<{ insertedCount: number; tag: Tag }> {
   const events = evaluateBatch(context, inputs);
-  const insertedEvents = await insertEvents(
-    context,
-    events.filter(event => !storedSeqs.has(event.tagSeq)),
-  );
+  const insertedEvents = events.filter(event => !storedSeqs.has(event.tagSeq));
+  await insertEvents(context, insertedEvents);
   const tag = applyEventsToTag(context, events, insertedEvents);
   await recordConditionChanges(
     context.transaction,
