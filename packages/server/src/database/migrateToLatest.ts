@@ -7,14 +7,12 @@ import * as accounts from './migrations/001-accounts';
 import * as tags from './migrations/002-tags';
 import * as alerts from './migrations/003-alerts';
 import * as photos from './migrations/004-photos';
-import * as trackIndexes from './migrations/005-track-indexes';
 
 const MIGRATIONS = {
   '001-accounts': accounts,
   '002-tags': tags,
   '003-alerts': alerts,
   '004-photos': photos,
-  '005-track-indexes': trackIndexes,
 };
 
 const SILENT_LOGGER = new Logger(() => () => {});

@@ -85,6 +85,13 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     CREATE INDEX ON events (tag_id, sensor, occurred_at, id);
     CREATE INDEX ON events (tag_id, sensor, occurred_at, id) WHERE is_violation;
     CREATE INDEX ON events (tag_id, occurred_at) WHERE lat IS NOT NULL;
+    -- The first positions in hash order are a uniform sample for the map's path.
+    CREATE INDEX ON events (tag_id, hashfloat8(lat), lng, occurred_at DESC)
+      WHERE lat IS NOT NULL;
+    -- Holds every column that ranks the violation pins.
+    CREATE INDEX ON events (tag_id, lat, lng)
+      INCLUDE (id, org_id, sensor, occurred_at, value, threshold_min, threshold_max)
+      WHERE is_violation AND lat IS NOT NULL;
 
     CREATE TABLE fixes (
       id uuid NOT NULL,
@@ -98,6 +105,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       PRIMARY KEY (tag_id, id)
     );
     CREATE INDEX ON fixes (tag_id, recorded_at, id);
+    CREATE INDEX ON fixes (tag_id, uuid_hash(id), recorded_at);
 
     CREATE TABLE configuration_changes (
       id uuid PRIMARY KEY,

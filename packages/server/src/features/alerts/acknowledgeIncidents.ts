@@ -44,7 +44,8 @@ export async function closeIncidents(
           'lowestValue', lowest_value, 'highestValue', highest_value
         )`,
     })
-    .where(({ and }) => and({ orgId, tagId: tag.id, isOpen: true }))
+    .where(({ and }) => and({ orgId, tagId: tag.id }))
+    .where('isOpen', '=', true)
     .executeTakeFirst();
 
   if (numUpdatedRows > 0) {

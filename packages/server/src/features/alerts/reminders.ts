@@ -37,7 +37,8 @@ export function sendReminder(
     const incidents = await transaction
       .updateTable('incidents')
       .set(builder => ({ reminderCount: builder('reminderCount', '+', 1) }))
-      .where(({ and }) => and({ orgId, tagId, isOpen: true }))
+      .where(({ and }) => and({ orgId, tagId }))
+      .where('isOpen', '=', true)
       .where('reminderCount', '<', MAX_REMINDER_COUNT)
       .returning('reminderCount')
       .execute();

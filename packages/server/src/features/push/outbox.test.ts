@@ -152,6 +152,7 @@ test("an uncommitted ingest does not block another tag's", async () => {
           nowMs: Date.now(),
         },
         events,
+        new Set(),
       );
       return uploadEvents(manager, otherTag, events);
     },

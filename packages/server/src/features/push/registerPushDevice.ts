@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { v7 as createId } from 'uuid';
 
 import { isAlertRecipient } from '@haulfinch/data';
@@ -42,6 +43,8 @@ async function insertDevice(
   device: PushDevice,
 ): Promise<PushDevice | null> {
   const { orgId, userId, sessionId, connectionId } = device;
+  // Other registrations queue behind this one. After a timeout the phone reconnects.
+  await sql`SET LOCAL lock_timeout = '2s'`.execute(transaction);
   // An ingest that opens an incident holds a shared lock on this row. So either
   // it finds the device, or the backfill finds its incident.
   const user = await transaction

@@ -23,7 +23,7 @@ async function startRegistration({ token }, pushToken) {
 }
 
 /** The registrations wait for a row lock until the returned function is called. */
-async function startBlockedRegistrations() {
+async function startBlockedRegistrations(count = BLOCKED_REGISTRATION_COUNT) {
   const manager = await signInAsNewManager(server);
   const client = await server.database.pool.connect();
   onTestFinished(() => client.release(true));
@@ -31,10 +31,19 @@ async function startBlockedRegistrations() {
   await client.query('SELECT FROM users WHERE id = $1 FOR UPDATE', [
     manager.user.id,
   ]);
-  for (let index = 0; index < BLOCKED_REGISTRATION_COUNT; index += 1) {
+  for (let index = 0; index < count; index += 1) {
     await startRegistration(manager, `blocked-installation-${index}`);
   }
   return () => client.query('ROLLBACK');
+}
+
+async function getPushTokens({ user }) {
+  const devices = await server.database
+    .selectFrom('pushDevices')
+    .select('pushToken')
+    .where('userId', '=', user.id)
+    .execute();
+  return devices.map(({ pushToken }) => pushToken);
 }
 
 test('stores an upload while 20 registrations wait', async () => {
@@ -57,10 +66,14 @@ test('skips the registration of a socket that closed while it waited', async () 
   await releaseLock();
   await registerPushSocket(server.serverUrl, manager, 'open-installation');
 
-  const devices = await server.database
-    .selectFrom('pushDevices')
-    .select('pushToken')
-    .where('userId', '=', manager.user.id)
-    .execute();
-  expect(devices).toEqual([{ pushToken: 'open-installation' }]);
+  expect(await getPushTokens(manager)).toEqual(['open-installation']);
+});
+
+test('registers a phone queued behind two registrations whose lock is never released', async () => {
+  const manager = await signInAsNewManager(server);
+  await startBlockedRegistrations(2);
+
+  await registerPushSocket(server.serverUrl, manager, 'open-installation');
+
+  expect(await getPushTokens(manager)).toEqual(['open-installation']);
 });

@@ -38,6 +38,7 @@ export async function applyEarlierSetup(
       nowMs: Date.now(),
     },
     events,
+    new Set(),
   );
   return saveTag(transaction, { ...updatedTag, ...pickConfiguration(tag) });
 }

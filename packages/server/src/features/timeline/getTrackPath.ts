@@ -37,16 +37,25 @@ export async function getTrackPath(
     WHERE ${isOfTag} AND ${isWithinRange('occurredAt', range)}
       AND lat IS NOT NULL AND NOT has_invalid_clock
   )`;
+  // Hash order is indexed, so a sample's cost does not grow with the history.
+  // Unlike steps in time, it spends no points on the gaps between trips.
+  const fixSample = sql`(
+    ${fixPositions} ORDER BY uuid_hash(id) LIMIT ${FIX_SAMPLE_SIZE}
+  )`;
+  const eventSample = sql`(
+    SELECT DISTINCT ON (hashfloat8(lat), lng) * FROM ${eventPositions} AS event_positions
+    ORDER BY hashfloat8(lat), lng, recorded_at DESC LIMIT ${EVENT_SAMPLE_SIZE}
+  )`;
 
   const { rows } = await sql<Position>`
     WITH event_points AS (
       SELECT recorded_at AS occurred_at, lat, lng,
         lead(lat) OVER by_time AS next_lat, lead(lng) OVER by_time AS next_lng
-      FROM ${selectSample(eventPositions, EVENT_SAMPLE_SIZE)} AS event_sample
+      FROM ${addFirstAndLast(eventSample, eventPositions)} AS event_sample
       WINDOW by_time AS (ORDER BY recorded_at)
     ), points AS (
       SELECT recorded_at, lat, lng
-      FROM ${selectSample(fixPositions, FIX_SAMPLE_SIZE)} AS fix_sample
+      FROM ${addFirstAndLast(fixSample, fixPositions)} AS fix_sample
       UNION ALL
       SELECT occurred_at, lat, lng FROM event_points
       WHERE (lat, lng) IS DISTINCT FROM (next_lat, next_lng) AND (
@@ -69,14 +78,12 @@ export async function getTrackPath(
   return rows;
 }
 
-/**
- * The first and the last of `positions`, and up to `sampleSize` in the order of
- * their ids' hashes. That order is indexed, so the cost does not grow with the
- * history. Unlike steps in time, it spends no points on the gaps between trips.
- */
-function selectSample(positions: RawBuilder<unknown>, sampleSize: number) {
+function addFirstAndLast(
+  sample: RawBuilder<unknown>,
+  positions: RawBuilder<unknown>,
+) {
   return sql`(
-    (${positions} ORDER BY uuid_hash(id) LIMIT ${sampleSize})
+    ${sample}
     UNION (${positions} ORDER BY recorded_at LIMIT 1)
     UNION (${positions} ORDER BY recorded_at DESC LIMIT 1)
   )`;

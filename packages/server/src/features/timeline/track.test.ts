@@ -3,9 +3,11 @@ import { afterAll, expect, test } from 'vitest';
 import { MAX_BATCH_SIZE, splitIntoChunks } from '@haulfinch/data';
 
 import {
+  buildEvent,
   buildFix,
   registerTag,
   signInAsNewManager,
+  uploadEvents,
   uploadFixes,
 } from '../../../../../test/support/server/apiFixtures';
 import { startTestServer } from '../../../../../test/support/server/startTestServer';
@@ -55,4 +57,21 @@ test('keeps the detail of a trip when one fix follows a year later', async () =>
   ]);
 
   expect(latitudes.filter(lat => lat < 30)).toHaveLength(499);
+});
+
+test('keeps the position of each short read-out after a long one', async () => {
+  const manager = await signInAsNewManager(server);
+  const tag = await registerTag(manager);
+  const latitudes = [...Array(3000).fill(50), 51, 52, 53, 54, 55];
+  const events = latitudes.map((lat, index) => ({
+    ...buildEvent(index + 1, 5),
+    lat,
+    lng: 8,
+  }));
+  for (const batch of splitIntoChunks(events, MAX_BATCH_SIZE))
+    await uploadEvents(manager, tag, batch);
+
+  const { path } = await manager.get(`/tags/${tag.id}/track`);
+
+  expect(path.map(({ lat }) => lat)).toEqual([50, 51, 52, 53, 54, 55]);
 });

@@ -15,7 +15,7 @@ import type { IngestContext } from './types';
 export async function storeEvents(
   context: IngestContext,
   inputs: readonly EventInput[],
-  storedSeqs: ReadonlySet<number> = new Set(),
+  storedSeqs: ReadonlySet<number>,
 ): Promise<{ insertedCount: number; tag: Tag }> {
   const events = evaluateBatch(context, inputs);
   const insertedEvents = events.filter(event => !storedSeqs.has(event.tagSeq));
