@@ -23,12 +23,46 @@ import type { RootState } from '@app/redux/types';
 /** A new upload costs one merge, instead of one for each waiting upload. */
 const applyUploadMemoized = weakMapMemoize(applyUpload);
 
+function hasSameItems(left: unknown[], right: unknown[]): boolean {
+  return (
+    left.length === right.length &&
+    left.every((item, index) => item === right[index])
+  );
+}
+
+/** A retry of a position report then merges nothing again. */
+const KEEP_EQUAL_RESULT = {
+  memoizeOptions: { resultEqualityCheck: hasSameItems },
+};
+
+const selectTagUploads = createSelector(
+  [selectPendingUploads],
+  uploads => uploads.filter(upload => upload.kind !== 'sightings'),
+  KEEP_EQUAL_RESULT,
+);
+
+const selectQueuedSightingBatches = createSelector(
+  [
+    (state: RootState) => state.tags.pendingSightingBatches,
+    selectPendingUploads,
+  ],
+  (batches, uploads) => {
+    const queuedBatchIds = new Set(
+      uploads
+        .filter(upload => upload.kind === 'sightings')
+        .map(upload => upload.batchId),
+    );
+    return batches.filter(batch => queuedBatchIds.has(batch.id));
+  },
+  KEEP_EQUAL_RESULT,
+);
+
 /** The tags as they will be once the server has every pending upload. */
 const selectTagsById = createSelector(
   [
     (state: RootState) => state.tags.tagsById,
-    (state: RootState) => state.tags.pendingSightingBatches,
-    selectPendingUploads,
+    selectQueuedSightingBatches,
+    selectTagUploads,
     selectRejectedUploads,
     selectTagAliases,
     selectSession,
@@ -43,12 +77,8 @@ const selectTagsById = createSelector(
   ): ReadonlyMap<string, Tag> => {
     if (!session) return new Map();
     const tags = new Map(Object.entries(serverTags));
-    const queuedBatchIds = new Set<string>();
+
     for (const upload of uploads) {
-      if (upload.kind === 'sightings') {
-        queuedBatchIds.add(upload.batchId);
-        continue;
-      }
       const tagId = tagAliases[upload.tag.id] ?? upload.tag.id;
       const tag = applyUploadMemoized(tags.get(tagId), upload, session.user);
       if (tag) tags.set(tagId, tag);
@@ -66,7 +96,6 @@ const selectTagsById = createSelector(
       });
     }
     for (const batch of sightingBatches) {
-      if (!queuedBatchIds.has(batch.id)) continue;
       for (const { tagId, batteryPct } of batch.sightings) {
         const tag = tags.get(tagAliases[tagId] ?? tagId);
         if (tag) tags.set(tag.id, applySighting(tag, batch, batteryPct));
