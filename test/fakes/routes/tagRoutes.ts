@@ -21,9 +21,10 @@ export const TAG_ROUTES: FakeRoutes = {
   'GET /tags': ({ organisation, query, user }) => {
     const { ids, isRemoved } = tagPageQuerySchema.parse(query);
     if (isRemoved) requireManager(user);
+    const requestedIds = new Set(ids);
     const tags = organisation
       .listTags({ isRemoved })
-      .filter(tag => !ids || ids.includes(tag.id));
+      .filter(tag => !ids || requestedIds.has(tag.id));
     return getPage(tags.reverse(), query);
   },
 
