@@ -1,14 +1,10 @@
-import {
-  type AlertDelivery,
-  pickConditionEvent,
-  type PushDelivery,
-} from '@haulfinch/data';
+import type { AlertDelivery, PushDelivery } from '@haulfinch/data';
 
 import { selectNotificationStatus } from '@app/features/permissions/slice';
 import { checkPermissions } from '@app/features/permissions/thunks';
 import type { AppThunk, RootState } from '@app/redux/types';
 
-import { displayViolation } from './displayNotification';
+import { displayViolations } from './displayViolations';
 import { selectLocalIncident } from './incidentsSlice';
 import { deliveriesDisplayed, testReceived } from './slice';
 
@@ -37,19 +33,15 @@ export function displayDeliveries(
 
     const displayedIds = new Set(getState().alerts.displayedDeliveryIds);
     const newDeliveries = deliveries.filter(({ id }) => !displayedIds.has(id));
-    const alertDeliveries = newDeliveries.filter(
-      delivery => delivery.kind !== 'test',
-    );
-    for (const delivery of pickDeliveryPerTag(getState(), alertDeliveries)) {
-      await dispatch(
-        displayViolation({
-          ...delivery,
-          statusText: STATUS_TEXTS[delivery.kind],
-          startedAt: delivery.incidentStartedAt,
-          isUpdate: isKnownToUser(getState(), delivery),
-        }),
-      );
-    }
+    const reports = newDeliveries
+      .filter(delivery => delivery.kind !== 'test')
+      .map(delivery => ({
+        ...delivery,
+        statusText: STATUS_TEXTS[delivery.kind],
+        startedAt: delivery.incidentStartedAt,
+        isUpdate: isKnownToUser(getState(), delivery),
+      }));
+    await dispatch(displayViolations(reports));
     if (newDeliveries.some(({ kind }) => kind === 'test')) {
       await services.notifications.display(TEST_NOTIFICATION);
       dispatch(testReceived(Date.now()));
@@ -57,23 +49,6 @@ export function displayDeliveries(
     dispatch(deliveriesDisplayed(newDeliveries.map(({ id }) => id)));
     return true;
   };
-}
-
-/** Prefers what the user does not know yet, and then the worse event. */
-function pickDeliveryPerTag(state: RootState, deliveries: AlertDelivery[]) {
-  function hasPrecedence(delivery: AlertDelivery, other: AlertDelivery) {
-    const isKnown = isKnownToUser(state, delivery);
-    if (isKnown !== isKnownToUser(state, other)) return !isKnown;
-    return pickConditionEvent(other.event, delivery.event) === delivery.event;
-  }
-
-  const deliveriesByTagId = new Map<string, AlertDelivery>();
-  for (const delivery of deliveries) {
-    const other = deliveriesByTagId.get(delivery.tagId);
-    if (!other || hasPrecedence(delivery, other))
-      deliveriesByTagId.set(delivery.tagId, delivery);
-  }
-  return deliveriesByTagId.values();
 }
 
 /** True for an update, and for a violation that this phone itself reported. */

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { Incident, IncidentPage } from '@haulfinch/data';
+import type { Incident, IncidentPage, Sensor } from '@haulfinch/data';
 
 import {
   type AccountState,
@@ -50,7 +50,7 @@ export const incidentsSlice = createSlice({
   selectors: {
     selectCachedIncidents: state => state.cachedPage?.items,
     selectOpenIncidentCount: state => state.cachedPage?.openCount ?? 0,
-    selectLocalIncident: (state, deviceId: string, sensor: string) =>
+    selectLocalIncident: (state, deviceId: string, sensor: Sensor) =>
       state.localIncidents.find(
         incident =>
           incident.deviceId === deviceId && incident.sensor === sensor,

@@ -9,31 +9,32 @@ import {
 
 import type { AppThunk } from '@app/redux/types';
 
-import { displayViolation } from './displayNotification';
+import { displayViolations, type ViolationReport } from './displayViolations';
 import {
   type LocalIncident,
   localIncidentUpdated,
   selectLocalIncident,
 } from './incidentsSlice';
 
-/** Needs no network: the user beside the tag can still save the load. */
+/** Works offline, so that the user beside the tag can act before the upload. */
 export function notifyOfOwnReadOut(
   tag: Tag,
   violations: EvaluatedEvent[],
 ): AppThunk<Promise<void>> {
-  return async dispatch => {
-    for (const sensor of SENSORS) {
+  return dispatch => {
+    const reports = SENSORS.flatMap(sensor => {
       const events = violations.filter(event => event.sensor === sensor);
-      if (events.length > 0) await dispatch(notifyOfSensor(tag, events));
-    }
+      return events.length > 0 ? dispatch(updateIncident(tag, events)) : [];
+    });
+    return dispatch(displayViolations(reports));
   };
 }
 
 /** Automatic read-outs repeat all night, so a continuing excursion stays silent. */
-function notifyOfSensor(
+function updateIncident(
   tag: Tag,
   events: EvaluatedEvent[],
-): AppThunk<Promise<void>> {
+): AppThunk<ViolationReport> {
   return (dispatch, getState) => {
     const batch = summarizeViolations(tag.deviceId, events);
     const worstEvent = events.reduce((worst, event) =>
@@ -49,17 +50,15 @@ function notifyOfSensor(
     // An update keeps the extremes that sounded, so a slow rise still escalates.
     const incident = isUpdate ? { ...known, endedAt: batch.endedAt } : batch;
     dispatch(localIncidentUpdated(incident));
-    return dispatch(
-      displayViolation({
-        tagId: tag.id,
-        deviceId: tag.deviceId,
-        tagName: tag.name,
-        event: worstEvent,
-        statusText: 'Outside the limits',
-        startedAt: incident.startedAt,
-        isUpdate,
-      }),
-    );
+    return {
+      tagId: tag.id,
+      deviceId: tag.deviceId,
+      tagName: tag.name,
+      event: worstEvent,
+      statusText: 'Outside the limits',
+      startedAt: incident.startedAt,
+      isUpdate,
+    };
   };
 }
 

@@ -1,4 +1,5 @@
 import { readOutEnded } from '@app/features/read-out/slice';
+import { isTransferFailure } from '@app/features/tag-operations/isTransferFailure';
 import { selectTagsByDeviceId } from '@app/features/tags/selectors';
 import type { AppStartListening } from '@app/redux/types';
 
@@ -12,25 +13,29 @@ export function addUnreadableTagListener(
 
   startListening({
     actionCreator: readOutEnded,
-    effect: async ({ payload: result }, { dispatch, getState }) => {
+    effect: async ({ payload: result }, { dispatch, getState, extra }) => {
       const { deviceId, failure } = result;
-      if (!failure) reportedDeviceIds.delete(deviceId);
-      const isLinkFailure = failure === 'tagLost' || failure === 'invalidData';
+      const notificationId = `unreadable:${deviceId}`;
+      if (!failure) {
+        reportedDeviceIds.delete(deviceId);
+        await extra.services.notifications.cancel(notificationId);
+        return;
+      }
+
       const isUrgent = result.isAutomatic && result.wasViolationAdvertised;
       const tag = selectTagsByDeviceId(getState()).get(deviceId);
       if (
         !tag ||
         !isUrgent ||
-        !isLinkFailure ||
+        !isTransferFailure(failure) ||
         reportedDeviceIds.has(deviceId)
       )
         return;
 
       reportedDeviceIds.add(deviceId);
-
       await dispatch(
         displayNotification({
-          id: `unreadable:${deviceId}`,
+          id: notificationId,
           title: `${tag.name} reports a violation`,
           body: 'Move closer, so that Haulfinch can read the tag.',
           isUpdate: false,
