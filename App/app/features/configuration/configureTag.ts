@@ -2,6 +2,7 @@ import type { Tag, TagConfiguration } from '@haulfinch/data';
 
 import { createReadOutSink } from '@app/features/read-out/createReadOutSink';
 import type { ReadOutTotals } from '@app/features/read-out/slice';
+import { isTransferFailure } from '@app/features/tag-operations/isTransferFailure';
 import { runTagOperation } from '@app/features/tag-operations/runTagOperation';
 import { configurationConfirmed } from '@app/features/tag-operations/slice';
 import type { OperationFailure } from '@app/features/tag-operations/types';
@@ -57,9 +58,10 @@ export function configureTag(
         dispatch(configurationConfirmed(deviceId));
       }),
     );
-    const isTagFailure = failure === 'tagLost' || failure === 'invalidData';
     const isBlockedByReadOut =
-      isTagFailure && startedSteps.has('reading') && !totals.isComplete;
+      isTransferFailure(failure) &&
+      startedSteps.has('reading') &&
+      !totals.isComplete;
     return { failure, totals, isBlockedByReadOut };
   };
 }

@@ -5,7 +5,12 @@ import {
   getHighestSeq,
   type TagConfiguration,
 } from '@haulfinch/data';
-import type { Advertisement } from '@haulfinch/tag-client';
+import type {
+  Advertisement,
+  OperationOptions,
+  ReadOutSink,
+  TagInfo,
+} from '@haulfinch/tag-client';
 
 import { saveEventBatch } from '@app/features/read-out/saveEventBatch';
 import { isDamagedDataError } from '@app/features/tag-operations/isDamagedDataError';
@@ -37,26 +42,15 @@ export function setUpTag(
   const { advertisement, name, configuration, profileId } = setup;
   const { deviceId, batteryPct, isUnconfigured } = advertisement;
 
-  return (dispatch, getState, { tagClient }) =>
+  return (dispatch, getState) =>
     dispatch(
       runTagOperation({ deviceId }, async options => {
         const { sink, batches } = createSetupSink();
-        const info = isUnconfigured
-          ? await dispatch(
-              writeConfiguration(deviceId, configuration, null, options),
-            )
-          : await tagClient
-              .configure(deviceId, configuration, sink, options)
-              .catch(error => {
-                // A damaged record of an earlier trip must not make the tag unusable.
-                if (!isDamagedDataError(error)) throw error;
-                return tagClient.configure(
-                  deviceId,
-                  configuration,
-                  null,
-                  options,
-                );
-              });
+        const info = await dispatch(
+          isUnconfigured
+            ? writeConfiguration(deviceId, configuration, null, options)
+            : configureReusedTag(deviceId, configuration, sink, options),
+        );
 
         const body = {
           ...info,
@@ -86,4 +80,25 @@ export function setUpTag(
         return body.id;
       }),
     );
+}
+
+/**
+ * Records no unconfirmed write, unlike `writeConfiguration`: with one, an offline
+ * retry of the set-up would skip the check for another owner.
+ */
+function configureReusedTag(
+  deviceId: string,
+  configuration: TagConfiguration,
+  sink: ReadOutSink,
+  options: OperationOptions,
+): AppThunk<Promise<TagInfo>> {
+  return async (_dispatch, _getState, { tagClient }) => {
+    try {
+      return await tagClient.configure(deviceId, configuration, sink, options);
+    } catch (error) {
+      // A damaged record of an earlier trip must not make the tag unusable.
+      if (!isDamagedDataError(error)) throw error;
+      return tagClient.configure(deviceId, configuration, null, options);
+    }
+  };
 }

@@ -1,5 +1,6 @@
 import { type ChartPoint, type Measurement, MINUTE_MS } from '@haulfinch/data';
 
+const MIN_VALUE_PADDING = 0.5;
 const VALUE_PADDING_RATIO = 0.12;
 const MIN_TIME_PADDING_MS = MINUTE_MS;
 const TIME_PADDING_RATIO = 0.03;
@@ -22,7 +23,7 @@ export function getChartDomain(
     y: getPaddedRange(
       values.filter(value => value !== null),
       VALUE_PADDING_RATIO,
-      0.5,
+      MIN_VALUE_PADDING,
     ),
   };
 }

@@ -49,7 +49,7 @@ function getSortedDeviceIds(rows: NearbyItem[]): string[] {
   return rows.sort(compareRows).map(row => row.deviceId);
 }
 
-/** New tags have no names, so the nearest comes first: it is the one in hand. */
+/** Unregistered tags have no names, so they sort by signal level, strongest first. */
 function compareRows(left: NearbyItem, right: NearbyItem): number {
   return (
     compareStatuses(left, right) ||

@@ -38,7 +38,7 @@ async function startWithTag(state = {}, phoneOverrides = {}) {
   };
 }
 
-function getTs(ageS) {
+function getPastEpochS(ageS) {
   return Math.floor(Date.now() / 1000) - ageS;
 }
 
@@ -64,8 +64,8 @@ test('skips an event that is queued but not uploaded', async () => {
 test("gives the phone's position only to events of the last 10 min", async () => {
   const { phone, fakeTag, readOut, getServerEvents } = await startWithTag();
   phone.services.location.setPosition({ lat: 0, lng: 0 });
-  fakeTag.logEvent({ sensor: 'tempC', value: 5, ts: getTs(610) });
-  fakeTag.logEvent({ sensor: 'tempC', value: 5, ts: getTs(590) });
+  fakeTag.logEvent({ sensor: 'tempC', value: 5, ts: getPastEpochS(610) });
+  fakeTag.logEvent({ sensor: 'tempC', value: 5, ts: getPastEpochS(590) });
 
   await readOut();
 

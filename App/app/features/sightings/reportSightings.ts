@@ -2,6 +2,7 @@ import { v7 as createUuid } from 'uuid';
 
 import {
   MAX_BATCH_SIZE,
+  MINUTE_MS,
   SECOND_MS,
   type SightingBatch,
   splitIntoChunks,
@@ -22,7 +23,7 @@ import { clockSetBack, positionRequested, roundQueued } from './slice';
 const MAX_POSITION_DELAY_MS = 10 * SECOND_MS;
 
 /** Keeps GPS from running continuously where it has no reception. */
-const POSITION_RETRY_INTERVAL_MS = 60 * SECOND_MS;
+const POSITION_RETRY_INTERVAL_MS = MINUTE_MS;
 
 /** Queues the registered tags among `sightings` that are due, with one position. */
 export function reportSightings(

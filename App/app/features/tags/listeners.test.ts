@@ -90,6 +90,11 @@ test('stores 5,000 tags in rows under 300 kB', async () => {
   const rows = await readRows(phone);
 
   expect(Math.max(...rows.map(row => row.length))).toBeLessThan(300_000);
+});
+
+test('restores 5,000 cached tags after an offline restart', async () => {
+  const { phone } = await startWithTags(5000);
+
   expect(selectTagsByDeviceId(await restartOffline(phone)).size).toBe(5000);
 });
 
@@ -107,15 +112,24 @@ test('writes one cache row for successive changes to a tag', async () => {
   ).toHaveLength(1);
 });
 
+test('writes a sent edit without throttling', async () => {
+  const { phone, tag } = await startWithTags(1);
+
+  await phone.dispatch(saveTagEdit(tag, { name: 'Insulin' }));
+  await advanceSeconds(1);
+
+  expect(selectTag(await restartOffline(phone), tag.id).name).toBe('Insulin');
+});
+
 test('writes a throttled change when the app goes to the background', async () => {
   const { phone, tag } = await startWithTags(1);
-  await phone.dispatch(saveTagEdit(tag, { name: 'Insulin' }));
+  await phone.dispatch(saveTagMetadata(tag, { firmware: '2.5.0' }));
   await advanceSeconds(1);
 
   phone.dispatch(foregroundChanged(false));
   await advanceSeconds(0);
 
-  expect(selectTag(await restartOffline(phone), tag.id).name).toBe('Insulin');
+  expect(selectTag(await restartOffline(phone), tag.id).firmware).toBe('2.5.0');
 });
 
 test('a complete cache counts as a loaded list', async () => {

@@ -30,7 +30,7 @@ function hasSameItems(left: unknown[], right: unknown[]): boolean {
   );
 }
 
-/** A retry of a position report then merges nothing again. */
+/** Keeps `selectTagsById` memoized when a failed sighting upload changes the queue. */
 const KEEP_EQUAL_RESULT = {
   memoizeOptions: { resultEqualityCheck: hasSameItems },
 };

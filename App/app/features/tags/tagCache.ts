@@ -51,6 +51,7 @@ async function readTagShard(
   shardIndex: number,
 ) {
   const json = await storage.getItem(ROW_KEY_PREFIX + shardIndex);
+  // The tags were validated on receipt, so a launch skips the schema.
   return json === null ? null : (JSON.parse(json) as TagShard);
 }
 

@@ -24,11 +24,17 @@ async function renderTwoTags() {
   return phone;
 }
 
-test('shows a battery of 0 % and labels a weak signal', async () => {
+test('shows a battery of 0 %', async () => {
+  await renderTwoTags();
+
+  expect(screen.getByLabelText('Battery 0 %')).toHaveTextContent('0 %');
+});
+
+test('labels a weak signal', async () => {
   await renderTwoTags();
 
   expect(screen.getByRole('button', { name: /Vaccines/ })).toHaveTextContent(
-    /weak.*0 %/,
+    /weak/,
   );
 });
 
@@ -61,7 +67,9 @@ test('renders again only the row whose content changed', async () => {
   }));
   renderSpy.mockClear();
 
-  phone.dispatch(scanCycleCompleted({ sightings, nowMs: Date.now() }));
+  phone.dispatch(
+    scanCycleCompleted({ sightings, nowMs: Date.now(), isScanFailing: false }),
+  );
   await waitFor(() => expect(screen.getAllByText('0 %')).toHaveLength(2));
 
   expect(renderSpy.mock.calls.map(([props]) => props.item.title)).toEqual([

@@ -16,7 +16,7 @@ export interface TagFilterProps {
   onChange(changes: Partial<TagFilter>): void;
 }
 
-/** The search field, the way to all filters, and shortcuts to tags in trouble. */
+/** The search field, the Filters button, and chips for the commonest filters. */
 export function TagFilterBar(
   props: TagFilterProps & { onOpenFilters(): void },
 ) {
