@@ -1,5 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { HOUR_MS } from '@haulfinch/data';
+
 import { createScenario } from '../support/app/createScenario';
 import { renderApp } from '../support/app/renderApp';
 import { startPhone } from '../support/app/startPhone';
@@ -41,6 +43,24 @@ test('shows that both thresholds were crossed, in one alert of four readings', a
   expect(screen.getByText('Lowest reading')).toBeVisible();
 });
 
+test('lists a violation that was uploaded five hours late with the time of its occurrence', async () => {
+  const scenario = await createScenario();
+  const { tag } = await scenario.registerTag('Vaccines pallet 7');
+  const occurredAt = new Date(Date.now() - 5 * HOUR_MS);
+  const expectedTime = occurredAt.toLocaleTimeString('en-GB', {
+    timeStyle: 'short',
+  });
+  await uploadEvents(scenario.driver, tag, [
+    buildEvent(1, 9.2, { occurredAt: occurredAt.toISOString() }),
+  ]);
+
+  await openAlerts(scenario, scenario.manager);
+
+  expect(
+    await screen.findByText(`${expectedTime} · 1 alert`, { exact: false }),
+  ).toBeVisible();
+});
+
 test('lets a manager acknowledge with a note', async () => {
   const scenario = await createIncident();
   await openAlerts(scenario, scenario.manager);
@@ -68,16 +88,25 @@ test('shows a driver the incident without the acknowledge action', async () => {
   expect(screen.queryByRole('button', { name: 'Acknowledge' })).toBeNull();
 });
 
-test("updates the open list and clears the tray on another phone's acknowledgement", async () => {
+test("updates the unacknowledged list on another phone's acknowledgement", async () => {
   const scenario = await createIncident();
-  const { services } = await openAlerts(scenario, scenario.manager);
+  const phone = await openAlerts(scenario, scenario.manager);
   await pressText('Unacknowledged 1');
-  await waitUntil(() => services.notifications.getTray().length === 1);
+  await phone.waitForPushConnection();
 
   await scenario.manager.post(`/tags/${scenario.tag.id}/acknowledgements`, {});
 
   expect(await screen.findByText('Nothing to acknowledge')).toBeVisible();
-  expect(services.notifications.getTray()).toEqual([]);
+});
+
+test("removes the notification on another phone's acknowledgement", async () => {
+  const { serverUrl, manager, tag } = await createIncident();
+  const { services } = await startPhone({ serverUrl, session: manager });
+  await waitUntil(() => services.notifications.getTray().length === 1);
+
+  await manager.post(`/tags/${tag.id}/acknowledgements`, {});
+
+  await waitFor(() => expect(services.notifications.getTray()).toEqual([]));
 });
 
 test('shows the incident and the tab badge after an offline start', async () => {
@@ -117,7 +146,7 @@ test('opens Event Detail for a notification tapped before the session is restore
   ).toBeVisible();
 });
 
-test('collects a pending alert in a background fetch, with no screen', async () => {
+test('displays a pending alert in a background fetch, with no screen', async () => {
   const { serverUrl, manager } = await createIncident();
   const { services } = await startPhone({
     serverUrl,

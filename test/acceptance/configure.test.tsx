@@ -2,7 +2,7 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { createScenario } from '../support/app/createScenario';
 import { openTagDetail } from '../support/app/openTagDetail';
-import { fillField, pressButton } from '../support/app/userActions';
+import { fillField, pressButton, pressText } from '../support/app/userActions';
 
 async function openConfigure() {
   const scenario = await createScenario();
@@ -12,7 +12,7 @@ async function openConfigure() {
   return { ...scenario, ...context };
 }
 
-async function saveMax(text) {
+async function saveMaxTemperature(text) {
   await fillField('Temperature max', text);
   await pressButton('Save');
 }
@@ -47,6 +47,27 @@ test('writes -25 and 2,5, typed one character at a time, as numbers', async () =
   });
 });
 
+test("writes a template's configuration to the tag", async () => {
+  const scenario = await createScenario();
+  const configuration = {
+    thresholds: { tempC: { enabled: true, max: -18 } },
+    loggingIntervalS: 600,
+  };
+  await scenario.server.createTemplate(scenario.orgId, {
+    name: 'Frozen',
+    ...configuration,
+  });
+  const { fakeTag } = await openTagDetail(scenario);
+  await pressButton('Configure');
+
+  await pressText('Use a template');
+  await pressText('Frozen');
+  await pressButton('Save');
+  await screen.findByText('Saved on the tag');
+
+  expect(fakeTag.state.configuration).toMatchObject(configuration);
+});
+
 test("shows a slider's value in its text field", async () => {
   await openConfigure();
 
@@ -64,7 +85,7 @@ test("shows a slider's value in its text field", async () => {
 test('records on the timeline who changed what', async () => {
   const { driver } = await openConfigure();
 
-  await saveMax('4');
+  await saveMaxTemperature('4');
   await pressButton('Done');
 
   expect(
@@ -77,7 +98,7 @@ test('evaluates unread events against the old thresholds', async () => {
   const { phone, logTemperatures, getStoredEvents } = await openConfigure();
   logTemperatures([9.2]);
 
-  await saveMax('20');
+  await saveMaxTemperature('20');
   await screen.findByText('1 new reading, 1 outside the limits');
   await phone.waitForUploads();
 
@@ -91,7 +112,7 @@ test('keeps the old configuration displayed, and the edits, when the tag is lost
   phone.services.bleCentral.connectToDevice = () =>
     Promise.reject(new Error('out of range'));
 
-  await saveMax('4');
+  await saveMaxTemperature('4');
 
   expect(await screen.findByText('Tag lost, move closer')).toBeVisible();
   expect(screen.getByText('Temperature 2 to 8 °C')).toBeVisible();
@@ -100,14 +121,15 @@ test('keeps the old configuration displayed, and the edits, when the tag is lost
 
 test('writes after an incomplete read-out only once the user confirms', async () => {
   const { fakeTag, logTemperatures } = await openConfigure();
-  const getMax = () => fakeTag.state.configuration.thresholds.tempC.max;
+  const getMaxTemperature = () =>
+    fakeTag.state.configuration.thresholds.tempC.max;
   logTemperatures([null]);
-  await saveMax('4');
+  await saveMaxTemperature('4');
   await pressButton('Skip reading');
-  const maxBeforeConfirming = getMax();
+  const maxBeforeConfirming = getMaxTemperature();
 
   await pressButton('Save anyway');
   await screen.findByText('Saved on the tag');
 
-  expect([maxBeforeConfirming, getMax()]).toEqual([8, 4]);
+  expect([maxBeforeConfirming, getMaxTemperature()]).toEqual([8, 4]);
 });

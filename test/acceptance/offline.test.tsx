@@ -59,7 +59,7 @@ test('opens Event Detail for a queued event', async () => {
   expect(await screen.findByText('Not sent yet')).toBeVisible();
 });
 
-test('lists what waits after a restart', async () => {
+test('lists the queued uploads after a restart', async () => {
   const { phone } = await readOutOffline();
   await phone.restart(OFFLINE);
 

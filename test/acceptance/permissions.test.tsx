@@ -4,7 +4,7 @@ import { createScenario } from '../support/app/createScenario';
 import { renderApp } from '../support/app/renderApp';
 import { denyPermission, pressButton } from '../support/app/userActions';
 
-async function passGateDenying(group, overrides = {}) {
+async function openNearbyWithoutPermission(group, overrides = {}) {
   const { serverUrl, driver, registerTag } = await createScenario();
   const { fakeTag } = await registerTag('Vaccines pallet 7');
   const phone = await renderApp({
@@ -19,7 +19,7 @@ async function passGateDenying(group, overrides = {}) {
 }
 
 test('check 2: with Bluetooth denied, Nearby shows a blocking card with a settings link and no list', async () => {
-  const { systemSettings } = await passGateDenying('bluetooth');
+  const { systemSettings } = await openNearbyWithoutPermission('bluetooth');
   await screen.findByText('Bluetooth access is needed');
 
   await pressButton('Open settings');
@@ -29,7 +29,8 @@ test('check 2: with Bluetooth denied, Nearby shows a blocking card with a settin
 });
 
 test('lists tags when the user returns from allowing Bluetooth in the settings', async () => {
-  const { lifecycle, permissions } = await passGateDenying('bluetooth');
+  const { lifecycle, permissions } =
+    await openNearbyWithoutPermission('bluetooth');
   await screen.findByText('Bluetooth access is needed');
 
   lifecycle.setForeground(false);
@@ -40,7 +41,7 @@ test('lists tags when the user returns from allowing Bluetooth in the settings',
 });
 
 test('lists tags with location denied, and says that positions are unknown', async () => {
-  await passGateDenying('location');
+  await openNearbyWithoutPermission('location');
 
   expect(await screen.findByText('Vaccines pallet 7')).toBeVisible();
   expect(
@@ -49,7 +50,10 @@ test('lists tags with location denied, and says that positions are unknown', asy
 });
 
 test('blocks Nearby with location denied on Android 11', async () => {
-  await passGateDenying('location', { os: 'android', androidApiLevel: 30 });
+  await openNearbyWithoutPermission('location', {
+    os: 'android',
+    androidApiLevel: 30,
+  });
 
   expect(await screen.findByText('Location access is needed')).toBeVisible();
 });

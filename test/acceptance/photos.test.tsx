@@ -65,7 +65,7 @@ async function deletePhoto() {
   await screen.findByRole('button', { name: 'Add photo' });
 }
 
-async function sendQueue(phone) {
+async function drainUploadQueue(phone) {
   await act(async () => {
     phone.services.network.setAirplaneMode(false);
     await phone.waitForUploads();
@@ -80,18 +80,18 @@ async function deleteFiles(files, directory) {
 test('check 9: a photo appears in the grid, and is gone after deleting and refreshing', async () => {
   const { phone, getStoredCaptions } = await openPhotos();
   await addPhoto(phone);
-  await sendQueue(phone);
+  await drainUploadQueue(phone);
   expect(await getStoredCaptions()).toEqual(['Dented pallet']);
 
   await deletePhoto();
-  await sendQueue(phone);
+  await drainUploadQueue(phone);
   await restartToPhotos(phone);
 
   expect(await screen.findByText('No photos')).toBeVisible();
   expect(await getStoredCaptions()).toEqual([]);
 });
 
-test('rename and photo offline, restart, reconnect: the new name and one photo', async () => {
+test('uploads an offline rename and photo once after a restart and a reconnection', async () => {
   const { phone, files, getStoredTag, getStoredCaptions } = await openPhotos({
     isOffline: true,
   });
@@ -105,7 +105,7 @@ test('rename and photo offline, restart, reconnect: the new name and one photo',
   await openPhotosTab();
   await screen.findByText('Not sent yet');
 
-  await sendQueue(restartedPhone);
+  await drainUploadQueue(restartedPhone);
 
   await waitFor(() =>
     expect(screen.queryByText(/queued|Not sent yet/)).toBeNull(),
@@ -116,6 +116,23 @@ test('rename and photo offline, restart, reconnect: the new name and one photo',
   expect(await files.listFiles('uploads')).toEqual([]);
 });
 
+test('adds a photo from the gallery', async () => {
+  const { phone, imagePicker, getStoredCaptions } = await openPhotos();
+  const pickImage = jest
+    .spyOn(imagePicker, 'pickImage')
+    .mockResolvedValue({ status: 'picked', image: IMAGE });
+  await pressButton('Add photo');
+
+  await pressButton('Gallery');
+  await screen.findByLabelText('Chosen photo');
+  await pressButton('Save');
+  await screen.findByLabelText('Thumbnail');
+  await drainUploadQueue(phone);
+
+  expect(pickImage).toHaveBeenCalledWith('gallery');
+  expect(await getStoredCaptions()).toEqual(['']);
+});
+
 test('never sends a queued photo that was deleted', async () => {
   const { phone, files, getStoredCaptions } = await openPhotos({
     isOffline: true,
@@ -123,7 +140,7 @@ test('never sends a queued photo that was deleted', async () => {
   await addPhoto(phone);
 
   await deletePhoto();
-  await sendQueue(phone);
+  await drainUploadQueue(phone);
 
   expect(await files.listFiles('uploads')).toEqual([]);
   expect(await getStoredCaptions()).toEqual([]);
@@ -133,12 +150,12 @@ test('never sends a queued photo that was deleted', async () => {
 test('hides a photo deleted offline, and deletes it on the server afterwards', async () => {
   const { phone, getStoredCaptions } = await openPhotos();
   await addPhoto(phone);
-  await sendQueue(phone);
+  await drainUploadQueue(phone);
   const restartedPhone = await restartToPhotos(phone, OFFLINE);
 
   await deletePhoto();
   expect(screen.queryByText('Dented pallet')).toBeNull();
-  await sendQueue(restartedPhone);
+  await drainUploadQueue(restartedPhone);
 
   expect(await getStoredCaptions()).toEqual([]);
 });
@@ -157,7 +174,7 @@ test('drops the retry of a photo that a colleague has deleted', async () => {
   await manager.delete(`/photos/${photo.id}`);
 
   const restartedPhone = await phone.restart();
-  await sendQueue(restartedPhone);
+  await drainUploadQueue(restartedPhone);
 
   expect(await getStoredCaptions()).toEqual([]);
   expect(restartedPhone.getState().uploads.rejectedUploads).toEqual([]);
@@ -166,7 +183,7 @@ test('drops the retry of a photo that a colleague has deleted', async () => {
 test('shows a downloaded thumbnail after an offline restart', async () => {
   const { phone, files } = await openPhotos();
   await addPhoto(phone);
-  await sendQueue(phone);
+  await drainUploadQueue(phone);
   await deleteFiles(files, 'cache');
   const restartedPhone = await restartToPhotos(phone);
   await screen.findByLabelText('Thumbnail');
@@ -192,7 +209,7 @@ test('reports a queued photo whose file is missing as not sent', async () => {
   await addPhoto(phone);
   await deleteFiles(files, 'uploads');
 
-  await sendQueue(phone);
+  await drainUploadQueue(phone);
   await pressText('Some items were not sent');
 
   expect(await screen.findByText(/no longer on this phone/)).toBeVisible();
@@ -208,7 +225,7 @@ test('keeps the photo in the form when saving fails', async () => {
 
   await pressButton('Save');
   await screen.findByLabelText('Thumbnail');
-  await sendQueue(phone);
+  await drainUploadQueue(phone);
 
   expect(await getStoredCaptions()).toEqual(['']);
 });
@@ -219,7 +236,7 @@ test.each([
     'This photo is too large',
     { status: 'picked', image: { ...IMAGE, sizeBytes: 15 * 1024 * 1024 + 1 } },
   ],
-])('says "%s" and takes no photo', async (expectedMessage, result) => {
+])('shows "%s" and attaches no photo', async (expectedMessage, result) => {
   const { phone } = await openPhotos();
 
   await takePhoto(phone, result);

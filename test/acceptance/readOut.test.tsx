@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import { screen } from '@testing-library/react-native';
 
 import { createScenario } from '../support/app/createScenario';
@@ -23,7 +25,11 @@ test('check 6: of 5 events with 3 already stored, exactly 2 new ones appear on t
 test("check 7: 9.2 °C with max 8 is a violation, and reaches a manager's phone within 30 s", async () => {
   const scenario = await createScenario();
   const { serverUrl, manager } = scenario;
-  const managerPhone = await startPhone({ serverUrl, session: manager });
+  const managerPhone = await startPhone({
+    serverUrl,
+    session: manager,
+    os: Platform.OS,
+  });
   await managerPhone.waitForPushConnection();
   const { logTemperatures, getStoredEvents } = await openTagDetail(scenario);
   logTemperatures([9.2]);
@@ -55,4 +61,33 @@ test('check 12: with location denied, events are saved and the timeline shows "p
   expect(await getStoredEvents()).toMatchObject([
     { value: 5, lat: null, lng: null },
   ]);
+});
+
+test('shows "Incomplete" with the saved count when one event is corrupt', async () => {
+  const { logTemperatures } = await openTagDetail(await createScenario());
+  logTemperatures([4.1, null, 4.3]);
+
+  await pressButton('Read out');
+
+  expect(await screen.findByText('Incomplete')).toBeVisible();
+  expect(screen.getByText(/Saved so far: 2 new readings/)).toBeVisible();
+});
+
+test('reports that a lost configuration was written again', async () => {
+  const { fakeTag } = await openTagDetail(await createScenario());
+  fakeTag.update({ configuration: null });
+  await screen.findByText('This tag has lost its settings');
+
+  await pressButton('Read out');
+
+  expect(
+    await screen.findByText(
+      'The tag had lost its settings. They were written again.',
+    ),
+  ).toBeVisible();
+  expect(fakeTag.state.configuration.thresholds.tempC).toEqual({
+    enabled: true,
+    min: 2,
+    max: 8,
+  });
 });

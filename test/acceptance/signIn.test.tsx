@@ -2,7 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { createScenario } from '../support/app/createScenario';
 import { renderApp } from '../support/app/renderApp';
-import { fillField, pressButton, pressText } from '../support/app/userActions';
+import {
+  fillField,
+  openTab,
+  pressButton,
+  pressText,
+} from '../support/app/userActions';
 
 const EMPTY_NEARBY_TEXT = 'No tags in range – move within 30 m.';
 
@@ -50,6 +55,21 @@ test('returns to Sign-in when the server rejects the session', async () => {
   await driver.post('/auth/sign-out');
 
   await renderApp({ serverUrl, session: driver });
+
+  expect(await screen.findByLabelText('E-mail address')).toBeVisible();
+});
+
+test('stays signed out after a sign-out and a restart', async () => {
+  const { serverUrl, driver } = await createScenario();
+  const phone = await renderApp({ serverUrl, session: driver });
+  await openTab('Settings');
+
+  await pressText('Sign out');
+  await screen.findByLabelText('E-mail address');
+  // Offline, so that a 401 cannot end a session that is still in the keystore.
+  await phone.restart({
+    prepareServices: ({ network }) => network.setAirplaneMode(true),
+  });
 
   expect(await screen.findByLabelText('E-mail address')).toBeVisible();
 });

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { VictoryLine } from 'victory-native';
 
 import { createScenario } from '../support/app/createScenario';
+import { openTagDetail } from '../support/app/openTagDetail';
 import { renderApp } from '../support/app/renderApp';
 import {
   fillField,
@@ -12,7 +13,7 @@ import {
 import { buildEvent, uploadEvents } from '../support/server/apiFixtures';
 
 /** A manager opens a tag that is out of range, from All tags. */
-async function openDistantTag(events = []) {
+async function openOutOfRangeTag(events = []) {
   const { serverUrl, manager, registerTag } = await createScenario();
   const { tag } = await registerTag('Vaccines pallet 7');
   for (let index = 0; index < events.length; index += 1000) {
@@ -30,7 +31,7 @@ async function pickDate(title, text) {
 }
 
 test('says why the actions are unavailable for a tag out of range', async () => {
-  await openDistantTag();
+  await openOutOfRangeTag();
 
   expect(await screen.findByText(/^Out of range/)).toBeVisible();
   expect(
@@ -42,7 +43,7 @@ test('says why the actions are unavailable for a tag out of range', async () => 
 });
 
 test('filters the timeline by date', async () => {
-  await openDistantTag([
+  await openOutOfRangeTag([
     buildEvent(1, 4.1, { occurredAt: '2024-06-05T12:00:00Z' }),
     buildEvent(2, 4.2, { occurredAt: '2024-06-10T12:00:00Z' }),
   ]);
@@ -56,7 +57,7 @@ test('filters the timeline by date', async () => {
 });
 
 test('hides ordinary readings', async () => {
-  await openDistantTag([buildEvent(1, 4.1), buildEvent(2, 9.2)]);
+  await openOutOfRangeTag([buildEvent(1, 4.1), buildEvent(2, 9.2)]);
   await screen.findByText('Temperature 4.1 °C');
 
   await pressText('Hide ordinary readings');
@@ -66,7 +67,7 @@ test('hides ordinary readings', async () => {
 });
 
 test("lists one sensor's events with their thresholds", async () => {
-  await openDistantTag([
+  await openOutOfRangeTag([
     buildEvent(1, 4.1),
     buildEvent(2, 60, { sensor: 'humidityPct' }),
   ]);
@@ -79,7 +80,7 @@ test("lists one sensor's events with their thresholds", async () => {
 
 test('charts one reading of 9.2 among thousands near 5', async () => {
   const startMs = Date.parse('2024-06-10T08:00:00Z');
-  await openDistantTag(
+  await openOutOfRangeTag(
     Array.from({ length: 2000 }, (_, index) =>
       buildEvent(index, index === 777 ? 9.2 : 5, {
         occurredAt: new Date(startMs + index * 5000).toISOString(),
@@ -98,7 +99,7 @@ test('charts one reading of 9.2 among thousands near 5', async () => {
 });
 
 test("shows the tag's metadata under Info", async () => {
-  const tag = await openDistantTag();
+  const tag = await openOutOfRangeTag();
 
   await pressText('Info');
 
@@ -108,6 +109,7 @@ test("shows the tag's metadata under Info", async () => {
     '2.4.1',
     '87 %',
     '812',
+    'Last seen',
     'Custom limits',
   ]) {
     expect(await screen.findByText(value)).toBeVisible();
@@ -115,7 +117,7 @@ test("shows the tag's metadata under Info", async () => {
 });
 
 test('shows a tag as delayed from its due time until it is marked delivered', async () => {
-  await openDistantTag();
+  await openOutOfRangeTag();
   await pressText('Info');
   await pressText('Due');
   await pickDate('Due time', '2024-06-10 08:00');
@@ -127,7 +129,7 @@ test('shows a tag as delayed from its due time until it is marked delivered', as
 });
 
 test('starts a new trip when a due time follows the delivery', async () => {
-  await openDistantTag();
+  await openOutOfRangeTag();
   await pressText('Info');
   await pressText('Mark delivered');
   await screen.findByRole('switch', { name: /Mark delivered/, checked: true });
@@ -144,7 +146,7 @@ test('starts a new trip when a due time follows the delivery', async () => {
 });
 
 test("keeps a removed tag's history for managers", async () => {
-  await openDistantTag([buildEvent(1, 4.1)]);
+  await openOutOfRangeTag([buildEvent(1, 4.1)]);
   await pressText('Info');
 
   await pressText('Remove tag');
@@ -154,6 +156,15 @@ test("keeps a removed tag's history for managers", async () => {
   await pressText('Vaccines pallet 7');
 
   expect(await screen.findByText('Temperature 4.1 °C')).toBeVisible();
+});
+
+test('shows a driver no "Remove tag" control', async () => {
+  await openTagDetail(await createScenario());
+
+  await pressText('Info');
+
+  expect(await screen.findByText('Device ID')).toBeVisible();
+  expect(screen.queryByText('Remove tag')).toBeNull();
 });
 
 test('lists the tags that need attention first', async () => {
