@@ -54,7 +54,7 @@ export function createAppRuntime(
         network,
         logger,
         getSession,
-        onSessionRefused,
+        onSessionRefused: refetchCurrentUser,
       }),
   });
 
@@ -62,7 +62,8 @@ export function createAppRuntime(
     return selectSession(store.getState());
   }
 
-  function onSessionRefused(): void {
+  /** A 401 to this request ends the session. */
+  function refetchCurrentUser(): void {
     store.dispatch(baseApi.util.invalidateTags(['CurrentUser']));
   }
 

@@ -37,7 +37,7 @@ export const CURSOR_PAGINATION = {
     lastPage.nextCursor,
 };
 
-/** The `providesTags` of a query that each upload for its tag outdates. */
+/** The `providesTags` of a query that each upload for its tag invalidates. */
 export function provideTagHistory(
   _result: unknown,
   _error: unknown,

@@ -24,7 +24,7 @@ export interface ApiRequest<Data> {
 }
 
 export type ApiError =
-  /** No answer, a 5xx, or an answer that did not come from the API. */
+  /** No response, a 5xx, or a response that did not come from the API. */
   | { kind: 'unreachable'; status?: number }
   | ({ kind: 'rejected'; status: number } & ErrorResponse);
 

@@ -12,7 +12,7 @@ const REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   [/\b(?:[\da-f]{1,4}:){7}[\da-f]{1,4}\b/gi, '[ip]'],
   [/(?:\b[\da-f][\da-f:]*|\B)::[\da-f:]+\b/gi, '[ip]'],
   [/\b(?:lat|lng|latitude|longitude)\W{1,4}\d+(?:\.\d+)?/gi, '[position]'],
-  // The lookbehind spares the seconds of a timestamp.
+  // The lookbehind excludes the seconds of a timestamp.
   [/-?\b(?<!\d:)\d{1,3}\.\d{3,}/g, '[position]'],
   [/\b\d{3} ?\d{3}\b/g, '[code]'],
 ];

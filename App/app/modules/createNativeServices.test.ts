@@ -9,14 +9,15 @@ jest.mock('./base64', () => ({}));
 jest.mock('./buildSettings', () => ({ getBuildSettings: jest.fn() }));
 jest.mock('./crashReports', () => ({}));
 jest.mock('./device', () => ({ getDeviceDetails: jest.fn() }));
+jest.mock('./files', () => ({}));
 jest.mock('./haptics', () => ({}));
+jest.mock('./imagePicker', () => ({}));
 jest.mock('./keepAwake', () => ({ createKeepAwake: jest.fn() }));
 jest.mock('./keystore', () => ({}));
 jest.mock('./location', () => ({ createLocation: jest.fn() }));
 jest.mock('./network', () => ({ createNetwork: jest.fn() }));
 jest.mock('./notifications', () => ({ createNotifications: jest.fn() }));
 jest.mock('./permissions', () => ({}));
-jest.mock('./photoServices', () => ({ createPhotoServices: jest.fn() }));
 jest.mock('./storage', () => ({ createStorage: jest.fn() }));
 jest.mock('./views', () => ({ getNativeViews: jest.fn() }));
 

@@ -7,7 +7,9 @@ import { createBleCentral } from './bleCentral';
 import { getBuildSettings } from './buildSettings';
 import { crashReports } from './crashReports';
 import { getDeviceDetails } from './device';
+import { files } from './files';
 import { haptics } from './haptics';
+import { imagePicker } from './imagePicker';
 import { createKeepAwake } from './keepAwake';
 import { keystore } from './keystore';
 import { lifecycle } from './lifecycle';
@@ -15,7 +17,6 @@ import { createLocation } from './location';
 import { createNetwork } from './network';
 import { createNotifications } from './notifications';
 import { permissions } from './permissions';
-import { createPhotoServices } from './photoServices';
 import { sharing } from './sharing';
 import { createStorage } from './storage';
 import { systemSettings } from './systemSettings';
@@ -23,7 +24,8 @@ import { getNativeViews } from './views';
 
 export function createNativeServices(): AppServices {
   return {
-    ...createPhotoServices(),
+    imagePicker,
+    files,
     about: getAboutDetails(),
     sharing,
     views: getNativeViews(),

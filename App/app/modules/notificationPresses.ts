@@ -43,10 +43,10 @@ export function observePresses(): Notifications['onPress'] {
   }
 
   async function reportLaunchPress() {
-    const initial = await notifee.getInitialNotification();
+    const launchPress = await notifee.getInitialNotification();
     // Without `pressAction` it comes from the activity's intent, which Android
     // replays on every launch from the recent apps.
-    if (initial?.pressAction) reportPress(initial.notification);
+    if (launchPress?.pressAction) reportPress(launchPress.notification);
   }
 
   notifee.onBackgroundEvent(async event => handleEvent(event));

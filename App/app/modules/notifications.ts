@@ -57,8 +57,8 @@ export function createNotifications(): Notifications {
 }
 
 async function cancelOldestAlerts(newId: string): Promise<void> {
-  const displayed = await notifee.getDisplayedNotifications();
-  const oldestAlerts = displayed
+  const displayedNotifications = await notifee.getDisplayedNotifications();
+  const oldestAlerts = displayedNotifications
     .filter(
       ({ id, notification }) =>
         id !== newId && notification.android?.channelId === ALERT_CHANNEL.id,

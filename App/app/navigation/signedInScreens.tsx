@@ -90,7 +90,7 @@ export function renderModalScreens() {
   );
 }
 
-/** They close by themselves when the user loses the role. */
+/** React Navigation removes these screens when the user loses the manager role. */
 export function renderManagerScreens() {
   return (
     <>

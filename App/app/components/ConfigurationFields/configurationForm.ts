@@ -72,7 +72,7 @@ export function toConfigurationFormValues({
   };
 }
 
-/** An error of the pair stands at min, so each change validates both fields. */
+/** A cross-field error is reported on `min`, so each change validates both fields. */
 export function getThresholdRules(sensor: Sensor) {
   return {
     deps: [

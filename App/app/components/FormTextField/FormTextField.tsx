@@ -10,21 +10,19 @@ import { TextField, type TextFieldProps } from '@app/components/TextField';
 type Props<Values extends FieldValues, Output> = TextFieldProps &
   Pick<
     UseControllerProps<Values, FieldPath<Values>, Output>,
-    'control' | 'name' | 'rules'
+    'control' | 'name'
   >;
 
 /** A `TextField` bound to one string of a react-hook-form form. */
 export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
-  rules,
   ...fieldProps
 }: Props<Values, Output>) {
   return (
     <Controller
       control={control}
       name={name}
-      rules={rules}
       render={({
         field: { ref, value, onChange, onBlur },
         fieldState,

@@ -5,6 +5,8 @@ import { AppText } from '@app/components/AppText';
 import { ListCell } from '@app/components/ListCell';
 import { SCREEN_MARGIN } from '@app/theme';
 
+import { SectionHeader } from './SectionHeader';
+
 interface Props {
   header?: string;
   footer?: string;
@@ -35,32 +37,6 @@ export function ListSection({ header, footer, children }: Props) {
   );
 }
 
-interface HeaderProps {
-  title: string;
-  /** Aligns the title with the text of a card's rows. */
-  isInset?: boolean;
-}
-
-export function SectionHeader({ title, isInset = true }: HeaderProps) {
-  return (
-    <AppText
-      role="heading"
-      variant="labelSmall"
-      tone="muted"
-      style={[styles.header, isInset && styles.inset]}
-    >
-      {title}
-    </AppText>
-  );
-}
-
 const styles = StyleSheet.create({
-  inset: { paddingHorizontal: SCREEN_MARGIN },
-  header: {
-    paddingTop: 4,
-    paddingBottom: 8,
-    letterSpacing: 0.6,
-    textTransform: 'uppercase',
-  },
   footer: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 8 },
 });

@@ -1,1 +1,2 @@
 export * from './ListSection';
+export * from './SectionHeader';

@@ -37,7 +37,6 @@ export function MutationModal({ mutation, ...props }: Props) {
       <ActionButton
         label={props.submitLabel}
         isBusy={isLoading}
-
         onPress={props.onSubmit}
       />
     </>

@@ -31,7 +31,10 @@ export const INPUT_STYLE: TextStyle = {
   outlineWidth: 0,
 };
 
-export interface TextFieldProps extends TextInputProps {
+export interface TextFieldProps extends Omit<
+  TextInputProps,
+  'onFocus' | 'style'
+> {
   label: string;
   unit?: string;
   errorMessage?: string;
@@ -49,7 +52,6 @@ export function TextField({
   submitCount,
   accessory,
   onBlur,
-  style,
   ...inputProps
 }: TextFieldProps) {
   const { colors } = useAppTheme();
@@ -95,7 +97,7 @@ export function TextField({
               setIsFocused(false);
               onBlur?.(event);
             }}
-            style={[INPUT_STYLE, { color: colors.onSurface }, style]}
+            style={[INPUT_STYLE, { color: colors.onSurface }]}
           />
           {unit !== undefined && (
             <AppText tone="muted" style={styles.unit}>
@@ -106,12 +108,7 @@ export function TextField({
         {accessory}
       </View>
       {errorMessage ? (
-        <AppText
-          role="alert"
-
-          variant="bodyMedium"
-          tone="violation"
-        >
+        <AppText role="alert" variant="bodyMedium" tone="violation">
           {errorMessage}
         </AppText>
       ) : null}

@@ -14,7 +14,7 @@ interface SignInRequest<Body> {
   body: Body;
 }
 
-export const authApi = baseApi.injectEndpoints({
+const authApi = baseApi.injectEndpoints({
   endpoints: build => ({
     requestCode: build.mutation<unknown, SignInRequest<RequestCodeBody>>({
       query:

@@ -58,7 +58,7 @@ export function addPhoto({
   };
 }
 
-/** Also tells the server of a queued photo, whose response can have been lost. */
+/** Enqueues a deletion even for a queued photo: its upload's response can be lost. */
 export function deletePhoto(
   tag: UploadTarget,
   photo: PhotoItem,

@@ -36,8 +36,10 @@ export const templatesSlice = createSlice({
       state.templates = sortByName(payload);
     },
     templateSaved(state, { payload }: PayloadAction<ProfileTemplate>) {
-      const others = state.templates.filter(({ id }) => id !== payload.id);
-      state.templates = sortByName([...others, payload]);
+      const otherTemplates = state.templates.filter(
+        ({ id }) => id !== payload.id,
+      );
+      state.templates = sortByName([...otherTemplates, payload]);
     },
     templateDeleted(state, { payload }: PayloadAction<string>) {
       state.templates = state.templates.filter(({ id }) => id !== payload);

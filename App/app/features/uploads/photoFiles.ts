@@ -5,7 +5,7 @@ export function getQueuedPhotoFile(photoId: string): FileLocation {
   return { directory: 'uploads', name: `${photoId}.jpg` };
 }
 
-/** Deletes the files that no account's upload names, which a kill can leave. */
+/** Deletes the files that no upload references, left by a killed process. */
 export function deleteOrphanedPhotoFiles(): AppThunk<Promise<void>> {
   return async (_dispatch, getState, { services: { files } }) => {
     const storedFiles = await files.listFiles('uploads');

@@ -21,7 +21,10 @@ export const selectRejectedUploads = createSelector(
     rejectedUploads.filter(({ upload }) => upload.accountId === accountId),
 );
 
-/** An unread row can be first in its tag's order, so sending waits for it a while. */
+/**
+ * An unread row can be first in its tag's order, so sending waits for the
+ * restore until that has failed `MAX_BLOCKING_RESTORE_FAILURES` times.
+ */
 export function selectUploadSchedule(state: RootState, nowMs: number) {
   const { isRestored, restoreFailureCount, sendingIds } = state.uploads;
   const canSend =

@@ -17,7 +17,7 @@ import {
 
 /** After this many, an unreadable row stops blocking its tag's later uploads. */
 const MAX_READ_FAILURE_COUNT = 10;
-const DAMAGED_ROW_REASON =
+const UNREADABLE_ROW_REASON =
   "This phone can't read what it saved. Read out the tag or make the change again.";
 
 type UploadOutcome = ReturnType<
@@ -50,7 +50,7 @@ function attemptUpload(
         await writeUploadRow(storage, {
           upload,
           payload: { isLost: true },
-          rejectionReason: DAMAGED_ROW_REASON,
+          rejectionReason: UNREADABLE_ROW_REASON,
         });
       }
       return getReadFailureOutcome(upload, error);
@@ -58,7 +58,7 @@ function attemptUpload(
     // A pending upload's row is deleted only after the server has accepted it.
     if (!row) return uploadSent({ upload, tags: [] });
     if (row.payload.isLost)
-      return uploadRejected({ upload, reason: DAMAGED_ROW_REASON });
+      return uploadRejected({ upload, reason: UNREADABLE_ROW_REASON });
     return dispatch(sendRow({ upload, payload: row.payload }));
   };
 }
@@ -72,7 +72,7 @@ function getReadFailureOutcome(
     error instanceof CorruptRowError ||
     readFailureCount >= MAX_READ_FAILURE_COUNT
   ) {
-    return uploadRejected({ upload, reason: DAMAGED_ROW_REASON });
+    return uploadRejected({ upload, reason: UNREADABLE_ROW_REASON });
   }
   return uploadFailed({
     id: upload.id,

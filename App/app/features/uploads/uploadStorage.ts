@@ -3,11 +3,11 @@ import type { KeyValueStorage } from '@app/services/types';
 import type { TagAliases, UploadRow } from './types';
 
 // redux-persist reports no failed write and overwrites its row after a failed
-// read. These rows are therefore the record; the Redux index is derived.
+// read. These rows are therefore the source of truth; the index is derived.
 const ROW_KEY_PREFIX = 'upload:';
 const ALIAS_KEY_PREFIX = 'tagAlias:';
 
-/** The row was read, but is no upload. Reading it again cannot help. */
+/** The row was read but is not a valid `UploadRow`, so a retry cannot succeed. */
 export class CorruptRowError extends Error {}
 
 export function writeUploadRow(storage: KeyValueStorage, row: UploadRow) {

@@ -22,7 +22,7 @@ export function TagDetailHeader({ tag }: { tag: Tag }) {
   );
   const nowMs = useCurrentTimeMs();
 
-  // Its device can be in range again, as another tag.
+  // No advertisement: the same `deviceId` can be registered as another tag.
   if (tag.removedAt) {
     return (
       <>

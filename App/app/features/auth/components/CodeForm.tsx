@@ -33,7 +33,7 @@ export function CodeForm({ serverUrl, email, onBack }: Props) {
     defaultValues: { email, code: '' },
   });
 
-  // This step is no route of its own, so Android's Back would leave the app.
+  // This step has no route of its own, so Android's Back would leave the app.
   useEffect(() => {
     if (Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener(

@@ -12,7 +12,7 @@ import { useGetUsersQuery } from '../endpoints';
 
 export function TeamScreen({ navigation }: AppScreenProps<'Team'>) {
   const query = useGetUsersQuery();
-  const ownId = useAppSelector(selectSession)?.user.id;
+  const currentUserId = useAppSelector(selectSession)?.user.id;
   const users = [...(query.data ?? [])].sort(
     (left, right) =>
       Number(right.role === 'manager') - Number(left.role === 'manager') ||
@@ -36,7 +36,7 @@ export function TeamScreen({ navigation }: AppScreenProps<'Team'>) {
         renderRow={user => (
           <ListRow
             title={user.email}
-            subtitle={user.id === ownId ? 'You' : undefined}
+            subtitle={user.id === currentUserId ? 'You' : undefined}
             onPress={() => navigation.navigate('Member', { user })}
           />
         )}
