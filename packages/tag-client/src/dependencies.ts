@@ -1,11 +1,10 @@
 import type { BleCentral } from './BleCentral';
 import type { Base64Codec, OperatingSystem } from './types';
 
-export interface Logger {
+interface Logger {
   debug(message: string): void;
   info(message: string): void;
   warn(message: string): void;
-  error(message: string): void;
 }
 
 export interface TagClientOptions {

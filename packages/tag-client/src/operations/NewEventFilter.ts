@@ -52,11 +52,11 @@ export class NewEventFilter {
   }
 
   /** An empty stream needs no new epoch yet. */
-  acceptEndMarker({ isDamaged }: { isDamaged: boolean }): void {
+  acceptEndMarker({ isCorrupt }: { isCorrupt: boolean }): void {
     if (this.epochStatus !== 'unverified' || !this.previousEvent) return;
-    // The damage can hide the highest stored event, so only a later time counts.
+    // Corruption can hide the highest stored event, so only a later time counts.
     const storedAt = this.storedLog.highestSeqOccurredAt ?? '';
-    if (!isDamaged || this.previousEvent.occurredAt > storedAt) {
+    if (!isCorrupt || this.previousEvent.occurredAt > storedAt) {
       this.epochStatus = 'reset';
     }
   }

@@ -45,8 +45,8 @@ export async function configure(
 }
 
 /**
- * A write without a response may still have reached the tag. Only the read-back
- * tells, so neither a lost link nor a cancellation may skip it.
+ * An unacknowledged write may still have reached the tag. Only the read-back
+ * confirms it, so neither a lost link nor a cancellation may skip it.
  */
 function writeConfiguration(operation: Operation, payload: Uint8Array) {
   return operation.runStep(async connection => {

@@ -16,7 +16,7 @@ function runReadOut({ client, sink, options }) {
 }
 
 describe.each(['android', 'ios'])('on %s', os => {
-  async function createReadClient(storedEvents, currentEvents) {
+  async function createClientAfterReadOut(storedEvents, currentEvents) {
     const context = createTestClient(os, { events: storedEvents });
     await runReadOut(context);
     context.tag.update({ events: currentEvents });
@@ -41,7 +41,10 @@ describe.each(['android', 'ios'])('on %s', os => {
   });
 
   test('skips events whose tagSeq is already stored', async () => {
-    const context = await createReadClient(buildEvents(3), buildEvents(5));
+    const context = await createClientAfterReadOut(
+      buildEvents(3),
+      buildEvents(5),
+    );
 
     await runReadOut(context);
 
@@ -142,7 +145,7 @@ describe.each(['android', 'ios'])('on %s', os => {
   ])(
     'saves the whole log under the next epoch when %s',
     async (_title, eventCount, expectedSeqs) => {
-      const context = await createReadClient(
+      const context = await createClientAfterReadOut(
         buildEvents(3),
         buildEvents(eventCount, 1_719_000_000),
       );
@@ -154,9 +157,9 @@ describe.each(['android', 'ios'])('on %s', os => {
     },
   );
 
-  test('saves the intact events of a damaged log after a counter reset', async () => {
+  test('saves the intact events of a corrupt log after a counter reset', async () => {
     const [first, second] = buildEvents(2, 1_719_000_000);
-    const context = await createReadClient(buildEvents(6), [
+    const context = await createClientAfterReadOut(buildEvents(6), [
       { ...first, value: null },
       second,
     ]);
@@ -170,7 +173,10 @@ describe.each(['android', 'ios'])('on %s', os => {
 
   test('fills a gap although the stream never reaches the highest stored seq', async () => {
     const events = buildEvents(5);
-    const context = await createReadClient([events[0], events[4]], events);
+    const context = await createClientAfterReadOut(
+      [events[0], events[4]],
+      events,
+    );
     replaceNextStream(context.tag, events.slice(0, 3));
     setTimeout(() => context.tag.update({ distanceM: 80 }), 3000);
 
@@ -183,7 +189,10 @@ describe.each(['android', 'ios'])('on %s', os => {
 
   test('fills a gap from a second stream when the clock is invalid', async () => {
     const events = buildEvents(4, 0);
-    const context = await createReadClient([events[0], events[2]], events);
+    const context = await createClientAfterReadOut(
+      [events[0], events[2]],
+      events,
+    );
 
     await runReadOut(context);
 
@@ -197,7 +206,7 @@ describe.each(['android', 'ios'])('on %s', os => {
     'does not fill a gap of the old epoch after a counter reset, when the clock %s',
     async (_title, firstTs) => {
       const [first, , third] = buildEvents(3);
-      const context = await createReadClient(
+      const context = await createClientAfterReadOut(
         [first, third],
         buildEvents(3, firstTs),
       );
@@ -217,7 +226,7 @@ describe.each(['android', 'ios'])('on %s', os => {
     const events = buildEvents(5).filter(({ seq }) =>
       streamedSeqs.includes(seq),
     );
-    const context = await createReadClient(buildEvents(3), events);
+    const context = await createClientAfterReadOut(buildEvents(3), events);
 
     await runReadOut(context);
 

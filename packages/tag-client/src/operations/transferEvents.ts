@@ -34,12 +34,12 @@ export async function transferEvents(
         if (batcher.isFull) await batcher.saveBatch();
       }
     }
-    const isDamaged = parser.errorCount > 0;
-    filter.acceptEndMarker({ isDamaged });
-    if (isDamaged && !filter.restartReason) {
+    const isCorrupt = parser.errorCount > 0;
+    filter.acceptEndMarker({ isCorrupt });
+    if (isCorrupt && !filter.restartReason) {
       throw new TagError(
         'invalidData',
-        `the event stream is damaged: errorCount ${parser.errorCount}, receivedCount ${receivedCount}`,
+        `the event stream is corrupt: errorCount ${parser.errorCount}, receivedCount ${receivedCount}`,
       );
     }
   }

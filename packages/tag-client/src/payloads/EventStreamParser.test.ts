@@ -96,10 +96,10 @@ test('parses any split of a stream that lost bytes to the same result', () => {
     (texts, lengths, lossIndex) => {
       const text = `${texts.join('')}{"end":true}`;
       const offset = lossIndex % text.length;
-      const damagedText = text.slice(0, offset) + text.slice(offset + 20);
+      const corruptText = text.slice(0, offset) + text.slice(offset + 20);
 
-      expect(parseChunks(...splitStream(damagedText, lengths))).toEqual(
-        parseChunks(damagedText),
+      expect(parseChunks(...splitStream(corruptText, lengths))).toEqual(
+        parseChunks(corruptText),
       );
     },
   );
@@ -137,8 +137,8 @@ test.each([
   ['a truncated event', '{"seq":56,"sensor":"'],
   ['an event without its start', 'ts":1718000000}'],
   ['an unknown sensor', '{"seq":56,"sensor":"co2","value":1,"ts":0}'],
-])('counts an error and resumes after %s', (_title, damagedText) => {
-  const result = parseChunks(damagedText, EVENT_57);
+])('counts an error and resumes after %s', (_title, corruptText) => {
+  const result = parseChunks(corruptText, EVENT_57);
 
   expect(result).toMatchObject({ seqs: [57], errorCount: 1 });
 });
@@ -158,9 +158,9 @@ test('counts a descending seq as an error', () => {
 });
 
 test('keeps the events that follow a seq that is too high', () => {
-  const damagedEvent = EVENT_57.replace('57', '9000');
+  const corruptEvent = EVENT_57.replace('57', '9000');
 
-  expect(parseChunks(damagedEvent, EVENT_57, EVENT_58)).toMatchObject({
+  expect(parseChunks(corruptEvent, EVENT_57, EVENT_58)).toMatchObject({
     seqs: [9000, 57, 58],
     errorCount: 1,
   });

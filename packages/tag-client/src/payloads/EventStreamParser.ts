@@ -3,7 +3,7 @@ import type { EventInput } from '@haulfinch/data';
 import { JsonStreamParser } from './JsonStreamParser';
 import { eventStreamPayloadSchema } from './schemas';
 
-/** Parses the Events stream into events, skipping the damaged ones. */
+/** Parses the Events stream into events, skipping the corrupt ones. */
 export class EventStreamParser {
   hasEnded = false;
   private readonly parser = new JsonStreamParser(eventStreamPayloadSchema);
@@ -11,7 +11,7 @@ export class EventStreamParser {
   private outOfOrderEvent: EventInput | null = null;
   private previousEvent: EventInput | null = null;
 
-  /** How many parts of the stream were skipped as damaged. */
+  /** How many parts of the stream were skipped as corrupt. */
   get errorCount(): number {
     return this.parser.errorCount + this.outOfOrderCount;
   }
@@ -28,7 +28,7 @@ export class EventStreamParser {
     }
   }
 
-  /** The log is sent oldest first, so `seq` ascends unless it is damaged. */
+  /** The log is sent oldest first, so `seq` ascends unless it is corrupt. */
   private acceptEvent(event: EventInput): EventInput[] {
     const { previousEvent, outOfOrderEvent } = this;
     this.outOfOrderEvent = null;
@@ -36,7 +36,7 @@ export class EventStreamParser {
       this.previousEvent = event;
       return [event];
     }
-    // Two in sequence show that the damaged `seq` was the high one before them.
+    // Two in sequence show that the corrupt `seq` was the high one before them.
     if (outOfOrderEvent?.tagSeq === event.tagSeq - 1) {
       this.previousEvent = event;
       return [outOfOrderEvent, event];

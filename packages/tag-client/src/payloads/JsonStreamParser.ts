@@ -8,10 +8,10 @@ const MAX_OBJECT_LENGTH = 1024;
 
 /**
  * Parses a byte stream of JSON objects, however it is split into notifications.
- * It resumes after damaged bytes, so one bad object does not cost those after it.
+ * It resumes after corrupt bytes, so later objects are still parsed.
  */
 export class JsonStreamParser<Payload> {
-  /** How many parts of the stream were skipped as damaged. */
+  /** How many parts of the stream were skipped as corrupt. */
   errorCount = 0;
   private pendingText = '';
 
@@ -45,7 +45,7 @@ export class JsonStreamParser<Payload> {
     }
   }
 
-  /** Finds an intact object that follows damaged bytes. */
+  /** Finds an intact object that follows corrupt bytes. */
   private recoverObject(): unknown {
     const object = parseJson(
       this.pendingText.slice(this.pendingText.lastIndexOf('{')),

@@ -7,7 +7,7 @@ function parseHex(hex) {
   return parseAdvertisement(Buffer.from(hex.replaceAll(' ', ''), 'hex'));
 }
 
-test('throws for no byte string', () => {
+test('does not throw for arbitrary bytes', () => {
   const withCompanyId = fc
     .uint8Array({ minLength: 8, maxLength: 10 })
     .map(payload => Uint8Array.of(0xff, 0xff, ...payload));
