@@ -29,7 +29,6 @@ export function describeRoute(route: RouteOptions): FastifySchema {
   } = route.schema ?? {};
   const body = documentedBody ?? schema.body;
   const errors: Record<string, string> = {
-    ...routeErrors,
     503: 'The server is overloaded or cannot reach its database. Retry later.',
     default: 'Any other error. Retry a 5xx, but not a 4xx.',
   };
@@ -51,7 +50,7 @@ export function describeRoute(route: RouteOptions): FastifySchema {
     body,
     response: {
       ...(documentedResponse ?? schema.response ?? EMPTY_RESPONSE),
-      ...createErrorResponses(errors),
+      ...createErrorResponses({ ...errors, ...routeErrors }),
     },
   };
 }

@@ -4,7 +4,7 @@ import type { Database } from '../../database/createDatabase';
 import { deletePhotoFiles, type PhotoKey } from './photoFiles';
 import { createPhotoNotFoundError, findPhoto, lockPhotoId } from './queries';
 
-/** Also succeeds for an unknown id, whose upload can still be on its way. */
+/** Also succeeds for an unknown id, whose upload can still be in flight. */
 export async function deletePhoto(
   database: Database,
   photoDirectory: string,

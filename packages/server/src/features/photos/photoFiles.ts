@@ -1,4 +1,12 @@
-import { access, constants, mkdir, rm, writeFile } from 'node:fs/promises';
+import {
+  access,
+  constants,
+  type FileHandle,
+  mkdir,
+  open,
+  rm,
+  writeFile,
+} from 'node:fs/promises';
 import path from 'node:path';
 
 import { describeError } from '../../describeError';
@@ -22,7 +30,7 @@ export function getStoragePath(
   return `${orgId}/${id}${variant === 'thumbnail' ? '.thumbnail' : ''}.jpg`;
 }
 
-export function getFilePath(
+function getFilePath(
   directory: string,
   key: PhotoKey,
   variant: PhotoVariant,
@@ -40,6 +48,20 @@ export async function preparePhotoDirectory(directory: string): Promise<void> {
       { cause: error },
     );
   }
+}
+
+/** Returns null if the file does not exist. */
+export function openPhotoFile(
+  directory: string,
+  key: PhotoKey,
+  variant: PhotoVariant,
+): Promise<FileHandle | null> {
+  return open(getFilePath(directory, key, variant)).catch(
+    (error: NodeJS.ErrnoException) => {
+      if (error.code === 'ENOENT') return null;
+      throw error;
+    },
+  );
 }
 
 /** Writes both files or neither. */

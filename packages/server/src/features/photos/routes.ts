@@ -1,6 +1,3 @@
-import { createReadStream } from 'node:fs';
-import { stat } from 'node:fs/promises';
-
 import multipart from '@fastify/multipart';
 import { z } from 'zod';
 
@@ -13,11 +10,12 @@ import {
   photoSchema,
 } from '@haulfinch/data';
 
+import { HttpError } from '../../http/errors';
 import type { RoutePlugin } from '../../http/RoutePlugin';
 import { getReadableTag, getTag } from '../tags/queries';
 import { convertImage } from './convertImage';
 import { deletePhoto } from './deletePhoto';
-import { getFilePath, PHOTO_VARIANTS } from './photoFiles';
+import { openPhotoFile, PHOTO_VARIANTS } from './photoFiles';
 import { getReadablePhoto, listPhotos } from './queries';
 import { readPhotoUpload } from './readPhotoUpload';
 import { storePhoto } from './storePhoto';
@@ -97,19 +95,32 @@ export const photoRoutes: RoutePlugin<{ photoDirectory: string }> = async (
       {
         schema: {
           ...IMAGE_OPERATIONS[variant],
+          errors: {
+            404: 'The organisation has no photo with this id, or its file is missing.',
+          },
           params: idParamsSchema,
           documentedResponse: JPEG_RESPONSE,
         },
       },
       async ({ session, params }, reply) => {
         const photo = await getReadablePhoto(database, session.user, params.id);
-        const filePath = getFilePath(photoDirectory, photo, variant);
-        const { size } = await stat(filePath);
+        const file = await openPhotoFile(photoDirectory, photo, variant);
+        if (!file) {
+          reply.log.error(
+            { photoId: photo.id, variant },
+            'A photo file is missing from PHOTO_DIRECTORY',
+          );
+          throw new HttpError(404, {
+            code: 'notFound',
+            message: "This photo's file is missing from the server.",
+          });
+        }
+        const { size } = await file.stat();
         return reply
           .type('image/jpeg')
           .header('Content-Length', size)
           .header('Cache-Control', 'no-store')
-          .send(createReadStream(filePath));
+          .send(file.createReadStream());
       },
     );
   }
