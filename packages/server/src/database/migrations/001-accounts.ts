@@ -25,6 +25,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
 
     CREATE TABLE sign_in_codes (
       email_hash text PRIMARY KEY,
+      -- No foreign key: the duration of its check would reveal an account.
       user_id uuid,
       code_hash text NOT NULL,
       attempt_count integer NOT NULL DEFAULT 0,

@@ -53,10 +53,12 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       created_at timestamptz(3) NOT NULL,
       revision integer NOT NULL
     );
-    CREATE UNIQUE INDEX ON tags (device_id) WHERE removed_at IS NULL;
+    CREATE UNIQUE INDEX tags_device_id_unique ON tags (device_id)
+      WHERE removed_at IS NULL;
     CREATE UNIQUE INDEX tags_name_unique ON tags (org_id, name_key)
       WHERE removed_at IS NULL;
     CREATE INDEX ON tags (org_id, created_at, id);
+    CREATE INDEX ON tags (profile_id) WHERE profile_id IS NOT NULL;
     CREATE INDEX ON tags (removed_at) WHERE removed_at IS NOT NULL;
 
     -- No foreign keys: each costs a lookup per inserted row, and the only
@@ -83,7 +85,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       UNIQUE (tag_id, sequence_epoch, tag_seq)
     );
     CREATE INDEX ON events (tag_id, sensor, occurred_at, id);
-    CREATE INDEX ON events (tag_id, sensor, occurred_at, id) WHERE is_violation;
+    CREATE INDEX events_violations_idx ON events (tag_id, sensor, occurred_at, id)
+      WHERE is_violation;
     CREATE INDEX ON events (tag_id, occurred_at) WHERE lat IS NOT NULL;
     -- The first positions in hash order are a uniform sample for the map's path.
     CREATE INDEX ON events (tag_id, hashfloat8(lat), lng, occurred_at DESC)
@@ -102,9 +105,11 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       accuracy_m float8 NOT NULL,
       recorded_at timestamptz(3) NOT NULL,
       reported_by uuid NOT NULL REFERENCES users,
+      -- The fixes of one sighting batch share its id.
       PRIMARY KEY (tag_id, id)
     );
     CREATE INDEX ON fixes (tag_id, recorded_at, id);
+    -- The first fixes in hash order are a uniform sample for the map's path.
     CREATE INDEX ON fixes (tag_id, uuid_hash(id), recorded_at);
 
     CREATE TABLE configuration_changes (

@@ -23,7 +23,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     CREATE INDEX ON incidents (tag_id, ended_at);
     CREATE INDEX ON incidents (org_id, last_alert_at, id);
-    CREATE INDEX ON incidents (org_id, last_alert_at, id) WHERE is_open;
+    CREATE INDEX incidents_open_idx ON incidents (org_id, last_alert_at, id)
+      WHERE is_open;
 
     CREATE TYPE alert_status AS ENUM ('pending', 'sent', 'failed');
 

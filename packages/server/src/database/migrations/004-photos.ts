@@ -19,5 +19,6 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       deleted_at timestamptz(3) NOT NULL,
       PRIMARY KEY (org_id, id)
     );
+    CREATE INDEX ON photo_tombstones (deleted_at);
   `.execute(database);
 }
