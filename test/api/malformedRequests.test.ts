@@ -9,6 +9,7 @@ import {
   applyMutations,
   FUZZ_PARAMETERS,
   FUZZ_TEST_OPTIONS,
+  listExtremeMutations,
   mutationsArbitrary,
 } from './mutations';
 import { ROUTE_TABLE } from './routeTable';
@@ -19,6 +20,16 @@ afterAll(server.stop);
 
 const READ_ROWS = ROUTE_TABLE.filter(row => row.route.startsWith('GET'));
 const WRITE_ROWS = ROUTE_TABLE.filter(row => !READ_ROWS.includes(row));
+// A phone retries a queued upload for as long as it returns 5xx.
+const UPLOAD_ROWS = ROUTE_TABLE.filter(row =>
+  [
+    'POST /tags',
+    'PATCH /tags/:id',
+    'POST /tags/:id/events',
+    'POST /tags/:id/fixes',
+    'POST /sightings',
+  ].includes(row.route),
+);
 
 async function expectNoServerError(request, { manager }) {
   // A sign-out gets its own session, so that later requests are authenticated.
@@ -31,6 +42,13 @@ async function expectNoServerError(request, { manager }) {
     status,
     `${method} ${path} ${body?.subarray(0, 1000) ?? ''}`,
   ).toBeLessThan(500);
+}
+
+async function expectNoServerErrorOnReads(tenant) {
+  for (const { route, buildInput } of READ_ROWS) {
+    const request = await encodeRequest(route, buildInput(tenant));
+    await expectNoServerError(request, tenant);
+  }
 }
 
 async function fuzzRoute({ route, buildInput }, tenant) {
@@ -70,13 +88,21 @@ test.each(WRITE_ROWS)(
 
     await fuzzRoute(row, tenant);
 
-    await Promise.all(
-      READ_ROWS.map(async ({ route, buildInput }) =>
-        expectNoServerError(
-          await encodeRequest(route, buildInput(tenant)),
-          tenant,
-        ),
-      ),
-    );
+    await expectNoServerErrorOnReads(tenant);
+  },
+);
+
+test.each(UPLOAD_ROWS)(
+  'no extreme value in any field of $route returns 5xx, nor does a read after it',
+  FUZZ_TEST_OPTIONS,
+  async ({ route, buildInput }) => {
+    const tenant = await createTenant(server);
+
+    for (const mutation of listExtremeMutations(buildInput(tenant))) {
+      const input = applyMutations(buildInput(tenant), [mutation]);
+      await expectNoServerError(await encodeRequest(route, input), tenant);
+    }
+
+    await expectNoServerErrorOnReads(tenant);
   },
 );

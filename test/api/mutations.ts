@@ -29,13 +29,21 @@ export const mutationsArbitrary: fc.Arbitrary<Mutation[]> = fc.array(
   { minLength: 1, maxLength: 2 },
 );
 
+/** One mutation for each extreme value of each field of `input`. */
+export function listExtremeMutations(input: object): Mutation[] {
+  return listMutableFields(input).flatMap(({ key, value }, fieldIndex) =>
+    getExtremeValues(key, value).map((_, valueIndex) => ({
+      fieldIndex,
+      valueIndex,
+      keepsType: true,
+    })),
+  );
+}
+
 /** Returns a copy of `input` with one nested field replaced per mutation. */
 export function applyMutations(input: object, mutations: Mutation[]): object {
   const copy = structuredClone(input);
-  // A query or a form is always a list of fields, so only those can vary.
-  const fields = listNestedFields(copy).filter(
-    ({ key }) => key !== 'query' && key !== 'form',
-  );
+  const fields = listMutableFields(copy);
   if (fields.length === 0) return copy;
 
   for (const { fieldIndex, valueIndex, keepsType } of mutations) {
@@ -44,6 +52,13 @@ export function applyMutations(input: object, mutations: Mutation[]): object {
     Object.assign(parent, { [key]: values[valueIndex % values.length] });
   }
   return copy;
+}
+
+/** A query or a form is always a list of fields, so only those can vary. */
+function listMutableFields(input: object) {
+  return listNestedFields(input).filter(
+    ({ key }) => key !== 'query' && key !== 'form',
+  );
 }
 
 function listNestedFields(

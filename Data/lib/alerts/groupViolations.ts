@@ -24,7 +24,7 @@ interface GroupingContext {
   createId: () => string;
 }
 
-export interface OpenedAlert {
+interface OpenedAlert {
   alertId: string;
   /** True when the alert opens its incident. */
   isAudible: boolean;

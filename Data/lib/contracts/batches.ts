@@ -29,7 +29,7 @@ export type FixInput = z.infer<typeof fixInputSchema>;
 export const uploadFixesBodySchema = z.object({ fixes: batchItemsSchema });
 
 const rejectedItemSchema = z.object({ index: z.int(), message: z.string() });
-export type RejectedItem = z.infer<typeof rejectedItemSchema>;
+type RejectedItem = z.infer<typeof rejectedItemSchema>;
 
 export const batchResponseSchema = z.object({
   insertedCount: countSchema,

@@ -18,12 +18,12 @@ export type TimeRange = z.infer<typeof timeRangeSchema>;
 /** `GET /tags/:id/timeline` */
 export const timelineQuerySchema = pageQuerySchema.extend({
   ...timeRangeSchema.shape,
-  /** Leaves out the events that are not violations. */
+  /** Omits the events that are not violations. */
   excludesOrdinaryEvents: z.stringbool().optional(),
 });
 export type TimelineQuery = z.infer<typeof timelineQuerySchema>;
 
-/** A longer trip is thinned out evenly, keeping its first and last position. */
+/** A longer path is downsampled evenly, keeping its first and last position. */
 export const trackSchema = z.object({
   /** Oldest first. */
   path: z.array(positionSchema).max(MAX_PATH_POINT_COUNT),

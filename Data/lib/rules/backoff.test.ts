@@ -10,7 +10,7 @@ it('doubles the delay from 30 s', () => {
 
 it.each([6, 20, 5000])(
   'caps the delay at 10 min after %i attempts',
-  attempts => {
-    expect(getRetryDelayMs(attempts)).toBe(600_000);
+  attemptCount => {
+    expect(getRetryDelayMs(attemptCount)).toBe(600_000);
   },
 );

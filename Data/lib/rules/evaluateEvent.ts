@@ -4,7 +4,7 @@ import { isClockInvalid } from './clock';
 import { getActiveThresholds } from './configuration';
 import { getThresholdExcess } from './thresholds';
 
-export interface EvaluationContext {
+interface EvaluationContext {
   tag: Pick<Tag, 'thresholds' | 'setupTagSeq'>;
   sequenceEpoch: number;
   nowMs: number;

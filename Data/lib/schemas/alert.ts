@@ -4,7 +4,7 @@ import { sensorEventSchema } from './event';
 import { countSchema, idSchema, timestampSchema } from './primitives';
 import { sensorSchema } from './sensor';
 
-export const alertStatusSchema = z.enum(['pending', 'sent', 'failed']);
+const alertStatusSchema = z.enum(['pending', 'sent', 'failed']);
 export type AlertStatus = z.infer<typeof alertStatusSchema>;
 
 /** The violations of one tag and sensor within 15 min of `eventId`. */

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { formatNumber, formatSensorValue } from '../text/sensorText';
 import { mapSensors, type Sensor, SENSOR_RANGES } from './sensor';
 
-export const MIN_LOGGING_INTERVAL_S = 10;
+const MIN_LOGGING_INTERVAL_S = 10;
 export const MAX_LOGGING_INTERVAL_S = 3600;
 
 /** `min` and `max` are absent or null when that side has no threshold. */
@@ -28,7 +28,7 @@ function createSensorThresholdSchema(sensor: Sensor) {
     });
 }
 
-/** A sensor that is left out is disabled. */
+/** An omitted sensor is disabled. */
 export const thresholdsSchema = z.object(
   mapSensors(sensor =>
     createSensorThresholdSchema(sensor).default({ enabled: false }),

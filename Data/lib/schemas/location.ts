@@ -11,7 +11,6 @@ export const positionSchema = z.object({
 });
 export type Position = z.infer<typeof positionSchema>;
 
-/** Where the phone was, and when. */
 export const phonePositionSchema = positionSchema.extend({
   accuracyM: z.number().min(0),
   recordedAt: timestampSchema,

@@ -30,7 +30,7 @@ export const accelerationSchema = z.object({
 export type Acceleration = z.infer<typeof accelerationSchema>;
 
 /** The first and last `tagSeq` of a run without gaps. */
-export const seqRangeSchema = z.tuple([tagSeqSchema, tagSeqSchema]);
+const seqRangeSchema = z.tuple([tagSeqSchema, tagSeqSchema]);
 export type SeqRange = z.infer<typeof seqRangeSchema>;
 
 export const tagSchema = tagConfigurationSchema.extend({

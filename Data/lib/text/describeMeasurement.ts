@@ -4,12 +4,12 @@ import { formatSensorValue, SENSOR_LABELS } from './sensorText';
 /** "Temperature 9.2 °C, above 8 °C", or "Temperature 5 °C" within thresholds. */
 export function describeMeasurement(measurement: Measurement): string {
   const { sensor, value, thresholdMin, thresholdMax } = measurement;
-  const reading = `${SENSOR_LABELS[sensor]} ${formatSensorValue(sensor, value)}`;
+  const valueText = `${SENSOR_LABELS[sensor]} ${formatSensorValue(sensor, value)}`;
   if (thresholdMax !== null && value > thresholdMax) {
-    return `${reading}, above ${formatSensorValue(sensor, thresholdMax)}`;
+    return `${valueText}, above ${formatSensorValue(sensor, thresholdMax)}`;
   }
   if (thresholdMin !== null && value < thresholdMin) {
-    return `${reading}, below ${formatSensorValue(sensor, thresholdMin)}`;
+    return `${valueText}, below ${formatSensorValue(sensor, thresholdMin)}`;
   }
-  return reading;
+  return valueText;
 }

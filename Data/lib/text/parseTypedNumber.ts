@@ -1,4 +1,4 @@
-export type TypedNumber =
+type TypedNumber =
   /** `value` is undefined for blank text. */
   | { isValid: true; value: number | undefined }
   | { isValid: false; message: string };

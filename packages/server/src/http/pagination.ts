@@ -33,7 +33,7 @@ interface Ordering<Column> {
 
 /**
  * Limits `query` to the rows of `range` after `cursor`, newest first. It selects
- * one row more than `limit`, from which `createPage` learns of a next page.
+ * one row more than `limit`, by which `createPage` detects a next page.
  */
 export function applyKeyset<Tables, Table extends keyof Tables, Row>(
   query: SelectQueryBuilder<Tables, Table, Row>,

@@ -27,10 +27,15 @@ function buildEvents(eventCount) {
   );
 }
 
-test('stores a violation with its thresholds and its reader', async () => {
+test("returns the tag's condition after a violation", async () => {
   const response = await uploadEvents(manager, tag, [buildEvent(1, 9.2)]);
 
   expect(response.tag.condition).toBe('violation');
+});
+
+test('stores a violation with its thresholds and its reader', async () => {
+  await uploadEvents(manager, tag, [buildEvent(1, 9.2)]);
+
   expect(await getEvents()).toMatchObject([
     {
       value: 9.2,

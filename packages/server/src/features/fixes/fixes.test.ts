@@ -3,9 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 
 import {
-  getTimeAfterSetup,
+  buildFix,
   registerTag,
   signInAsNewManager,
+  uploadFixes,
 } from '../../../../../test/support/server/apiFixtures';
 import { startTestServer } from '../../../../../test/support/server/startTestServer';
 
@@ -19,29 +20,17 @@ beforeEach(async () => {
   tag = await registerTag(manager);
 });
 
-function buildFix(minute, overrides = {}) {
-  return {
-    lat: 52,
-    lng: 13,
-    accuracyM: 10,
-    recordedAt: getTimeAfterSetup(minute),
-    ...overrides,
-  };
-}
-
-const uploadFixes = fixes => manager.post(`/tags/${tag.id}/fixes`, { fixes });
-
 test('stores a retried fix once', async () => {
-  const fix = buildFix(1, { id: randomUUID() });
-  await uploadFixes([fix]);
+  const fix = { ...buildFix(1, 52), id: randomUUID() };
+  await uploadFixes(manager, tag, [fix]);
 
-  const response = await uploadFixes([fix, buildFix(6)]);
+  const response = await uploadFixes(manager, tag, [fix, buildFix(6, 52)]);
 
   expect(response).toMatchObject({ insertedCount: 1, duplicateCount: 1 });
 });
 
-test('rejects a fix outside the globe', async () => {
-  const response = await uploadFixes([buildFix(1, { lat: 91 })]);
+test('rejects a fix with latitude 91', async () => {
+  const response = await uploadFixes(manager, tag, [buildFix(1, 91)]);
 
   expect(response).toMatchObject({
     insertedCount: 0,
@@ -50,9 +39,9 @@ test('rejects a fix outside the globe', async () => {
 });
 
 test('a late fix does not move the tag back', async () => {
-  await uploadFixes([buildFix(10, { lat: 48 })]);
+  await uploadFixes(manager, tag, [buildFix(10, 48)]);
 
-  const response = await uploadFixes([buildFix(5)]);
+  const response = await uploadFixes(manager, tag, [buildFix(5, 52)]);
 
   expect(response.tag).toMatchObject({
     lastLat: 48,
@@ -61,8 +50,8 @@ test('a late fix does not move the tag back', async () => {
 });
 
 test('clamps a fix from the future to the present', async () => {
-  const response = await uploadFixes([
-    buildFix(0, { recordedAt: '2999-01-01T00:00:00Z' }),
+  const response = await uploadFixes(manager, tag, [
+    { ...buildFix(0, 52), recordedAt: '2999-01-01T00:00:00Z' },
   ]);
 
   expect(Date.parse(response.tag.lastPositionAt)).toBeLessThanOrEqual(

@@ -55,7 +55,7 @@ export function registerTag(
         const context = { transaction, client, user };
         return applyEarlierSetup(context, registeredTag.id, tag);
       }
-      await assertIdentifiersAreFree(transaction, tag);
+      await assertIdentifiersAreAvailable(transaction, tag);
     }
   });
 }
@@ -73,7 +73,7 @@ function getCandidateName(
   );
 }
 
-async function assertIdentifiersAreFree(
+async function assertIdentifiersAreAvailable(
   transaction: Queryable,
   tag: Tag,
 ): Promise<void> {

@@ -15,6 +15,11 @@ afterAll(server.stop);
 
 const TEMPLATE = { name: 'Chilled', thresholds: {}, loggingIntervalS: 300 };
 
+function getAvailability(session, { deviceId, name }) {
+  const query = new URLSearchParams({ deviceId, name });
+  return session.get(`/tags/availability?${query}`);
+}
+
 test('returns a registered tag unchanged when it is read back', async () => {
   const manager = await signInAsNewManager(server);
   const id = randomUUID();
@@ -159,27 +164,63 @@ test('names the invalid field', async () => {
   });
 });
 
-test('reports who owns a device and whether a name is free', async () => {
-  const foreignTag = await registerTag(await signInAsNewManager(server), {
-    name: 'Fish',
-  });
+test('reports no owner for an unregistered deviceId', async () => {
   const manager = await signInAsNewManager(server);
-  const tag = await registerTag(manager, { name: 'Berries' });
-  const getAvailability = (deviceId, name) =>
-    manager.get(`/tags/availability?deviceId=${deviceId}&name=${name}`);
 
-  expect(await getAvailability('000000000001', 'berries')).toEqual({
-    deviceOwner: 'none',
-    isNameAvailable: false,
-  });
-  expect(await getAvailability(tag.deviceId, 'Berries')).toEqual({
-    deviceOwner: 'ownOrganisation',
-    isNameAvailable: true,
-  });
-  expect(await getAvailability(foreignTag.deviceId, 'Fish')).toEqual({
-    deviceOwner: 'otherOrganisation',
-    isNameAvailable: true,
-  });
+  const { deviceOwner } = await getAvailability(manager, buildTagBody());
+
+  expect(deviceOwner).toBe('none');
+});
+
+test("reports the organisation's own deviceId", async () => {
+  const manager = await signInAsNewManager(server);
+  const tag = await registerTag(manager);
+
+  const { deviceOwner } = await getAvailability(manager, tag);
+
+  expect(deviceOwner).toBe('ownOrganisation');
+});
+
+test("reports another organisation's deviceId", async () => {
+  const foreignTag = await registerTag(await signInAsNewManager(server));
+  const manager = await signInAsNewManager(server);
+
+  const { deviceOwner } = await getAvailability(manager, foreignTag);
+
+  expect(deviceOwner).toBe('otherOrganisation');
+});
+
+test("reports another tag's name as unavailable in any letter case", async () => {
+  const manager = await signInAsNewManager(server);
+  await registerTag(manager, { name: 'Berries' });
+
+  const { isNameAvailable } = await getAvailability(
+    manager,
+    buildTagBody({ name: 'berries' }),
+  );
+
+  expect(isNameAvailable).toBe(false);
+});
+
+test("reports a tag's own name as available", async () => {
+  const manager = await signInAsNewManager(server);
+  const tag = await registerTag(manager);
+
+  const { isNameAvailable } = await getAvailability(manager, tag);
+
+  expect(isNameAvailable).toBe(true);
+});
+
+test('reports a name used in another organisation as available', async () => {
+  await registerTag(await signInAsNewManager(server), { name: 'Fish' });
+  const manager = await signInAsNewManager(server);
+
+  const { isNameAvailable } = await getAvailability(
+    manager,
+    buildTagBody({ name: 'Fish' }),
+  );
+
+  expect(isNameAvailable).toBe(true);
 });
 
 test('pages through tags, newest first', async () => {

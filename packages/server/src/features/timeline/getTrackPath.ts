@@ -11,7 +11,7 @@ import {
 import type { Queryable } from '../../database/createDatabase';
 import { isWithinRange } from '../../database/isWithinRange';
 
-/** Larger than the path, because thinning evens out a sample's random spacing. */
+/** Larger than the path, because downsampling evens out a sample's random spacing. */
 const FIX_SAMPLE_SIZE = 2 * MAX_PATH_POINT_COUNT;
 const EVENT_SAMPLE_SIZE = MAX_PATH_POINT_COUNT;
 
