@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 import {
   describeDatabaseError,
   describeEnvironment,
@@ -6,6 +8,8 @@ import {
 import { devSettingsSchema } from './server/devSettings';
 import { ensureDatabase } from './server/ensureDatabase';
 import { startDevEnvironment } from './server/startDevEnvironment';
+
+const PHOTO_DIRECTORY = path.join(import.meta.dirname, 'server/.photos');
 
 function exitWithError(message: string): never {
   console.error(message);
@@ -16,7 +20,7 @@ const parseResult = devSettingsSchema.safeParse(process.env);
 if (!parseResult.success) {
   const { issues } = parseResult.error;
   exitWithError(
-    issues.map(({ path, message }) => `${path.join()} ${message}`).join('; '),
+    issues.map(issue => `${issue.path.join()} ${issue.message}`).join('; '),
   );
 }
 const settings = parseResult.data;
@@ -27,6 +31,7 @@ await ensureDatabase(settings.DATABASE_URL).catch((error: unknown) =>
 
 const environment = await startDevEnvironment({
   databaseUrl: settings.DATABASE_URL,
+  photoDirectory: PHOTO_DIRECTORY,
   host: settings.HOST,
   apiPort: settings.PORT,
   previewPort: settings.PREVIEW_PORT,

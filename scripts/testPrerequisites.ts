@@ -1,9 +1,7 @@
-import pg from 'pg';
-
+import { describeDatabaseError } from '../dev/server/consoleMessages';
 import { devSettingsSchema } from '../dev/server/devSettings';
+import { executeStatement, getMaintenanceUrl } from '../dev/server/postgres';
 import { findChromium } from '../test/support/browser/findChromium';
-
-const CONNECTION_TIMEOUT_MS = 5000;
 
 /** Throws an error whose one-line message names what is missing. */
 export async function assertTestPrerequisites(): Promise<void> {
@@ -19,19 +17,10 @@ async function assertPostgresAvailable(): Promise<void> {
     throw new Error('DATABASE_URL must be a postgres:// URL.');
 
   // Tests create their own databases, so the one in the URL need not exist.
-  const url = new URL(setting.data);
-  url.pathname = '/postgres';
-  const client = new pg.Client({
-    connectionString: url.href,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-  });
+  const maintenanceUrl = getMaintenanceUrl(setting.data);
   try {
-    await client.connect();
-  } catch (error) {
-    throw new Error(
-      `PostgreSQL is not available at ${url.host} (${String(error)}): start it, or set DATABASE_URL.`,
-      { cause: error },
-    );
+    await executeStatement(maintenanceUrl, 'SELECT 1');
+  } catch (cause) {
+    throw new Error(describeDatabaseError(cause, maintenanceUrl), { cause });
   }
-  await client.end();
 }

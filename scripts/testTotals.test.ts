@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { countTests } from './testTotals';
 
@@ -9,7 +9,7 @@ function buildSuite(suiteStatus, testStatuses) {
   };
 }
 
-it('sums the passed and failed tests of all suites', () => {
+test('sums the passed and failed tests of all suites', () => {
   const testResults = [
     buildSuite('passed', ['passed', 'passed', 'skipped']),
     buildSuite('failed', ['passed', 'failed']),
@@ -21,13 +21,13 @@ it('sums the passed and failed tests of all suites', () => {
   });
 });
 
-it('counts each suite that failed to load as a failure', () => {
+test('counts each suite that failed to load as a failure', () => {
   const testResults = [buildSuite('failed', []), buildSuite('failed', [])];
 
   expect(countTests({ testResults }, 1).failedCount).toBe(2);
 });
 
-it.each([1, null])(
+test.each([1, null])(
   'counts exit code %s without a failed test as a failure',
   exitCode => {
     const testResults = [buildSuite('passed', ['passed'])];

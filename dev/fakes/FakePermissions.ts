@@ -5,7 +5,7 @@ import type { DeviceDetails, Permissions } from '@app/services/types';
 import type { Persistence } from './MemoryPersistence';
 
 export type PermissionGroup = 'bluetooth' | 'location';
-export type UserChoice = 'allow' | 'deny';
+type UserChoice = 'allow' | 'deny';
 
 const GROUP_BY_PERMISSION: Partial<Record<Permission, PermissionGroup>> = {
   'android.permission.ACCESS_COARSE_LOCATION': 'location',

@@ -29,6 +29,14 @@ test('keeps the keystore, storage and permissions across a restart', async () =>
   expect(restarted.permissions.isGranted('bluetooth')).toBe(true);
 });
 
+test('rejects a read of a storage row over 2 MB', async () => {
+  const { storage } = createServices();
+
+  await storage.setItem('row', 'é'.repeat(1_100_000));
+
+  await expect(storage.getItem('row')).rejects.toThrow('Row too big');
+});
+
 test('rejects a position request without the permission', async () => {
   const { location } = createServices();
 

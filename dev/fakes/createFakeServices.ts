@@ -17,7 +17,8 @@ import { FakeSharing } from './FakeSharing';
 import { FakeStorage } from './FakeStorage';
 import { FakeSystemSettings } from './FakeSystemSettings';
 import { MemoryPersistence, type Persistence } from './MemoryPersistence';
-import { createFakePhotoServices, type FakePhotoServices } from './photos';
+import { FakeFiles } from './photos/FakeFiles';
+import { FakeImagePicker } from './photos/FakeImagePicker';
 
 export { MemoryPersistence };
 
@@ -42,8 +43,8 @@ export interface FakeServicesOptions {
   views?: NativeViews;
 }
 
-export interface FakeServices
-  extends Omit<AppServices, keyof FakePhotoServices>, FakePhotoServices {
+export interface FakeServices extends AppServices {
+  imagePicker: FakeImagePicker;
   sharing: FakeSharing;
   bleCentral: FakeBleCentral;
   lifecycle: FakeLifecycle;
@@ -83,7 +84,8 @@ export function createFakeServices({
   const lifecycle = new FakeLifecycle();
 
   return {
-    ...createFakePhotoServices({ persistence }),
+    imagePicker: new FakeImagePicker(),
+    files: new FakeFiles(persistence),
     about: {
       appVersion: '1.0',
       buildNumber: '1',

@@ -2,7 +2,7 @@ import type { FakeServices } from '../fakes/createFakeServices';
 import type { PermissionGroup } from '../fakes/FakePermissions';
 
 /** A switch in the system settings of this tab's phone. */
-export interface PhoneSetting {
+interface PhoneSetting {
   label: string;
   isOnByDefault: boolean;
   applyValue(services: FakeServices, isOn: boolean): void;

@@ -6,8 +6,16 @@ export class CleanupStack {
     this.callbacks.push(callback);
   }
 
-  /** Runs each callback once, last in first out. */
+  /** Runs each callback once, last in first out, even after one has rejected. */
   async dispose(): Promise<void> {
-    for (const callback of this.callbacks.splice(0).reverse()) await callback();
+    const errors: unknown[] = [];
+    for (const callback of this.callbacks.splice(0).reverse()) {
+      try {
+        await callback();
+      } catch (error) {
+        errors.push(error);
+      }
+    }
+    if (errors.length > 0) throw new AggregateError(errors, 'Cleanup failed');
   }
 }

@@ -3,9 +3,9 @@ import { once } from 'node:events';
 import { simpleParser } from 'mailparser';
 import { SMTPServer, type SMTPServerDataStream } from 'smtp-server';
 
-import { getCurrentTimestamp, type Timestamp } from '@haulfinch/data';
+import { LOOPBACK_HOST } from './addresses';
+import { getListeningPort } from './getListeningPort';
 
-const LOOPBACK_HOST = '127.0.0.1';
 const MAX_MESSAGE_COUNT = 1000;
 const MAX_MESSAGE_BYTES = 256 * 1024;
 const CLOSE_TIMEOUT_MS = 100;
@@ -14,7 +14,6 @@ export interface InboxMessage {
   to: string;
   subject: string;
   text: string;
-  receivedAt: Timestamp;
 }
 
 export interface SmtpInbox {
@@ -35,8 +34,7 @@ export async function startSmtpInbox({ port = 0 } = {}): Promise<SmtpInbox> {
     const { subject = '', text = '' } = await simpleParser(
       await readMessage(stream),
     );
-    const receivedAt = getCurrentTimestamp();
-    const received = recipients.map(to => ({ to, subject, text, receivedAt }));
+    const received = recipients.map(to => ({ to, subject, text }));
     messages = [...messages, ...received].slice(-MAX_MESSAGE_COUNT);
   }
 
@@ -55,12 +53,8 @@ export async function startSmtpInbox({ port = 0 } = {}): Promise<SmtpInbox> {
   const listener = smtpServer.listen(port, LOOPBACK_HOST);
   await once(listener, 'listening');
 
-  const address = listener.address();
-  if (address === null || typeof address === 'string') {
-    throw new Error(`Expected a TCP address, received ${address}`);
-  }
   return {
-    url: `smtp://${LOOPBACK_HOST}:${address.port}`,
+    url: `smtp://${LOOPBACK_HOST}:${getListeningPort(listener)}`,
     getMessages: () => [...messages],
     close: () => new Promise(resolve => smtpServer.close(resolve)),
   };

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { LOOPBACK_HOST } from './addresses';
+import { DEFAULT_DATABASE_URL } from './postgres';
 
 const portMessage = 'must be an integer in [0, 65535]';
 const portSchema = z.coerce.number(portMessage).int().min(0).max(65_535);
@@ -8,7 +9,7 @@ const portSchema = z.coerce.number(portMessage).int().min(0).max(65_535);
 export const devSettingsSchema = z.object({
   DATABASE_URL: z
     .url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// URL' })
-    .default('postgres://postgres:postgres@127.0.0.1:5432/haulfinch_dev'),
+    .default(DEFAULT_DATABASE_URL),
   HOST: z.string().min(1, 'must not be empty').default(LOOPBACK_HOST),
   PORT: portSchema.default(3000),
   PREVIEW_PORT: portSchema.default(5173),

@@ -1,6 +1,7 @@
 import pg from 'pg';
 
-const CONNECT_TIMEOUT_MS = 5000;
+import { executeStatement, getMaintenanceUrl } from './postgres';
+
 const UNKNOWN_DATABASE_CODE = '3D000';
 
 /** Creates the database that `databaseUrl` names, unless it exists. */
@@ -12,25 +13,10 @@ export async function ensureDatabase(databaseUrl: string): Promise<void> {
       error instanceof pg.DatabaseError && error.code === UNKNOWN_DATABASE_CODE;
     if (!isMissing) throw error;
 
-    const url = new URL(databaseUrl);
-    const name = decodeURIComponent(url.pathname.slice(1));
-    url.pathname = '/postgres';
+    const name = decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
     await executeStatement(
-      url.href,
+      getMaintenanceUrl(databaseUrl),
       `create database ${pg.escapeIdentifier(name)}`,
     );
-  }
-}
-
-async function executeStatement(connectionString: string, statement: string) {
-  const client = new pg.Client({
-    connectionString,
-    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-  });
-  await client.connect();
-  try {
-    await client.query(statement);
-  } finally {
-    await client.end();
   }
 }

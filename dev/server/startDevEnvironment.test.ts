@@ -14,23 +14,27 @@ import { startDevEnvironment } from './startDevEnvironment';
 
 const UNCONFIGURED_DEVICE_ID = 'C47A1E4A77B2';
 
-let cacheDir;
+let temporaryDirectory;
 let testDatabase;
 let environment;
 
 function startEnvironment(previewPort = 0) {
   return startDevEnvironment({
     databaseUrl: testDatabase.url,
+    photoDirectory: path.join(temporaryDirectory, 'photos'),
     host: '127.0.0.1',
     apiPort: 0,
     previewPort,
     // No page is loaded, so Vite needs no dependency bundle.
-    viteOverrides: { cacheDir, optimizeDeps: { noDiscovery: true } },
+    viteOverrides: {
+      cacheDir: path.join(temporaryDirectory, 'vite'),
+      optimizeDeps: { noDiscovery: true },
+    },
   });
 }
 
 beforeEach(async () => {
-  cacheDir = await mkdtemp(path.join(tmpdir(), 'haulfinch-vite-'));
+  temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'haulfinch-dev-'));
   testDatabase = await createTestDatabase();
   environment = await startEnvironment();
 });
@@ -38,7 +42,7 @@ beforeEach(async () => {
 afterEach(async () => {
   await environment.close();
   await testDatabase.drop();
-  await rm(cacheDir, { recursive: true, force: true });
+  await rm(temporaryDirectory, { recursive: true, force: true });
 });
 
 async function loadTags() {
@@ -48,12 +52,17 @@ async function loadTags() {
   return tags;
 }
 
-test('seeds one delayed tag and one delivered tag', async () => {
+test('seeds one delayed tag', async () => {
   const tags = await loadTags();
 
   expect(tags.filter(tag => isTagDelayed(tag, Date.now()))).toMatchObject([
     { name: 'Ice cream, Basel depot' },
   ]);
+});
+
+test('seeds one delivered tag', async () => {
+  const tags = await loadTags();
+
   expect(tags.filter(tag => tag.deliveredAt)).toMatchObject([
     { name: 'Server racks, Frankfurt' },
   ]);

@@ -1,5 +1,3 @@
-import path from 'node:path';
-
 import type { InlineConfig } from 'vite';
 
 import {
@@ -16,7 +14,6 @@ import { startSmtpInbox } from './SmtpInbox';
 import { startControlServer } from './startControlServer';
 import { startPreviewServer } from './startPreviewServer';
 
-const PHOTO_DIRECTORY = path.join(import.meta.dirname, '.photos');
 const MAX_INBOX_ENTRY_COUNT = 20;
 const RAISED_SIGN_IN_LIMITS = {
   codesPerHour: 1000,
@@ -27,6 +24,7 @@ const RAISED_SIGN_IN_LIMITS = {
 interface DevEnvironmentOptions {
   /** The database must exist. */
   databaseUrl: string;
+  photoDirectory: string;
   /** The API's interface. Everything else listens on loopback. */
   host: string;
   apiPort: number;
@@ -42,6 +40,7 @@ export interface DevEnvironment {
 
 export async function startDevEnvironment({
   databaseUrl,
+  photoDirectory,
   host,
   apiPort,
   previewPort,
@@ -60,7 +59,7 @@ export async function startDevEnvironment({
       databaseUrl,
       smtpUrl: inbox.url,
       mailFrom: 'Haulfinch <no-reply@haulfinch.example>',
-      photoDirectory: PHOTO_DIRECTORY,
+      photoDirectory,
       host,
       port: apiPort,
       logLevel: 'warn',
@@ -70,7 +69,7 @@ export async function startDevEnvironment({
 
     const tagStore = await FakeTagStore.load(database);
     await seedDemoData({ database, apiUrl: api.url, inbox, tagStore });
-    // The codes with which seeding signed in are used up, so the panel omits them.
+    // The codes with which seeding signed in are consumed, so the panel omits them.
     const seedMessageCount = inbox.getMessages().length;
 
     const control = await startControlServer({

@@ -10,6 +10,7 @@ import {
 
 import { API_PROXY_PATH, CONTROL_PROXY_PATH, LOOPBACK_HOST } from './addresses';
 import { createViteConfig } from './createViteConfig';
+import { getListeningPort } from './getListeningPort';
 
 interface PreviewServerOptions {
   port: number;
@@ -44,7 +45,7 @@ export async function startPreviewServer({
     const vite = await createServer(mergeConfig(config, viteOverrides));
     httpServer.on('request', vite.middlewares);
     return {
-      url: getServerUrl(httpServer),
+      url: `http://${LOOPBACK_HOST}:${getListeningPort(httpServer)}`,
       async close() {
         httpServer.close().closeAllConnections();
         await vite.close();
@@ -67,12 +68,4 @@ function createProxyRule(
       rewrite: path => path.slice(pathPrefix.length),
     },
   };
-}
-
-function getServerUrl(httpServer: http.Server): string {
-  const address = httpServer.address();
-  if (address === null || typeof address === 'string') {
-    throw new Error(`expected a TCP address, received ${address}`);
-  }
-  return `http://${address.address}:${address.port}`;
 }

@@ -17,7 +17,7 @@ export function defineRemovalTests() {
     await manager.delete(`/tags/${tag.id}`);
   });
 
-  test('leaves the list and the revisions', async ({ manager }) => {
+  test('omits the tag from the list and the revisions', async ({ manager }) => {
     expect(await getAllItems(manager, '/tags')).toEqual([]);
     expect((await manager.get('/tags/revisions')).revisions).toEqual({});
   });

@@ -50,7 +50,7 @@ export function defineTagTests() {
     });
   });
 
-  test('raises the revision on a change', async ({ driver, tag }) => {
+  test('increments the revision on a change', async ({ driver, tag }) => {
     await driver.patch(`/tags/${tag.id}`, { name: 'Tulips' });
 
     const { revisions } = await driver.get('/tags/revisions');

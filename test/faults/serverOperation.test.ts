@@ -3,6 +3,7 @@ import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { createDatabase, migrateToLatest } from '@haulfinch/server';
 
 import { addJobs } from '../../packages/server/src/jobs/addJobs';
+import { startProductionServer } from '../support/faults/startProductionServer';
 import { TcpProxy } from '../support/faults/TcpProxy';
 import {
   buildFix,
@@ -12,7 +13,6 @@ import {
 } from '../support/server/apiFixtures';
 import { createTestDatabase } from '../support/server/createTestDatabase';
 import { registerPushSocket } from '../support/server/registerPushSocket';
-import { spawnServer } from '../support/server/spawnServer';
 import { startTestServer } from '../support/server/startTestServer';
 import { createJsonClient } from '../support/server/testServerClient';
 
@@ -26,6 +26,16 @@ const JOB = {
 const testServer = await startTestServer();
 afterAll(testServer.stop);
 const { config } = testServer;
+
+async function spawnServer(databaseUrl = config.databaseUrl) {
+  const server = await startProductionServer({
+    ...config,
+    databaseUrl,
+    recordsLog: true,
+  });
+  onTestFinished(server.kill);
+  return server;
+}
 
 async function lockTable({ pool }, table) {
   const client = await pool.connect();
@@ -52,7 +62,7 @@ async function startProxiedServer() {
   onTestFinished(() => database.destroy());
   const proxy = await TcpProxy.start(url);
   onTestFinished(() => proxy.close());
-  const server = await spawnServer({ ...config, databaseUrl: proxy.url });
+  const server = await spawnServer(proxy.url);
   return {
     ...server,
     database,
@@ -68,7 +78,7 @@ async function startProxiedServer() {
 }
 
 test('SIGTERM finishes a request in flight and exits with code 0', async () => {
-  const server = await spawnServer(config);
+  const server = await spawnServer();
   const manager = await signInAsNewManager(testServer);
   const socket = await registerPushSocket(server.url, manager);
   const lock = await lockTable(testServer.database, 'templates');
@@ -77,7 +87,7 @@ test('SIGTERM finishes a request in flight and exits with code 0', async () => {
   );
   await lock.waitForBlockedQuery();
 
-  server.child.kill('SIGTERM');
+  server.sendSignal('SIGTERM');
   await socket.closeCode;
   await lock.release();
 
@@ -86,11 +96,11 @@ test('SIGTERM finishes a request in flight and exits with code 0', async () => {
 });
 
 test('SIGTERM finishes sending a sign-in code', async () => {
-  const server = await spawnServer(config);
+  const server = await spawnServer();
   const { managerEmail: email } = await testServer.createOrganisation();
   await createJsonClient(server.url).post('/auth/code', { email });
 
-  server.child.kill('SIGTERM');
+  server.sendSignal('SIGTERM');
 
   expect(await testServer.waitForSignInCode(email)).toMatch(/^\d{6}$/);
 });
@@ -100,8 +110,8 @@ test('two processes start together on an empty database', async () => {
   onTestFinished(drop);
 
   const servers = await Promise.all([
-    spawnServer({ ...config, databaseUrl }),
-    spawnServer({ ...config, databaseUrl }),
+    spawnServer(databaseUrl),
+    spawnServer(databaseUrl),
   ]);
 
   for (const { url } of servers)
@@ -158,7 +168,7 @@ test('requests and jobs recover after PostgreSQL was lost during a job', async (
 });
 
 test('the log has no token, code, e-mail address, position or tag name', async () => {
-  const server = await spawnServer(config);
+  const server = await spawnServer();
   const api = createJsonClient(server.url);
   const { managerEmail: email } = await testServer.createOrganisation();
 

@@ -68,6 +68,6 @@ export const sequenceArbitrary = fc.record({
   commands: fc.array(command, { minLength: 1, maxLength: 16, size: 'max' }),
 });
 
-export type Sequence =
+type Sequence =
   typeof sequenceArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 export type Command = Sequence['commands'][number];

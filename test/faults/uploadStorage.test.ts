@@ -59,14 +59,6 @@ test('a failed write fails the read-out, and the next one takes the events again
   expect(getServerSeqs()).toEqual([1]);
 });
 
-test('the fake storage cannot read a row over 2 MB', async () => {
-  const { storage } = (await startUploadScenario()).phone.services;
-
-  await storage.setItem('row', 'é'.repeat(1_100_000));
-
-  await expect(storage.getItem('row')).rejects.toThrow('Row too big');
-});
-
 test('start-up reads no listed payload, even with an index over 2 MB', async () => {
   const { phone } = await startWithBacklog();
   const [firstUpload] = selectPendingUploads(phone.getState());

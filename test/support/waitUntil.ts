@@ -3,7 +3,7 @@ const POLL_INTERVAL_MS = 20;
 
 type Falsy = false | null | undefined;
 
-/** Polls on real timers until `getValue` yields something, and returns that. */
+/** Polls on real timers until `getValue` returns a truthy value. */
 export async function waitUntil<Value>(
   getValue: () => Value | Falsy | Promise<Value | Falsy>,
   timeoutMs = DEFAULT_TIMEOUT_MS,

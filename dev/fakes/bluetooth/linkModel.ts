@@ -25,9 +25,13 @@ export const ANDROID_MAX_MTU = 247;
 export const ANDROID_HIGH_PRIORITY_INTERVAL_MS = 15;
 
 const MIN_DISTANCE_M = 0.1;
+const RSSI_AT_1_M_DBM = -59;
+const PATH_LOSS_PER_DECADE_DB = 24;
 
+/** The log-distance path loss model. */
 export function getMeanRssiDbm({ state }: FakeTag): number {
-  return -59 - 24 * Math.log10(Math.max(state.distanceM, MIN_DISTANCE_M));
+  const distanceM = Math.max(state.distanceM, MIN_DISTANCE_M);
+  return RSSI_AT_1_M_DBM - PATH_LOSS_PER_DECADE_DB * Math.log10(distanceM);
 }
 
 export function getTagsInRange(options: FakeRadioOptions): FakeTag[] {

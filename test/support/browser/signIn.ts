@@ -1,6 +1,6 @@
 import type { Phone } from './openPhone';
 
-/** Signs in with the code from the panel's inbox, passes the gate, and waits for Nearby. */
+/** Signs in with the code from the panel's inbox, grants the permissions, and waits for Nearby. */
 export async function signIn(
   { app, panel }: Phone,
   email: string,

@@ -8,6 +8,7 @@ import { createControlApi } from '../../../dev/preview/controlApi';
 import { LOOPBACK_HOST } from '../../../dev/server/addresses';
 import { CleanupStack } from '../../../dev/server/CleanupStack';
 import { startDevEnvironment } from '../../../dev/server/startDevEnvironment';
+import { createPhotoDirectory } from '../server/createPhotoDirectory';
 import { createTestDatabase } from '../server/createTestDatabase';
 import { findChromium } from './findChromium';
 import { openPhone, type PhoneOptions } from './openPhone';
@@ -24,6 +25,8 @@ export async function startBrowserEnvironment() {
   try {
     const database = await createTestDatabase();
     cleanups.defer(() => database.drop());
+    const photoDirectory = await createPhotoDirectory();
+    cleanups.defer(photoDirectory.remove);
 
     const cacheDir = fileURLToPath(
       new URL(`preview-${randomUUID()}`, CACHE_ROOT_URL),
@@ -32,6 +35,7 @@ export async function startBrowserEnvironment() {
 
     const { previewUrl, apiUrl, close } = await startDevEnvironment({
       databaseUrl: database.url,
+      photoDirectory: photoDirectory.path,
       host: LOOPBACK_HOST,
       apiPort: 0,
       previewPort: 0,

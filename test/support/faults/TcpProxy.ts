@@ -1,9 +1,10 @@
 import { once } from 'node:events';
-import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
+import { connect, createServer, type Socket } from 'node:net';
 
+import { LOOPBACK_HOST } from '../../../dev/server/addresses';
+import { getListeningPort } from '../../../dev/server/getListeningPort';
 import { ProxyConnection } from './ProxyConnection';
 
-const LOOPBACK_HOST = '127.0.0.1';
 /** Only a database URL can omit its port: the other targets use ephemeral ones. */
 const POSTGRESQL_PORT = 5432;
 
@@ -28,9 +29,8 @@ export class TcpProxy {
 
   /** `targetUrl` with the proxy's host and port. */
   get url(): string {
-    const { port } = this.listener.address() as AddressInfo;
     const url = new URL(this.targetUrl);
-    url.host = `${LOOPBACK_HOST}:${port}`;
+    url.host = `${LOOPBACK_HOST}:${getListeningPort(this.listener)}`;
     return url.href.replace(/\/$/, '');
   }
 

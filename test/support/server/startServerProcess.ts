@@ -3,7 +3,7 @@ import { once } from 'node:events';
 
 import type { TestServerUrls } from './testServerClient';
 
-export interface ServerProcess extends TestServerUrls {
+interface ServerProcess extends TestServerUrls {
   stop(): Promise<void>;
 }
 

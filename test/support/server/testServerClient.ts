@@ -16,7 +16,7 @@ export interface TestServerUrls {
   controlUrl: string;
 }
 
-export interface TestOrganisation {
+interface TestOrganisation {
   orgId: string;
   managerEmail: string;
   driverEmail: string;
