@@ -84,11 +84,7 @@ export async function startPhone(options: PhoneOptions) {
 }
 
 export function stopPhones(): void {
-  for (const runtime of runningRuntimes) {
-    stopRuntime(runtime);
-    // Ends redux-persist's write timer.
-    void runtime.flushState();
-  }
+  for (const runtime of runningRuntimes) stopRuntime(runtime);
 }
 
 function stopRuntime(runtime: AppRuntime): void {
