@@ -40,7 +40,7 @@ beforeEach(async () => {
 });
 
 afterEach(async () => {
-  await environment.close();
+  await environment?.close();
   await testDatabase.drop();
   await rm(temporaryDirectory, { recursive: true, force: true });
 });
