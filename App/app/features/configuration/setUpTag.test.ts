@@ -41,8 +41,6 @@ test.each(['android', 'ios'])(
   'on %s, stale flags give the row no "new" or "violation" status',
   async os => {
     const { phone } = await setUpTagWithStaleFlags(os);
-    // Changed flags reach the store in batches, within 1 s.
-    await advanceSeconds(1);
 
     const statuses = new Set();
     for (let elapsedS = 0; elapsedS < 40; elapsedS += 1) {

@@ -34,6 +34,9 @@ export function startScan({ dispatch, extra }: AppListenerApi): () => void {
   }
 
   const unsubscribe = scanner.onSighting(sighting => {
+    // A configuration write clears the flags, which its result screen displays.
+    if (extra.runningOperations.has(sighting.deviceId))
+      dispatch(tagsDiscovered([sighting]));
     discoveries.push(sighting);
     if (discoveries.length > 1) return;
     discoveryTimer = setTimeout(
