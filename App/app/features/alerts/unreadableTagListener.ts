@@ -1,3 +1,4 @@
+import { sessionEnded } from '@app/features/auth/slice';
 import { readOutEnded } from '@app/features/read-out/slice';
 import { isTransferFailure } from '@app/features/tag-operations/isTransferFailure';
 import { selectTagsByDeviceId } from '@app/features/tags/selectors';
@@ -10,6 +11,11 @@ export function addUnreadableTagListener(
   startListening: AppStartListening,
 ): void {
   const reportedDeviceIds = new Set<string>();
+
+  startListening({
+    actionCreator: sessionEnded,
+    effect: () => reportedDeviceIds.clear(),
+  });
 
   startListening({
     actionCreator: readOutEnded,
