@@ -1,4 +1,5 @@
-import { afterAll, beforeEach, expect, onTestFinished, test } from 'vitest';
+import { SMTPServer } from 'smtp-server';
+import { afterAll, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@haulfinch/data';
 
@@ -152,28 +153,60 @@ test('sends nothing to a driver', async () => {
   ).toEqual([]);
 });
 
-test('retries while SMTP is down, and then sends once', async () => {
+async function startServerWithoutSmtp() {
   const isolatedServer = await startTestServer();
   onTestFinished(isolatedServer.stop);
   const session = await signInAsNewManager(isolatedServer);
-  const runEmailJobs = withinMs =>
-    runJobs(
-      isolatedServer.database,
-      session.user.orgId,
-      'sendAlertEmail',
-      withinMs,
-    );
+  const isolatedTag = await registerTag(session);
   await isolatedServer.inbox.close();
-  await uploadEvents(session, await registerTag(session), [buildEvent(1, 9)]);
+  return {
+    smtpPort: Number(new URL(isolatedServer.inbox.url).port),
+    uploadViolation: () =>
+      uploadEvents(session, isolatedTag, [buildEvent(1, 9)]),
+    runEmailJobs: withinMs =>
+      runJobs(
+        isolatedServer.database,
+        session.user.orgId,
+        'sendAlertEmail',
+        withinMs,
+      ),
+  };
+}
+
+test('retries while SMTP is down, and then sends once', async () => {
+  const { smtpPort, uploadViolation, runEmailJobs } =
+    await startServerWithoutSmtp();
+  await uploadViolation();
   await runEmailJobs(0);
   await runEmailJobs(30 * SECOND_MS);
 
-  const inbox = await startSmtpInbox({
-    port: Number(new URL(isolatedServer.inbox.url).port),
-  });
+  const inbox = await startSmtpInbox({ port: smtpPort });
   onTestFinished(inbox.close);
   await runEmailJobs(30 * SECOND_MS);
   await runEmailJobs(HOUR_MS);
 
   expect(inbox.getMessages()).toHaveLength(1);
+});
+
+test('retries a refused address after 5 min instead of 30 s', async () => {
+  const { smtpPort, uploadViolation, runEmailJobs } =
+    await startServerWithoutSmtp();
+  const onRcptTo = vi.fn((_address, _session, callback) =>
+    callback(new Error('No such mailbox')),
+  );
+  const smtpServer = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    onRcptTo,
+  });
+  await new Promise(resolve =>
+    smtpServer.listen(smtpPort, '127.0.0.1', resolve),
+  );
+  onTestFinished(() => smtpServer.close());
+  await uploadViolation();
+  await runEmailJobs(0);
+
+  await runEmailJobs(MINUTE_MS);
+  expect(onRcptTo).toHaveBeenCalledTimes(1);
+  await runEmailJobs(5 * MINUTE_MS);
+  expect(onRcptTo).toHaveBeenCalledTimes(2);
 });

@@ -15,6 +15,7 @@ import { createAlertMail } from './createAlertMail';
 import { claimDigest, hasPendingEntries } from './digest';
 
 const RETRY_DELAY_MS = 30 * SECOND_MS;
+const MIN_SMTP_REFUSAL_CODE = 500;
 
 interface EmailServices {
   database: Queryable;
@@ -36,10 +37,12 @@ export async function sendAlertEmail(
   if (!nextCooldownId) return;
 
   await sendDigest(database, mailer, recipient).catch(
-    (error: NodeJS.ErrnoException) => {
+    async (error: { code?: string; responseCode?: number }) => {
       // The error's message can quote the recipient's address.
       logger.error({ errorCode: error.code }, 'Sending an alert e-mail failed');
-      return scheduleCooldownEnd(
+      // A refusal can be a mistyped address, so it waits for the whole cooldown.
+      if ((error.responseCode ?? 0) >= MIN_SMTP_REFUSAL_CODE) return;
+      await scheduleCooldownEnd(
         database,
         recipient,
         nextCooldownId,
