@@ -21,6 +21,7 @@ describe('nameSchema', () => {
   it.each([
     ['an empty name', '', 'Enter a name'],
     ['only spaces', '   ', 'Enter a name'],
+    ['only zero-width spaces', '\u200b \u200b', 'Enter a name'],
     ['41 characters', 'a'.repeat(41), 'Use at most 40 characters'],
     ['NUL', 'a\0b', 'Remove the invisible or damaged characters'],
     [

@@ -43,7 +43,8 @@ export function createTextSchema(maxLength: number) {
 }
 
 export const nameSchema = createTextSchema(MAX_NAME_LENGTH)
-  .min(1, 'Enter a name')
+  .min(1, { error: 'Enter a name', abort: true })
+  .refine(name => /[^\s\p{Cf}]/u.test(name), 'Enter a name')
   .refine(name => !/\p{Cc}/u.test(name), 'Use one line of plain text');
 
 function isSupportedTime(text: string): boolean {
