@@ -141,7 +141,7 @@ test('preselects the template of the last set-up', async () => {
   expect(await screen.findByRole('radio', { name: /Chilled/ })).toBeChecked();
 });
 
-test('sets up a reused tag whose log has a damaged record', async () => {
+test('sets up a reused tag whose log has a corrupt record', async () => {
   const fakeTag = createFakeTag({
     configuration: buildConfiguration({ loggingIntervalS: 60 }),
   });

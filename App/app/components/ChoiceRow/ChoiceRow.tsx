@@ -1,8 +1,7 @@
 import { Icon } from '@app/components/Icon';
 import { ListRow, type ListRowProps } from '@app/components/ListRow';
 
-interface Props extends ListRowProps {
-  role: 'radio';
+interface Props extends Omit<ListRowProps, 'role'> {
   isChecked: boolean;
   onPress(): void;
 }
@@ -11,6 +10,7 @@ export function ChoiceRow(props: Props) {
   return (
     <ListRow
       {...props}
+      role="radio"
       accessory={
         props.isChecked ? (
           <Icon name="radiobox-marked" tone="primary" size={24} />

@@ -13,7 +13,7 @@ import type {
 } from '@haulfinch/tag-client';
 
 import { saveEventBatch } from '@app/features/read-out/saveEventBatch';
-import { isDamagedDataError } from '@app/features/tag-operations/isDamagedDataError';
+import { isCorruptDataError } from '@app/features/tag-operations/isCorruptDataError';
 import { runTagOperation } from '@app/features/tag-operations/runTagOperation';
 import { writeRecordCleared } from '@app/features/tag-operations/slice';
 import type { OperationResult } from '@app/features/tag-operations/types';
@@ -96,8 +96,8 @@ function configureReusedTag(
     try {
       return await tagClient.configure(deviceId, configuration, sink, options);
     } catch (error) {
-      // A damaged record of an earlier trip must not make the tag unusable.
-      if (!isDamagedDataError(error)) throw error;
+      // A corrupt record of an earlier trip must not make the tag unusable.
+      if (!isCorruptDataError(error)) throw error;
       return tagClient.configure(deviceId, configuration, null, options);
     }
   };

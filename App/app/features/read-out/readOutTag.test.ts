@@ -191,7 +191,7 @@ test.each([
   expect(phone.services.haptics.playedOutcomes).toEqual([expectedOutcome]);
 });
 
-test('restores lost settings although the log has a damaged record', async () => {
+test('restores lost settings although the log has a corrupt record', async () => {
   const { fakeTag, readOut } = await startWithTag();
   fakeTag.update({ configuration: null });
   fakeTag.logEvent({ sensor: 'tempC', value: null });

@@ -2,7 +2,7 @@ import { pickConfiguration, type Tag } from '@haulfinch/data';
 import type { OperationOptions } from '@haulfinch/tag-client';
 
 import { selectSighting } from '@app/features/scanning/selectors';
-import { isDamagedDataError } from '@app/features/tag-operations/isDamagedDataError';
+import { isCorruptDataError } from '@app/features/tag-operations/isCorruptDataError';
 import { runTagOperation } from '@app/features/tag-operations/runTagOperation';
 import { selectTag } from '@app/features/tags/selectors';
 import type { AppThunk } from '@app/redux/types';
@@ -37,7 +37,7 @@ export function readOutTag(
         try {
           await tagClient.readOut(deviceId, sink, options);
         } catch (error) {
-          if (isDamagedDataError(error)) await restoreConfiguration(options);
+          if (isCorruptDataError(error)) await restoreConfiguration(options);
           throw error;
         }
         await restoreConfiguration(options);

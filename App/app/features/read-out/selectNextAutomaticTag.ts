@@ -70,13 +70,13 @@ function getIntervalMs(
   { tag, sighting }: Candidate,
   result: ReadOutResult,
 ): number {
-  // The violation is stored, and a retry would meet the same damaged record.
-  const isLogDamaged =
+  // The violation is stored, and a retry would meet the same corrupt record.
+  const isLogCorrupt =
     result.failure === 'invalidData' &&
     result.newEventCount === 0 &&
     tag.condition === 'violation';
   const needsRetry =
-    (result.failure && !isLogDamaged) || sighting.isUnconfigured;
+    (result.failure && !isLogCorrupt) || sighting.isUnconfigured;
   return needsRetry ? RETRY_INTERVAL_MS : REPEAT_INTERVAL_MS;
 }
 

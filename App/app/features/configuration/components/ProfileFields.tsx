@@ -50,7 +50,6 @@ export function ProfileFields({ isInitiallyCollapsed = false }: Props) {
       {templates.length > 0 && (
         <ListSection header="Profile">
           <ChoiceRow
-            role="radio"
             title="Custom limits"
             subtitle="Set each sensor yourself"
             isChecked={isCustom}
@@ -67,7 +66,6 @@ export function ProfileFields({ isInitiallyCollapsed = false }: Props) {
             templates.map(template => (
               <ChoiceRow
                 key={template.id}
-                role="radio"
                 title={template.name}
                 subtitle={describeThresholds(template.thresholds)}
                 isChecked={template.id === profileId}

@@ -72,7 +72,6 @@ export function MemberScreen({ route }: AppScreenProps<'Member'>) {
         {roleSchema.options.map(role => (
           <ChoiceRow
             key={role}
-            role="radio"
             title={ROLE_LABELS[role]}
             subtitle={ROLE_DESCRIPTIONS[role]}
             isChecked={role === selectedRole}
