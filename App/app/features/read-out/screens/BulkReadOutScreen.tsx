@@ -3,6 +3,7 @@ import { AppText } from '@app/components/AppText';
 import { ProgressBar } from '@app/components/ProgressBar';
 import { ScreenLayout } from '@app/components/ScreenLayout';
 import { ScreenList } from '@app/components/ScreenList';
+import { selectTagsByDeviceId } from '@app/features/tags/selectors';
 import { useAnnouncement } from '@app/hooks/useAnnouncement';
 import type { AppScreenProps } from '@app/navigation/types';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
@@ -22,9 +23,12 @@ export function BulkReadOutScreen({
   const dispatch = useAppDispatch();
   const items = useAppSelector(selectBulkItems);
   const isRunning = useAppSelector(selectIsBulkReadOutRunning);
+  const tags = useAppSelector(selectTagsByDeviceId);
   const readCount = items.filter(isBulkItemRead).length;
   const violatingTagCount = items.filter(
-    item => item.result?.violationCount,
+    ({ tag, result }) =>
+      result?.violationCount ||
+      tags.get(tag.deviceId)?.condition === 'violation',
   ).length;
 
   const progressText = `${readCount} of ${formatCount(items.length, 'tag')} read`;
