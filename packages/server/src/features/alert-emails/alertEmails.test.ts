@@ -81,6 +81,20 @@ test('sends later incidents as one digest after 5 min', async () => {
   ]);
 });
 
+test("names an open incident in a digest's subject, before a newer acknowledged one", async () => {
+  const acknowledgedTag = await registerTag(manager, { name: 'Tulips' });
+  await startCooldown();
+  await uploadEvents(manager, tag, [buildEvent(60, 10)]);
+  await uploadEvents(manager, acknowledgedTag, [buildEvent(120, 11)]);
+
+  await manager.post(`/tags/${acknowledgedTag.id}/acknowledgements`, {});
+
+  const [, email] = await collectEmails(5 * MINUTE_MS);
+  expect(email.subject).toBe(
+    'Vaccines — Temperature 10 °C, above 8 °C (and 1 more)',
+  );
+});
+
 test('sends at once again after 5 min without an incident', async () => {
   await startCooldown();
   await collectEmails(5 * MINUTE_MS);

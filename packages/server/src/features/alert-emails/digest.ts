@@ -61,6 +61,8 @@ export async function claimDigest(
     .orderBy(
       sql`row_number() OVER (PARTITION BY tags.id ORDER BY alerts.occurred_at DESC)`,
     )
+    // The first entry is the e-mail's subject.
+    .orderBy('incidents.isOpen', 'desc')
     .orderBy('alerts.occurredAt', 'desc')
     .limit(MAX_LISTED_ENTRY_COUNT)
     .execute();
