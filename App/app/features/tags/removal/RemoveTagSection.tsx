@@ -22,7 +22,7 @@ export function RemoveTagSection({ tag }: { tag: Tag }) {
       <ListSection>
         <DestructiveRow
           title="Remove tag"
-          warning={`“${tag.name}” is no longer monitored, and the tag can be set up again. Managers can open its history for 90 days.`}
+          warning={`“${tag.name}” is no longer monitored, its open alerts are acknowledged in your name, and the tag can be set up again. Managers can open its history for 90 days.`}
           confirmLabel="Remove"
           onConfirm={removeAndClose}
         />
