@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { CommonActions } from '@react-navigation/native';
 
 import { useAppNavigation } from '@app/hooks/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
@@ -13,14 +14,16 @@ export function useOpenPressedNotification(): void {
   useEffect(() => {
     if (!target) return;
     // A screen pushed over a modal would be a modal too, with no way back.
-    const mainKey = navigation.getState().routes[0]?.key;
-    navigation.reset({
-      index: 1,
-      routes: [
-        { name: 'Main', key: mainKey },
-        { name: 'EventDetail', params: target },
-      ],
-    });
+    navigation.dispatch(state =>
+      CommonActions.reset({
+        ...state,
+        index: 1,
+        routes: [
+          ...state.routes.slice(0, 1),
+          { name: 'EventDetail', params: target },
+        ],
+      }),
+    );
     dispatch(pressedTargetChanged(null));
   }, [dispatch, navigation, target]);
 }
