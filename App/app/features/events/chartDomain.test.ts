@@ -23,7 +23,7 @@ test('has a width and a height for one point without thresholds', () => {
   });
 
   expect(getChartDomain([event], event)).toEqual({
-    x: [3_540_000, 3_660_000],
+    x: [3_480_000, 3_720_000],
     y: [4.5, 5.5],
   });
 });

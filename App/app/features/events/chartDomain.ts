@@ -2,7 +2,8 @@ import { type ChartPoint, type Measurement, MINUTE_MS } from '@haulfinch/data';
 
 const MIN_VALUE_PADDING = 0.5;
 const VALUE_PADDING_RATIO = 0.12;
-const MIN_TIME_PADDING_MS = MINUTE_MS;
+/** A shorter axis gets ticks under a minute apart, whose labels repeat. */
+const MIN_TIME_PADDING_MS = 2 * MINUTE_MS;
 const TIME_PADDING_RATIO = 0.03;
 
 type Range = [number, number];
