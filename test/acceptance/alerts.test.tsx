@@ -173,6 +173,21 @@ test('sends a test notification through the server', async () => {
   ]);
 });
 
+test('warns in Settings when alerts are muted', async () => {
+  const { serverUrl, manager } = await createScenario();
+  await renderApp({
+    serverUrl,
+    session: manager,
+    prepareServices: ({ notifications }) => {
+      notifications.isSoundOff = true;
+    },
+  });
+
+  await openTab('Settings');
+
+  expect(await screen.findByText('Alerts are set to silent')).toBeVisible();
+});
+
 test('turns notifications off on the server, and disconnects', async () => {
   const { serverUrl, manager } = await createScenario();
   const phone = await renderApp({ serverUrl, session: manager });

@@ -121,6 +121,16 @@ test("stores a reused tag's earlier events without thresholds", async () => {
   expect((await scenario.driver.get('/alerts')).items).toEqual([]);
 });
 
+test("labels a reused tag's earlier events on the timeline", async () => {
+  const fakeTag = createFakeTag({ configuration: buildConfiguration() });
+  fakeTag.logEvent({ sensor: 'tempC', value: 30 });
+  await openSetup(await createScenario(), fakeTag);
+
+  await saveSetup('Vaccines pallet 7');
+
+  expect(await screen.findByText(/from before set-up/)).toBeVisible();
+});
+
 test('preselects the template of the last set-up', async () => {
   const { server, serverUrl, orgId, driver } = await createScenario();
   await server.createTemplate(orgId, {

@@ -62,7 +62,10 @@ function getUnregisteredStatus(
 ): TagItemStatus {
   // A colleague can have registered the tag since this phone was last online.
   if (sighting.hasViolation)
-    return { status: 'violation', statusDetail: 'not in your tag list' };
+    return {
+      status: 'violation',
+      statusDetail: 'not in your tag list, tap to set up',
+    };
   return isListLoaded || sighting.isUnconfigured
     ? { status: 'new', statusDetail: 'tap to set up' }
     : { status: 'unidentified', statusDetail: '' };

@@ -10,14 +10,13 @@ test("shares the log, headed by the app's version", async () => {
   const { services, runtime } = await renderApp(
     createFakeScenario().phoneOptions,
   );
-  const shareText = jest.spyOn(services.sharing, 'shareText');
   runtime.logger.info('readOut A4C138000001: started');
   await openTab('Settings');
   await pressText('App log');
 
   await pressButton('Share');
 
-  expect(shareText).toHaveBeenCalledWith(
+  expect(services.sharing.sharedTexts).toEqual([
     expect.stringMatching(/^Haulfinch .*readOut A4C138000001: started/s),
-  );
+  ]);
 });

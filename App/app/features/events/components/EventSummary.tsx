@@ -77,7 +77,10 @@ export function EventSummary({ tagId, event, tagName, readByEmail }: Props) {
         value={describeThresholdRange(sensor, thresholdMin, thresholdMax)}
       />
       <ListRow title="Time" value={describeEventTime(event)} />
-      <ListRow title="Position" value={describePosition(event)} />
+      <ListRow
+        title="Position"
+        value={event.lat === null ? 'Unknown' : describePosition(event)}
+      />
       {readByEmail !== undefined && (
         <ListRow title="Read by" value={readByEmail} />
       )}
