@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { describeError } from '@haulfinch/server/src/describeError';
+import { describeError } from '@haulfinch/server';
 
 import { DRIVER_EMAIL, MANAGER_EMAIL } from '../demo/demoAccounts';
 import type { DevSettings } from './devSettings';

@@ -15,7 +15,7 @@ import { createSmtpMailer } from './mail/Mailer';
  */
 const LISTEN_BACKLOG = 16_384;
 
-export interface RunningServer {
+interface RunningServer {
   url: string;
   logger: FastifyBaseLogger;
   close(): Promise<void>;
