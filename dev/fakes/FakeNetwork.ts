@@ -77,17 +77,17 @@ export class FakeNetwork implements Network {
       handleClose(ABNORMAL_CLOSURE_CODE),
     );
 
-    function close() {
+    function closeSocket() {
       unsubscribe();
       socket.close();
     }
 
     function handleClose(code: number) {
-      close();
+      closeSocket();
       handlers.onClose(code);
     }
 
-    return { send: text => socket.send(text), close };
+    return { send: text => socket.send(text), close: closeSocket };
   }
 
   private onDisconnect(listener: () => void): Unsubscribe {

@@ -38,7 +38,7 @@ export async function startServer(
   });
   let stopJobRunner: (() => Promise<void>) | undefined;
 
-  async function close() {
+  async function closeServer() {
     await Promise.all([server.close(), stopJobRunner?.()]);
     await database.destroy();
   }
@@ -52,9 +52,9 @@ export async function startServer(
       port: config.port,
       backlog: LISTEN_BACKLOG,
     });
-    return { url, logger: server.log, close };
+    return { url, logger: server.log, close: closeServer };
   } catch (error) {
-    await close();
+    await closeServer();
     throw error;
   }
 }

@@ -2,8 +2,8 @@ import type { BleCentral } from './BleCentral';
 import { observeBluetoothState } from './bluetoothState';
 import { OperationQueue } from './connection/OperationQueue';
 import type { TagClientOptions } from './dependencies';
-import { calibrate } from './operations/calibrate';
-import { configure } from './operations/configure';
+import { applyConfiguration } from './operations/applyConfiguration';
+import { calibrateSensor } from './operations/calibrateSensor';
 import { readOut } from './operations/readOut';
 import { createScanner } from './scanner/createScanner';
 import type { TagClient } from './types';
@@ -31,7 +31,7 @@ export function createTagClient(clientOptions: TagClientOptions): TagClient {
     async configure(deviceId, configuration, sink, options) {
       const info = await queue.runOperation(
         { ...options, name: 'configure', deviceId },
-        operation => configure(operation, configuration, sink),
+        operation => applyConfiguration(operation, configuration, sink),
       );
       clearFlags(deviceId);
       return info;
@@ -40,7 +40,7 @@ export function createTagClient(clientOptions: TagClientOptions): TagClient {
     calibrate: (deviceId, options) =>
       queue.runOperation(
         { ...options, name: 'calibrate', deviceId },
-        calibrate,
+        calibrateSensor,
       ),
   };
 }

@@ -14,7 +14,7 @@ export async function startServerProcess(): Promise<ServerProcess> {
   });
   const exit = once(child, 'exit');
 
-  async function stop() {
+  async function stopProcess() {
     if (child.connected) child.disconnect();
     await exit;
   }
@@ -26,8 +26,8 @@ export async function startServerProcess(): Promise<ServerProcess> {
     })),
   ]);
   if (errorMessage !== undefined) {
-    await stop();
+    await stopProcess();
     throw new Error(errorMessage);
   }
-  return { serverUrl, controlUrl, stop };
+  return { serverUrl, controlUrl, stop: stopProcess };
 }

@@ -22,7 +22,7 @@ function createViolationScenario() {
   return { fakeTag, phoneOptions, countServerEvents };
 }
 
-test('retries after 1 min when a damaged stream contained no violation', async () => {
+test('retries after 1 min when a corrupt stream contained no violation', async () => {
   const { fakeTag, phoneOptions, countServerEvents } =
     createViolationScenario();
   replaceNextStream(fakeTag, ['x'.repeat(1025)]);

@@ -13,7 +13,7 @@ import { readOut } from './readOut';
 
 const MAX_WRITE_COUNT = 3;
 
-export async function configure(
+export async function applyConfiguration(
   operation: Operation,
   requestedConfiguration: TagConfiguration,
   sink: ReadOutSink | null,

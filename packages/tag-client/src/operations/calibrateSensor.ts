@@ -15,7 +15,9 @@ import { TagError } from '../TagError';
 
 const MILLI_G_PER_G = 1000;
 
-export async function calibrate(operation: Operation): Promise<Acceleration> {
+export async function calibrateSensor(
+  operation: Operation,
+): Promise<Acceleration> {
   // A retry discards the samples: the tag may have moved while the link was down.
   const samples = await operation.runStep(async connection => {
     if (!(await connection.isNotifiable(CALIBRATION_UUID))) {
