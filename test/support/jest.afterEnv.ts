@@ -11,14 +11,16 @@ beforeEach(() => {
 
 afterEach(stopPhones);
 
-// redux-persist cannot cancel its write interval. The upload index's lasts 1 s,
-// and Jest kills a worker that has not exited 0.5 s after its last file.
-const { setInterval: setRealInterval, clearInterval: clearRealInterval } =
-  globalThis;
-const intervalTimers = [];
-globalThis.setInterval = (...parameters) => {
-  const timer = setRealInterval(...parameters);
-  intervalTimers.push(timer);
-  return timer;
-};
-afterAll(() => intervalTimers.forEach(timer => clearRealInterval(timer)));
+// redux-persist, RTK Query and React Navigation leave timers of up to 1 s, and
+// Jest kills a worker that has not exited 0.5 s after its last file.
+const { clearTimeout: clearTimer } = globalThis;
+const timers = [];
+for (const name of ['setTimeout', 'setInterval']) {
+  const startTimer = globalThis[name];
+  globalThis[name] = (...parameters) => {
+    const timer = startTimer(...parameters);
+    timers.push(timer);
+    return timer;
+  };
+}
+afterAll(() => timers.forEach(timer => clearTimer(timer)));
