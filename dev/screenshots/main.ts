@@ -21,6 +21,8 @@ async function captureScreen(phone: Phone, fileName: string): Promise<void> {
   while ((await dismissButtons.count()) > 0) {
     await dismissButtons.first().click();
   }
+  // A click can scroll the control panel into view.
+  await phone.page.evaluate(() => window.scrollTo(0, 0));
   await phone.page.waitForTimeout(SETTLE_DELAY_MS);
   const filePath = path.join(OUTPUT_DIRECTORY, fileName);
   const image = await phone.page.screenshot({ animations: 'disabled' });
