@@ -167,6 +167,19 @@ test('sends nothing to a driver', async () => {
   ).toEqual([]);
 });
 
+test("names a late open incident in a digest's subject, before its tag's acknowledged one", async () => {
+  await startCooldown();
+  await uploadEvents(manager, tag, [buildEvent(120, 11)]);
+  await manager.post(`/tags/${tag.id}/acknowledgements`, {});
+
+  await uploadEvents(manager, tag, [buildEvent(60, 10)]);
+
+  const [, email] = await collectEmails(5 * MINUTE_MS);
+  expect(email.subject).toBe(
+    'Vaccines — Temperature 10 °C, above 8 °C (and 1 more)',
+  );
+});
+
 async function startServerWithoutSmtp() {
   const isolatedServer = await startTestServer();
   onTestFinished(isolatedServer.stop);

@@ -57,9 +57,9 @@ export async function claimDigest(
       fn.coalesce('escalationEventId', 'incidents.worstEventId').as('eventId'),
       fn.countAll<number>().over().as('totalCount'),
     ])
-    // Each tag's newest entry comes first, so one tag cannot displace the others.
+    // One entry of each tag comes first, so one tag cannot displace the others.
     .orderBy(
-      sql`row_number() OVER (PARTITION BY tags.id ORDER BY alerts.occurred_at DESC)`,
+      sql`row_number() OVER (PARTITION BY tags.id ORDER BY incidents.is_open DESC, alerts.occurred_at DESC)`,
     )
     // The first entry is the e-mail's subject.
     .orderBy('incidents.isOpen', 'desc')
