@@ -64,7 +64,9 @@ function getUnregisteredStatus(
   if (sighting.hasViolation)
     return {
       status: 'violation',
-      statusDetail: 'not in your tag list, tap to set up',
+      statusDetail: isListLoaded
+        ? 'not in your tag list, tap to set up'
+        : 'not in your tag list',
     };
   return isListLoaded || sighting.isUnconfigured
     ? { status: 'new', statusDetail: 'tap to set up' }

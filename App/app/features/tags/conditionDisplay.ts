@@ -44,7 +44,8 @@ export function describeConditionReason(
     return 'The tag reports a violation. Read it out to see what happened.';
   }
   if (condition === 'unknown') return 'Read out the tag to see its condition.';
-  if (condition === 'ok') return 'Within the limits since they were last set.';
+  if (condition === 'ok')
+    return 'No violation found since the limits were set.';
   if (!event) return `The tag's battery is at ${tag.batteryPct} %.`;
   if (event.isViolation) return describeMeasurement(event);
 
